@@ -1,0 +1,8 @@
+module.exports = {
+  singleQuote: true,
+  trailingComma: 'all',
+  bracketSpacing: false,
+  bracketSameLine: true,
+  arrowParens: 'avoid',
+  printWidth: 120,
+};
