@@ -1,0 +1,1 @@
+export const CIRCUMSTANCES = ['heat', 'infection', 'poorSleep', 'stress', 'exertion'];

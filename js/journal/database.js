@@ -1,0 +1,62 @@
+import {createQueue} from '../utilities/queue';
+import {MIGRATIONS} from './migrations';
+
+async function inTransaction(connection, work) {
+  await connection.query('BEGIN IMMEDIATE');
+  try {
+    const result = await work(connection);
+    await connection.query('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back by itself, and refuses to do it again.
+    await connection.query('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+async function migrate(connection) {
+  const [{user_version: version}] = await connection.query('PRAGMA user_version');
+  if (version > MIGRATIONS.length) {
+    throw Object.assign(new Error('A newer version wrote this journal'), {code: 'newerVersion'});
+  }
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(connection, async () => {
+    for (const step of MIGRATIONS.slice(version).flat()) {
+      await (typeof step === 'string' ? connection.query(step) : step(connection));
+    }
+    await connection.query(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}
+
+async function connect(storage) {
+  const connection = await storage.open();
+  try {
+    // Otherwise deleted rows stay readable in the file.
+    await connection.query('PRAGMA secure_delete = ON');
+    await migrate(connection);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+/** One connection, opened on first use, and one queue: no statement can stray into another's transaction. */
+export function createDatabase(storage) {
+  const enqueue = createQueue();
+  let connection = null;
+  const withConnection = job => enqueue(async () => job((connection ??= await connect(storage))));
+
+  return {
+    open: () => withConnection(() => {}),
+    query: (sql, values) => withConnection(open => open.query(sql, values)),
+    transaction: work => withConnection(open => inTransaction(open, work)),
+    /** Closes the file, and keeps it closed until `job` has finished. */
+    whileClosed: job =>
+      enqueue(async () => {
+        await connection?.close();
+        connection = null;
+        return job();
+      }),
+  };
+}

@@ -1,0 +1,32 @@
+import {joinFilled} from '../../utilities/text';
+import {day, freeText, optional, rating, record, wholeNumber} from '../fields';
+import {problem} from '../problems';
+
+export const checkInId = date => `checkIn-${date}`;
+
+export const checkInInWords = ({fatigue, mood}, {t}) =>
+  joinFilled([
+    fatigue !== null && t('checkIn.fatigueIs', {value: fatigue}),
+    mood !== null && t('checkIn.moodIs', {mood: t(`codes.mood.${mood}`), value: mood}),
+  ]);
+
+export const checkIn = {
+  list: 'checkIns',
+  schema: record({date: day, fatigue: optional(rating), mood: optional(wholeNumber(1, 5)), note: freeText}).refine(
+    ({fatigue, mood}) => fatigue !== null || mood !== null,
+    {path: ['mood'], error: problem('checkIn.chooseOne')},
+  ),
+  naturalId: ({date}) => checkInId(date),
+  when: ({date}) => date,
+  words: ({note}) => [note],
+  codes: ({fatigue, mood}) => [
+    ...(fatigue === null ? [] : ['scale.fatigue']),
+    ...(mood === null ? [] : ['scale.mood', `mood.${mood}`]),
+  ],
+  timeline: {type: 'checkIns', icon: 'emoticon-outline'},
+  summary: ({record: entry}, wording) => ({
+    title: wording.t('codes.kind.checkIn'),
+    detail: checkInInWords(entry, wording),
+    text: entry.note,
+  }),
+};

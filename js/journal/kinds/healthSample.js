@@ -1,0 +1,14 @@
+import * as z from 'zod';
+import {day, oneOf, record} from '../fields';
+
+export const healthSample = {
+  list: 'healthSamples',
+  schema: record({
+    kind: oneOf(['steps', 'sleepMinutes', 'restingHeartRate']),
+    date: day,
+    value: z.number().min(0),
+    source: z.literal('health-store').default('health-store'),
+  }),
+  naturalId: ({kind, date}) => `${kind}-${date}`,
+  when: ({date}) => date,
+};

@@ -1,0 +1,8 @@
+import {record, shortText} from '../fields';
+
+export const PROFILE_ID = 'profile';
+
+export const profile = {
+  schema: record({name: shortText.transform(name => name.trim())}),
+  naturalId: () => PROFILE_ID,
+};

@@ -1,0 +1,63 @@
+import {OPEN_END} from '../utilities/days';
+import {grouped, unique} from '../utilities/lists';
+import {KINDS, kindsWhere} from './kinds';
+import {searchCondition} from './search';
+
+const PAGE_ROWS = 25;
+const quoted = kinds => kinds.map(kind => `'${kind}'`).join(',');
+
+function conditionFor({types = [], from, search = '', labels}) {
+  const conditions = [{sql: 'day >= ?', values: [from || '0']}];
+  if (types.length > 0) {
+    conditions.push({sql: `kind IN (${quoted(kindsWhere(({timeline}) => types.includes(timeline?.type)))})`});
+  }
+  const pastOnly = kindsWhere(({timeline}) => timeline?.pastOnly);
+  conditions.push({sql: `(instant <= ? OR kind NOT IN (${quoted(pastOnly)}))`, values: [Date.now()]});
+  if (search.trim()) conditions.push(searchCondition(search, labels));
+  return {sql: conditions.map(({sql}) => sql).join(' AND '), values: conditions.flatMap(({values = []}) => values)};
+}
+
+async function recordsOf(journal, rows) {
+  const wanted = rows.flatMap(({kind, id, parent_id: parentId}) => [
+    [kind, id],
+    ...(parentId ? KINDS[kind].parent.kinds.map(parentKind => [parentKind, parentId]) : []),
+  ]);
+  const found = await journal.query(
+    'SELECT kind, record.id, data FROM json_each(?) CROSS JOIN record ON kind = value ->> 0 AND record.id = value ->> 1',
+    [`[${unique(wanted.map(pair => JSON.stringify(pair)))}]`],
+  );
+  const byKey = new Map(found.map(({kind, id, data}) => [`${kind} ${id}`, JSON.parse(data)]));
+  return (kind, id) => byKey.get(`${kind} ${id}`);
+}
+
+function entriesOf(rows, find) {
+  const keyOf = ({kind, id, day}) => `${kind} ${KINDS[kind].timeline.oneRowADay ? day : id}`;
+  const stillThere = rows.filter(({kind, id}) => find(kind, id));
+  return [...grouped(stillThere, keyOf)].map(([key, members]) => {
+    const [{kind, day}] = members;
+    const parentOf = row => KINDS[kind].parent?.kinds.map(parentKind => find(parentKind, row.parent_id)).find(Boolean);
+    const all = members.map(row => ({record: find(kind, row.id), parent: parentOf(row) ?? null}));
+    return {key, kind, day, ...all[0], all};
+  });
+}
+
+/**
+ * A page of whole days, newest first, before the day `before`. Each entry is `{key, kind, day, record, parent, all}`,
+ * where `all` holds the day's records of a kind that shows as one row. `next` is the following page's `before`.
+ */
+export async function readTimeline(journal, filter, before = OPEN_END) {
+  const {sql, values} = conditionFor(filter);
+  const select = (bound, boundValues, limit) =>
+    journal.query(
+      `SELECT day, instant, kind, id, parent_id FROM timeline WHERE ${bound} AND ${sql}
+       ORDER BY day DESC, instant DESC, kind DESC, id DESC LIMIT ${limit}`,
+      [...boundValues, ...values],
+    );
+
+  let rows = await (filter.to && filter.to < before
+    ? select('day <= ?', [filter.to], PAGE_ROWS)
+    : select('day < ?', [before], PAGE_ROWS));
+  const next = rows.length === PAGE_ROWS ? rows.at(-1).day : null;
+  if (next) rows = [...rows.filter(row => row.day !== next), ...(await select('day = ?', [next], -1))];
+  return {entries: rows.length > 0 ? entriesOf(rows, await recordsOf(journal, rows)) : [], next};
+}

@@ -1,0 +1,34 @@
+// A day is a local calendar date, 'YYYY-MM-DD'. The arithmetic runs in UTC, where every day has 24 hours.
+import dayjs from 'dayjs';
+
+const DAY_MS = 86400000;
+
+/** The last day of whatever is still going on. */
+export const OPEN_END = '9999-12-31';
+
+export const localDay = instant => dayjs(instant).format('YYYY-MM-DD');
+export const today = () => localDay(Date.now());
+export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+export const addMonths = (day, count) => dayjs(`${day}T12:00`).add(count, 'month').format('YYYY-MM-DD');
+export const daysBetween = (first, last) => (Date.parse(last) - Date.parse(first)) / DAY_MS;
+
+/** 1 is Monday, 7 is Sunday. */
+export const weekdayOf = day => new Date(day).getUTCDay() || 7;
+
+export const earlierDay = (one, other) => (one < other ? one : other);
+export const laterDay = (one, other) => (one > other ? one : other);
+
+export const dayCount = ({from, to}) => daysBetween(from, to) + 1;
+export const eachDay = range =>
+  Array.from({length: Math.max(0, dayCount(range))}, (_, index) => addDays(range.from, index));
+
+const RANGE_STARTS = {
+  '4w': to => addDays(to, -27),
+  '3m': to => addDays(addMonths(to, -3), 1),
+  '12m': to => addDays(addMonths(to, -12), 1),
+};
+export const RANGE_CODES = Object.keys(RANGE_STARTS);
+export const rangeEnding = (code, to) => ({from: RANGE_STARTS[code](to), to});
+
+/** The equally long range that ends on the day before. */
+export const rangeBefore = range => ({from: addDays(range.from, -dayCount(range)), to: addDays(range.from, -1)});
