@@ -1,0 +1,87 @@
+import {StatusBar, View} from 'react-native';
+import {MenuProvider} from 'react-native-popup-menu';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {KeyboardProvider} from '../../src/components/Keyboard';
+import {
+  FeedbackProvider,
+  makeStyles,
+  OverlayHost,
+  QuestionProvider,
+  ServicesProvider,
+  Text,
+  ThemeProvider,
+  useSettings,
+  useTheme,
+  useWording,
+} from '../controls';
+import {LockGate} from '../Lock/LockGate';
+import {deferred} from './deferredScreens';
+import {Navigator} from './Navigator';
+import {usePresence} from './usePresence';
+import {useStart} from './useStart';
+
+const FirstLaunch = deferred(() => import('./FirstLaunch'), 'FirstLaunch');
+const RecoveryScreen = deferred(() => import('../Backup/RecoveryScreen'), 'RecoveryScreen');
+
+/** `banner` is a line of text above every screen, by which the demo marks itself. */
+export function App({services, banner}) {
+  const start = useStart(services);
+  if (!start.settled) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <ServicesProvider services={services}>
+            <FeedbackProvider>
+              <Frame banner={banner}>
+                <LockGate>
+                  <Overlays>
+                    {start.error ? <RecoveryScreen error={start.error} onRetry={start.retry} /> : <Journal />}
+                  </Overlays>
+                </LockGate>
+              </Frame>
+            </FeedbackProvider>
+          </ServicesProvider>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}
+
+function Frame({banner, children}) {
+  const styles = useStyles();
+  const {dark} = useTheme();
+  return (
+    <View lang={useWording().language} style={styles.frame}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {banner && (
+        <Text role="banner" size="bar" bold centered tone="onFill" style={styles.banner}>
+          {banner}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+function Overlays({children}) {
+  const styles = useStyles();
+  return (
+    <MenuProvider backHandler skipInstanceCheck customStyles={{safeArea: styles.wholeWindow}}>
+      <OverlayHost>
+        <QuestionProvider>{children}</QuestionProvider>
+      </OverlayHost>
+    </MenuProvider>
+  );
+}
+
+function Journal() {
+  usePresence();
+  return useSettings().welcomed ? <Navigator /> : <FirstLaunch />;
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  frame: {flex: 1, backgroundColor: colors.page},
+  banner: {backgroundColor: colors.addFill},
+  wholeWindow: {paddingTop: 0, paddingBottom: 0},
+}));

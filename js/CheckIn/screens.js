@@ -1,0 +1,4 @@
+export const checkInScreens = {
+  CheckIns: {load: () => import('./CheckInsScreen')},
+  CheckInEditor: {load: () => import('./CheckInEditorScreen'), hidesBar: true},
+};

@@ -1,0 +1,1 @@
+export const noteScreens = {NoteEditor: {load: () => import('./NoteEditorScreen'), hidesBar: true}};

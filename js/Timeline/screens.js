@@ -1,0 +1,1 @@
+export const timelineScreens = {Timeline: {load: () => import('./TimelineScreen'), nearToday: true}};

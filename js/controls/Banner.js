@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+import {Icon} from './Icon';
+import {Row} from './Row';
+import {Text} from './Text';
+import {makeStyles, useTheme} from './theme/theme';
+
+const ICONS = {accent: 'information-outline', advice: 'alert-circle-outline', error: 'alert-outline'};
+
+/** A framed message. `tone` is 'accent', 'advice' or 'error'; `children` are its buttons. */
+export function Banner({tone = 'accent', text, children, testID}) {
+  const styles = useStyles();
+  const {colors, scale} = useTheme();
+  return (
+    <View style={[styles.banner, {borderColor: colors[tone]}]}>
+      <Row style={styles.message}>
+        {scale < 1.5 && <Icon name={ICONS[tone]} tone={tone} />}
+        <Text role={tone === 'accent' ? undefined : 'alert'} tone={tone} style={styles.text} testID={testID}>
+          {text}
+        </Text>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, size, space}) => ({
+  banner: {
+    gap: space.m,
+    padding: space.l,
+    borderRadius: radius.card,
+    borderWidth: size.outline,
+    backgroundColor: colors.tile,
+  },
+  message: {alignItems: 'flex-start'},
+  text: {flex: 1},
+}));

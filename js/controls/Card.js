@@ -1,0 +1,66 @@
+import {View} from 'react-native';
+import {KINDS} from '../journal/kinds';
+import {Icon} from './Icon';
+import {Row} from './Row';
+import {useWording} from './services';
+import {Text} from './Text';
+import {makeStyles, useTheme} from './theme/theme';
+import {Touch} from './Touch';
+
+const LINES_OF_A_PREVIEW = 3;
+
+/**
+ * Shows only what is filled in. With `onPress` it opens something, and its `text` is a preview.
+ * `picture` stands in place of the icon, `extra` under the text, and `children` (its buttons) under it all.
+ */
+export function Card({icon, picture, title, detail, text, extra, onPress, children, testID, ...touch}) {
+  const styles = useStyles();
+  const {boardWidth, scale} = useTheme();
+  // At large text sizes the words need the whole width.
+  const isCrowded = boardWidth / scale < 200;
+  const Face = isCrowded ? View : Row;
+  const face = (
+    <Face style={styles.face}>
+      {picture ?? (icon && !isCrowded && <Icon name={icon} size={28} />)}
+      <View style={!isCrowded && styles.words}>
+        <Text bold>{title}</Text>
+        {detail ? <Text tone="muted">{detail}</Text> : null}
+        {text ? <Text numberOfLines={onPress ? LINES_OF_A_PREVIEW : undefined}>{text}</Text> : null}
+        {extra}
+      </View>
+      {onPress && !isCrowded && <Icon name="chevron-right" tone="muted" style={styles.chevron} />}
+    </Face>
+  );
+  return (
+    <View style={styles.card} testID={onPress ? undefined : testID}>
+      {onPress ? (
+        <Touch onPress={onPress} testID={testID} {...touch}>
+          {face}
+        </Touch>
+      ) : (
+        face
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+/** A record as its kind's description sums it up. */
+export function RecordCard({kind, record, parent, all, ...card}) {
+  const {summary, timeline} = KINDS[kind];
+  return <Card icon={timeline?.icon} {...summary({record, parent, all}, useWording())} {...card} />;
+}
+
+const useStyles = makeStyles(({colors, radius, size, space}) => ({
+  card: {borderRadius: radius.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.tile},
+  face: {
+    minHeight: size.control,
+    gap: space.l,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    justifyContent: 'center',
+  },
+  words: {flex: 1},
+  chevron: {marginHorizontal: -space.m},
+  actions: {gap: space.m, padding: space.m, paddingTop: 0},
+}));

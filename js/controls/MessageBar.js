@@ -1,0 +1,69 @@
+import {Button, IconButton} from './Button';
+import {useFeedback, useMessage} from './feedback';
+import {Icon} from './Icon';
+import {Row} from './Row';
+import {useWording} from './services';
+import {Text} from './Text';
+import {makeStyles, useTheme} from './theme/theme';
+
+/** Lies over the page's title, so that nothing below it moves. */
+export function MessageBar() {
+  const styles = useStyles();
+  const {scale} = useTheme();
+  const {t} = useWording();
+  const message = useMessage();
+  const feedback = useFeedback();
+  if (!message) return null;
+
+  const tone = message.failed ? 'error' : 'accent';
+  const undo = () => message.undo().then(() => feedback.say(t('common.undone')));
+  return (
+    <Row wrap style={[styles.bar, message.failed && styles.failed]}>
+      {scale < 1.5 && <Icon name={message.failed ? 'alert-outline' : 'check-bold'} tone={tone} />}
+      <Text key={message.shownAt} role="alert" size="small" bold tone={tone} style={styles.text} testID="message.text">
+        {message.text}
+      </Text>
+      {message.undo && (
+        <Button
+          compact
+          look="secondary"
+          label={t('common.undo')}
+          onPress={undo}
+          style={styles.undo}
+          testID="message.undo"
+        />
+      )}
+      {(message.failed || (message.undo && scale >= 1.5)) && (
+        <IconButton
+          look="plain"
+          icon="close"
+          label={t('common.close')}
+          onPress={feedback.dismiss}
+          style={styles.close}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, scale, size, space}) => ({
+  bar: {
+    position: 'absolute',
+    top: 2,
+    left: 0,
+    right: 0,
+    minHeight: '94%',
+    paddingVertical: 2,
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    borderRadius: radius.card,
+    borderWidth: size.outline,
+    borderColor: colors.outline,
+    backgroundColor: colors.selected,
+    alignContent: 'center',
+  },
+  failed: {borderColor: colors.error, backgroundColor: colors.page},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 90 * scale},
+  undo: {flexGrow: 0},
+  close: {width: size.touch, height: size.touch},
+}));

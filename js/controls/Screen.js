@@ -1,0 +1,20 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {Page} from './Page';
+
+/** A page of the stack. All but the bar's own screens (`isTab`) have a back button. */
+export function Screen({isTab, ...page}) {
+  const navigation = useNavigation();
+  return <Page onBack={isTab ? undefined : () => navigation.goBack()} showsMessages={useIsFocused()} {...page} />;
+}
+
+/** Shows one of the bar's screens. Today stays underneath, so the system's back button leads there. */
+export const openTab = (navigation, name) =>
+  navigation.dispatch(state => ({
+    type: 'RESET',
+    payload: {
+      routes: [
+        state.routes[0],
+        ...(name === 'Today' ? [] : [state.routes[1]?.name === name ? state.routes[1] : {name}]),
+      ],
+    },
+  }));

@@ -1,0 +1,29 @@
+import {Text as NativeText} from 'react-native';
+import {makeStyles} from './theme/theme';
+import {TEXT_SIZES} from './theme/tokens';
+
+const TONES = ['text', 'muted', 'accent', 'advice', 'error', 'onFill', 'page'];
+
+/** `size` is a name from TEXT_SIZES, and `tone` one from TONES. */
+export function Text({size = 'body', tone = 'text', bold, centered, style, ...rest}) {
+  const styles = useStyles();
+  return (
+    <NativeText
+      // The theme has applied the system's text size already.
+      allowFontScaling={false}
+      style={[styles[bold ? `${size}Bold` : size], styles[tone], centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = makeStyles(({font, colors}) => ({
+  ...Object.fromEntries(
+    Object.keys(TEXT_SIZES).flatMap(size => [
+      [size, font(size)],
+      [`${size}Bold`, font(size, true)],
+    ]),
+  ),
+  ...Object.fromEntries(TONES.map(tone => [tone, {color: colors[tone]}])),
+  centered: {textAlign: 'center'},
+}));

@@ -1,0 +1,46 @@
+import {useRef} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import {useFeedback} from './feedback';
+import {isRepeatedTouch} from './touchGuard';
+import {useWording} from './services';
+
+const STATEFUL_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/**
+ * What every control is pressed through. It ignores a repeated touch, unless it is `repeatable` as steppers and games
+ * are. If `onPress` returns a promise, presses wait for it, and its failure is shown as `failure` or "Not saved".
+ */
+export function Touch({onPress, repeatable, failure, role = 'button', style, disabled, ...rest}) {
+  const busy = useRef(false);
+  const feedback = useFeedback();
+  const {t} = useWording();
+
+  function press(event) {
+    if (!repeatable && isRepeatedTouch(event, busy)) return;
+    if (busy.current) return;
+    const work = onPress();
+    if (!work?.then) return;
+    busy.current = true;
+    work.then(null, () => feedback.fail(failure ?? t('common.notSaved'))).then(() => (busy.current = false));
+  }
+
+  // In a browser only buttons take the space bar by themselves.
+  function pressBySpace(event) {
+    if (event.key !== ' ' || disabled || event.repeat) return;
+    event.preventDefault();
+    press();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      onPress={press}
+      onKeyDown={STATEFUL_ROLES.includes(role) ? pressBySpace : undefined}
+      disabled={disabled}
+      style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pressed: {opacity: 0.6}, disabled: {opacity: 0.4}});

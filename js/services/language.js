@@ -1,0 +1,29 @@
+import {createInstance} from 'i18next';
+import {LANGUAGES} from '../codes/languages';
+import {createFormat} from '../utilities/format';
+
+const TRANSLATIONS = {en: () => import('../../json/en'), de: () => import('../../json/de')};
+const languageOf = locale => locale.split('-')[0];
+
+export function createLanguage({device, settings}) {
+  const i18n = createInstance();
+  // Screens show text as text, and the report escapes its own.
+  i18n.init({resources: {}, fallbackLng: false, initAsync: false, interpolation: {escapeValue: false}});
+  let wording;
+
+  /** Loads the chosen language, or else the device's. */
+  async function apply() {
+    const locales = device.locales();
+    const language = settings.get().language ?? locales.map(languageOf).find(code => code in LANGUAGES) ?? 'en';
+    if (language === wording?.language) return;
+    const {files} = await TRANSLATIONS[language]();
+    for (const file of files) i18n.addResourceBundle(language, 'translation', file, true);
+    const locale = locales.find(tag => languageOf(tag) === language) ?? language;
+    wording = {t: i18n.getFixedT(language), format: createFormat(locale), language};
+    await i18n.changeLanguage(language);
+  }
+  settings.subscribe(apply);
+
+  /** `wording()` gives `{t, format, language}`, once `apply` has finished. */
+  return {i18n, apply, wording: () => wording};
+}

@@ -1,0 +1,32 @@
+// The bundler takes each folder's index.js for phones and its index.web.js for the browser.
+import {biometrics} from './Biometrics';
+import {calendar} from './Calendar';
+import {camera} from './Camera';
+import {cloudFolder} from './CloudFolder';
+import {storage} from './Database';
+import {files} from './Files';
+import {healthStore} from './HealthStore';
+import {locales} from './Locale';
+import {pictures} from './Pictures';
+import {printer} from './Printer';
+import {randomBytes} from './Random';
+import {reminderScheduler} from './ReminderScheduler';
+import {settingsStore} from './SettingsStore';
+import {sharing} from './Sharing';
+
+export const device = {
+  biometrics,
+  calendar,
+  camera,
+  cloudFolder,
+  storage,
+  files,
+  healthStore,
+  locales,
+  pictures,
+  printer,
+  randomBytes,
+  reminderScheduler,
+  settingsStore,
+  sharing,
+};

@@ -1,0 +1,55 @@
+const path = require('node:path');
+const HtmlWebpackPlugin = require('html-webpack-plugin');
+const webpack = require('webpack');
+
+const root = path.join(__dirname, '..');
+const ICONS = '@react-native-vector-icons/material-design-icons';
+
+module.exports = (env, {mode}) => ({
+  name: `${env.demo ? 'demo' : 'app'}-${mode}`,
+  context: root,
+  entry: env.entry ?? (env.demo ? './demo/index.web.js' : './index.web.js'),
+  output: {
+    path: path.join(root, env.demo ? 'build/demo' : 'dist'),
+    filename: '[name].[contenthash:8].js',
+    assetModuleFilename: '[name].[contenthash:8][ext]',
+    clean: true,
+  },
+  cache: {type: 'filesystem', buildDependencies: {config: [__filename]}},
+  // The patches change files in node_modules without changing a version.
+  snapshot: {unmanagedPaths: [path.join(root, 'node_modules/@op-engineering')]},
+  devtool: mode === 'development' && 'cheap-module-source-map',
+  resolve: {
+    extensions: ['.web.js', '.js', '.json'],
+    alias: {
+      'react-native$': 'react-native-web',
+      [`${ICONS}$`]: `${ICONS}/static`,
+      // Paper tries these two icon packages before it settles for ours.
+      '@expo/vector-icons/MaterialCommunityIcons': false,
+      'react-native-vector-icons/MaterialCommunityIcons': false,
+    },
+  },
+  module: {
+    rules: [
+      {test: /\.m?js$/, resolve: {fullySpecified: false}},
+      {
+        test: /\.js$/,
+        exclude: /node_modules/,
+        loader: 'babel-loader',
+        options: {configFile: false, presets: [['@babel/preset-react', {runtime: 'automatic', development: false}]]},
+      },
+      // The app's own files only define things, so a module that nothing uses can be left out.
+      {include: path.join(root, 'js/controls'), sideEffects: false},
+      {test: /InteractionManager\.js$/, parser: {exportsPresence: false}},
+      {test: /MaterialDesignIcons\.(ttf|json)$/, loader: require.resolve('./usedIconsLoader')},
+      {test: /\.(ttf|png|svg|wasm)$/, type: 'asset/resource'},
+    ],
+  },
+  plugins: [
+    new HtmlWebpackPlugin({template: 'web/index.html'}),
+    new webpack.DefinePlugin({__DEV__: mode === 'development', global: 'globalThis'}),
+  ],
+  performance: false,
+  stats: 'errors-warnings',
+  devServer: {host: '127.0.0.1', port: process.env.PORT ?? 8080, static: false, hot: false},
+});
