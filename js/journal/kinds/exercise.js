@@ -1,14 +1,18 @@
+import {EXERCISE_CATEGORIES} from '../../codes/exerciseCategories';
 import {fileName, freeText, name, oneOf, optional, record, shortText} from '../fields';
 
 export const exercise = {
   list: 'exercises',
   schema: record({
     name,
-    category: oneOf(['physio', 'occupational', 'strength']),
+    category: oneOf(EXERCISE_CATEGORIES),
     instructions: freeText,
     photoPath: optional(fileName),
     machine: shortText,
   }),
   files: ({photoPath}) => (photoPath ? [photoPath] : []),
-  words: entry => [entry.name, entry.machine],
+  // Not its machine: that is only the default for a new session, and search finds each session by its own.
+  words: entry => [entry.name],
+  codes: ({category}) => [`exerciseCategory.${category}`],
+  summary: ({record: entry}) => ({title: entry.name, detail: entry.machine}),
 };

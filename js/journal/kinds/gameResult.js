@@ -1,25 +1,21 @@
-import * as z from 'zod';
-import {moment, oneOf, record} from '../fields';
+import {GAME_CODES} from '../../codes/games';
+import {joinFilled} from '../../utilities/text';
+import {moment, oneOf, record, wholeNumber} from '../fields';
 
 export const gameResult = {
   list: 'gameResults',
   schema: record({
-    gameCode: oneOf([
-      'cardPairs',
-      'numberSpan',
-      'targetTapping',
-      'stroopColours',
-      'wordFinding',
-      'categoryNaming',
-      'mentalRotation',
-      'pathRecall',
-    ]),
+    gameCode: oneOf(GAME_CODES),
     playedAt: moment,
-    score: z.int(),
-    durationSec: z.int().min(0),
+    score: wholeNumber(0, 1000000),
+    durationSec: wholeNumber(0, 86400),
   }),
   when: ({playedAt}) => playedAt,
   topic: ({gameCode}) => gameCode,
+  codes: ({gameCode}) => [`game.${gameCode}`],
   timeline: {type: 'games', icon: 'puzzle-outline'},
-  summary: (entry, {t}) => ({title: t('codes.kind.gameResult')}),
+  summary: ({record: {gameCode, score, playedAt}}, {t, format}) => ({
+    title: t(`codes.game.${gameCode}`),
+    detail: joinFilled([t('game.points', {count: score}), format.time(playedAt)]),
+  }),
 };

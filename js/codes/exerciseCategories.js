@@ -1,0 +1,3 @@
+export const EXERCISE_ICONS = {physio: 'human-handsup', occupational: 'hand-back-right-outline', strength: 'dumbbell'};
+
+export const EXERCISE_CATEGORIES = Object.keys(EXERCISE_ICONS);
