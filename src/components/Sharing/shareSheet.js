@@ -1,0 +1,15 @@
+import Share from 'react-native-share';
+import {TRANSIT_FOLDER} from '../Files/folders';
+
+/**
+ * Hands a file in the transit folder to the phone's share sheet. Resolves to false if the user closed the sheet.
+ * The file stays until the next launch, because the receiving app may read it later.
+ */
+export async function openShareSheet(name, mimeType) {
+  const {success} = await Share.open({
+    url: encodeURI(`file://${TRANSIT_FOLDER}/${name}`),
+    type: mimeType,
+    failOnCancel: false,
+  });
+  return success;
+}
