@@ -1,0 +1,22 @@
+import {KINDS, kindsWhere} from '../../js/journal/kinds';
+import {sampleJournal} from '../sample/index.mjs';
+
+const today = '2027-01-06';
+const recordsOf = sample => Object.values(sample).filter(Array.isArray).flat();
+
+test('the same seed gives the same journal, and another seed another', () => {
+  expect(sampleJournal({seed: 4, today})).toEqual(sampleJournal({seed: 4, today}));
+  expect(sampleJournal({seed: 5, today}).checkIns).not.toEqual(sampleJournal({seed: 4, today}).checkIns);
+});
+
+test.each(['en', 'de'])('every record is valid, and none was entered in the future (%s)', language => {
+  const sample = sampleJournal({today, years: 2, clock: '10:00', language});
+  for (const kind of kindsWhere(({list}) => list in sample)) {
+    expect(sample[KINDS[kind].list].filter(record => !KINDS[kind].schema.safeParse(record).success)).toEqual([]);
+  }
+  expect(recordsOf(sample).filter(({createdAt}) => Date.parse(createdAt) > Date.now())).toEqual([]);
+});
+
+test('a busy year has about 4,500 records', () => {
+  expect(Math.abs(recordsOf(sampleJournal({today, busy: true})).length - 4500)).toBeLessThan(200);
+});
