@@ -1,5 +1,8 @@
 import * as z from 'zod';
+import {joinFilled} from '../../utilities/text';
 import {flag, freeText, id, moment, optional, record, shortText} from '../fields';
+
+const question = z.object({id, text: freeText, answered: flag, order: z.int().default(0)});
 
 export const appointment = {
   list: 'appointments',
@@ -8,7 +11,10 @@ export const appointment = {
     startsAt: moment,
     type: shortText,
     location: shortText,
-    questions: z.array(z.object({id, text: freeText, answered: flag, order: z.int()})).default([]),
+    questions: z
+      .array(question)
+      .default([])
+      .transform(questions => [...questions].sort((one, other) => one.order - other.order)),
     outcome: freeText,
     calendarEventId: optional(z.string()),
   }),
@@ -16,5 +22,12 @@ export const appointment = {
   parent: {kinds: ['doctor'], field: 'doctorId', whenGone: {doctorId: null}},
   words: ({type, location, outcome, questions}) => [type, location, outcome, ...questions.map(({text}) => text)],
   timeline: {type: 'appointments', icon: 'calendar-clock'},
-  summary: ({record: entry}) => ({title: entry.type}),
+  summary({record: {type, startsAt, location, questions, outcome}, parent: doctor}, {t, format}) {
+    const count = questions.filter(({answered}) => !answered).length;
+    return {
+      title: type.trim() || t('codes.kind.appointment'),
+      detail: joinFilled([format.time(startsAt), doctor?.name, location]),
+      text: joinFilled([count > 0 && t('appointment.openQuestions', {count}), outcome], '\n'),
+    };
+  },
 };
