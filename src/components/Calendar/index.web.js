@@ -1,1 +1,5 @@
-export const calendar = {};
+export const calendar = {
+  request: async () => 'needsPhone',
+  isAllowed: async () => false,
+  addEvent: () => Promise.reject(new Error('A browser has no calendar.')),
+};

@@ -1,1 +1,5 @@
-export const healthStore = {};
+export const healthStore = {
+  daysOfHistory: 0,
+  request: async () => 'needsPhone',
+  read: () => Promise.reject(new Error('A browser has no health store.')),
+};
