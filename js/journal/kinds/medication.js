@@ -1,21 +1,78 @@
 import * as z from 'zod';
-import {clock, day, flag, name, oneOf, optional, record, shortText, wholeNumber} from '../fields';
+import {MEDICATION_FORMS} from '../../codes/medicationForms';
+import {unique} from '../../utilities/lists';
+import {joinFilled} from '../../utilities/text';
+import {LONGEST_INTERVAL} from '../doses/schedule';
+import {slotField} from '../doses/slots';
+import {datesInWords, dayOfComingPlan, formInWords, scheduleInWords} from '../doses/wording';
+import {clock, day, flag, id, name, oneOf, optional, record, shortText, wholeNumber} from '../fields';
+import {problem} from '../problems';
+
+export const SCHEDULE_TYPES = ['daily', 'weekdays', 'interval'];
+export const MOST_TIMES = 24;
+
+const sorted = items => unique(items).sort();
+
+const planFields = {
+  doseText: shortText,
+  scheduleType: oneOf(SCHEDULE_TYPES),
+  times: z
+    .array(clock)
+    .max(MOST_TIMES)
+    .refine(times => unique(times).length === times.length, problem('medication.problem.sameTime'))
+    .transform(sorted),
+  weekdays: z
+    .array(wholeNumber(1, 7))
+    .nullish()
+    .transform(weekdays => sorted(weekdays ?? [])),
+  intervalDays: optional(wholeNumber(1, LONGEST_INTERVAL)),
+  startDate: day,
+  endDate: optional(day),
+  active: z.boolean().default(true),
+};
+/** The fields that decide the doses. Their earlier values are kept in `earlierPlans`. */
+export const PLAN_FIELDS = Object.keys(planFields);
+
+const withItsDays = plan =>
+  plan
+    .refine(({scheduleType, weekdays}) => scheduleType !== 'weekdays' || weekdays.length > 0, {
+      path: ['weekdays'],
+      error: problem('medication.problem.noWeekday'),
+    })
+    .refine(({scheduleType, intervalDays}) => scheduleType !== 'interval' || intervalDays !== null, {
+      path: ['intervalDays'],
+      error: problem('problem.wholeNumber', {min: 1, max: LONGEST_INTERVAL}),
+    });
 
 export const medication = {
   list: 'medications',
-  schema: record({
-    name,
-    substance: shortText,
-    doseText: shortText,
-    form: shortText,
-    scheduleType: oneOf(['daily', 'weekdays', 'interval']),
-    times: z.array(clock),
-    weekdays: z.array(wholeNumber(1, 7)).default([]),
-    intervalDays: optional(wholeNumber(1, 366)),
-    startDate: day,
-    endDate: optional(day),
-    remindersOn: flag,
-    active: z.boolean().default(true),
+  schema: withItsDays(
+    record({
+      // Leaves room for the slot, which a dose's id adds to it.
+      id: id.max(180),
+      name,
+      substance: shortText,
+      form: shortText,
+      ...planFields,
+      remindersOn: flag,
+      earlierPlans: z.array(withItsDays(z.object({...planFields, through: slotField}))).default([]),
+    }),
+  ).refine(({startDate, endDate}) => endDate === null || endDate >= startDate, {
+    path: ['endDate'],
+    error: problem('medication.problem.endBeforeStart'),
   }),
   words: entry => [entry.name, entry.substance],
+  codes: ({form}) => (MEDICATION_FORMS.includes(form) ? [`medicationForm.${form}`] : []),
+  summary({record: entry}, wording) {
+    const changesOn = entry.active && dayOfComingPlan(entry);
+    return {
+      title: entry.name,
+      detail: joinFilled([entry.substance, entry.doseText, formInWords(entry.form, wording)]),
+      text: joinFilled([
+        scheduleInWords(entry, wording),
+        datesInWords(entry, wording),
+        changesOn && wording.t('medication.changesOn', {day: wording.format.day(changesOn)}),
+      ]),
+    };
+  },
 };

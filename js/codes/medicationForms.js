@@ -1,0 +1,2 @@
+/** Any other `form` of a medication is the user's own words. */
+export const MEDICATION_FORMS = ['tablet', 'capsule', 'injection', 'infusion', 'drops', 'spray'];

@@ -1,0 +1,49 @@
+// Brings the phone's notifications in line with the journal.
+import {planReminders, wantsReminders} from '../journal/doses/reminderPlan';
+import {reminderText} from '../journal/doses/reminderText';
+import {isActedOn} from '../journal/doses/status';
+import {indexedBy, unique} from '../utilities/lists';
+
+const idsOf = items => items.map(item => item.id);
+const isSame = (one, other) => ['scheduledAt', 'title', 'body'].every(field => one[field] === other?.[field]);
+
+/** A reminder that stayed on show after its dose was recorded could lead to a second dose. */
+async function withdrawAnswered(journal, scheduler, medications) {
+  const delivered = await scheduler.delivered();
+  const answered = idsOf((await journal.getMany('doseEvent', idsOf(delivered))).filter(isActedOn));
+  const reminded = idsOf(medications.filter(wantsReminders));
+  const isOver = ({id, medicationId}) => answered.includes(id) || !reminded.includes(medicationId);
+  await scheduler.withdraw(idsOf(delivered.filter(isOver)));
+}
+
+/** Sets only what differs, or with `anew` everything, since the system may have lost alarms that it still lists. */
+export async function setReminders({journal, scheduler, wording, fullNames, anew}) {
+  const {t} = wording;
+  const medications = await journal.list('medication');
+  const {doses, noticeAt} = await planReminders(journal, medications, scheduler.limits);
+  const wanted = doses.map(dose => {
+    const {id, medicationId, slot, scheduledAt} = dose;
+    return {id, medicationId, slot, scheduledAt, ...reminderText(dose, {medications, fullNames}, wording)};
+  });
+  const noticeText = {title: t('reminder.noticeTitle'), body: t('reminder.noticeBody')};
+
+  const pending = await scheduler.pending();
+  const pendingById = indexedBy(pending, reminder => reminder.id);
+  const notice = pending.find(reminder => !reminder.medicationId);
+  const keptIds = new Set([...idsOf(wanted), noticeAt && notice?.id]);
+  const unwanted = pending.filter(reminder => !keptIds.has(reminder.id));
+  const reminded = idsOf(medications.filter(wantsReminders));
+  for (const medicationId of unique(unwanted.map(reminder => reminder.medicationId))) {
+    if (medicationId && !reminded.includes(medicationId)) await scheduler.cancel(medicationId);
+  }
+  await scheduler.withdraw(idsOf(unwanted));
+  await withdrawAnswered(journal, scheduler, medications);
+
+  const toSet = wanted.filter(reminder => anew || !isSame(reminder, pendingById.get(reminder.id)));
+  const setsNotice = noticeAt && (anew || !isSame({scheduledAt: noticeAt, ...noticeText}, notice));
+  if (toSet.length === 0 && !setsNotice) return;
+  await scheduler.prepare({taken: t('codes.doseStatus.taken'), channel: t('reminder.channel')});
+  // The notice comes first: if the app is closed halfway, it is what brings the user back.
+  if (setsNotice) await scheduler.scheduleNotice(noticeAt, noticeText);
+  for (const reminder of toSet) if ((await scheduler.schedule(reminder)) === 'denied') return;
+}
