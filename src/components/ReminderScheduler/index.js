@@ -25,7 +25,7 @@ function notificationOf({id, title, body}, {android, ios} = {}) {
     id,
     title: literal(title),
     body: literal(body),
-    android: {channelId: CHANNEL, pressAction: {id: 'default'}, ...android},
+    android: {channelId: CHANNEL, smallIcon: 'ic_notification', pressAction: {id: 'default'}, ...android},
     ios: {sound: 'default', ...ios},
   };
 }
