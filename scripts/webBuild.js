@@ -22,11 +22,13 @@ async function serve(folder) {
   return `http://127.0.0.1:${server.address().port}/`;
 }
 
-/** The browser that CHROMIUM_PATH names, or one on the PATH. */
-const findChromium = () =>
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap(name => process.env.PATH.split(path.delimiter).map(folder => path.join(folder, name)))
+const findOnPath = name =>
+  process.env.PATH.split(path.delimiter)
+    .map(folder => path.join(folder, name))
     .find(file => fs.existsSync(file));
 
-module.exports = {build, serve, findChromium};
+/** The browser that CHROMIUM_PATH names, or one on the PATH. */
+const findChromium = () =>
+  process.env.CHROMIUM_PATH ?? ['chromium', 'chromium-browser', 'google-chrome'].map(findOnPath).find(Boolean);
+
+module.exports = {build, serve, findChromium, findOnPath};

@@ -1,1 +1,4 @@
-export const historyScreens = {History: {load: () => import('./HistoryScreen')}};
+export const historyScreens = {
+  History: {load: () => import('./HistoryScreen')},
+  RegionHistory: {load: () => import('./RegionHistoryScreen')},
+};

@@ -1,1 +1,4 @@
-export const symptomScreens = {};
+export const symptomScreens = {
+  SymptomEditor: {load: () => import('./SymptomEditorScreen'), hidesBar: true, nearToday: true},
+  SymptomUpdateEditor: {load: () => import('./SymptomUpdateEditorScreen'), hidesBar: true},
+};

@@ -45,10 +45,10 @@ export function Card({icon, picture, title, detail, text, extra, onPress, childr
   );
 }
 
-/** A record as its kind's description sums it up. */
-export function RecordCard({kind, record, parent, all, ...card}) {
+/** A record as its kind's description sums it up. `dated` is for a card with no day's heading above it. */
+export function RecordCard({kind, record, parent, all, dated, ...card}) {
   const {summary, timeline} = KINDS[kind];
-  return <Card icon={timeline?.icon} {...summary({record, parent, all}, useWording())} {...card} />;
+  return <Card icon={timeline?.icon} {...summary({record, parent, all, dated}, useWording())} {...card} />;
 }
 
 const useStyles = makeStyles(({colors, radius, size, space}) => ({

@@ -13,7 +13,7 @@ export function useRemove() {
   const {t} = wording;
 
   return async (kind, record, parent) => {
-    const {title, detail} = KINDS[kind].summary?.({record, parent}, wording) ?? {};
+    const {title, detail} = KINDS[kind].summary?.({record, parent, dated: true}, wording) ?? {};
     const goingToo = childKindsOf(kind).filter(childKind => !KINDS[childKind].parent.whenGone);
     const counts = await Promise.all(goingToo.map(childKind => journal.count(childKind, {parentId: record.id})));
     const alsoLines = goingToo.map(

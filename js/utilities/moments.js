@@ -31,5 +31,8 @@ export function momentAt(day, clock) {
 }
 
 export const addMinutes = (moment, minutes) => momentOf(instantOf(moment) + minutes * MINUTE_MS);
-export const minutesBetween = (start, end) => Math.round((instantOf(end) - instantOf(start)) / MINUTE_MS);
-export const isInFuture = moment => instantOf(moment) > Date.now();
+
+// Seconds are never shown, so they count for nothing here: 10:00:50 to 10:05:10 is 5 minutes.
+const minuteOf = moment => Math.floor(instantOf(moment) / MINUTE_MS);
+export const minutesBetween = (start, end) => minuteOf(end) - minuteOf(start);
+export const isInFuture = moment => minutesBetween(now(), moment) > 0;

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {makeStyles, RecordCard, Text, useFeedback, useRemove, useWording} from '../../controls';
 import {KINDS} from '../../journal/kinds';
+import {SymptomCard} from '../../Symptom/SymptomCard';
 import {DESTINATIONS} from '../destinations';
 import {Swipeable} from './Swipeable';
 
@@ -13,8 +14,9 @@ export const TimelineRow = memo(function TimelineRow({entry, heading}) {
   const feedback = useFeedback();
   const remove = useRemove();
   const {kind, record, parent, all} = entry;
+  const EntryCard = KINDS[kind].timeline.type === 'symptoms' ? SymptomCard : RecordCard;
   const card = (
-    <RecordCard
+    <EntryCard
       kind={kind}
       record={record}
       parent={parent}

@@ -1,13 +1,12 @@
 // A type of field: the control that edits it, and how a stored value becomes what is typed, and back.
 // `fromTyped` gives `{value}` or `{problem}`. Ranges and limits are left to the kind's schema.
-import {clock, day} from '../../journal/fields';
 import {problem} from '../../journal/problems';
-import {clockOf, dayOf, momentAt} from '../../utilities/moments';
 import {parseNumber, typedNumber} from '../../utilities/numbers';
 import {DayInput, MomentInput} from '../inputs/CalendarInputs';
 import {TextBox} from '../inputs/TextBox';
 import {ChoiceTiles} from '../TileGrid';
 import {Toggle} from '../Toggle';
+import {readMoment, typedMoment} from './typedMoment';
 
 const asItIs = empty => ({toTyped: value => value ?? empty, fromTyped: value => ({value})});
 
@@ -17,17 +16,6 @@ function readNumber(typed, {language}) {
   const [whole, rest] = typed.trim().split(/[.,]/);
   const decimal = typedNumber(Number(`${whole}.${rest}`), language);
   return {problem: problem(`problem.${fault}`, fault === 'ambiguous' ? {whole: whole + rest, decimal} : {})};
-}
-
-export const typedMoment = moment => ({day: moment ? dayOf(moment) : '', clock: moment ? clockOf(moment) : '', moment});
-
-export function readMoment(typed) {
-  if (!day.safeParse(typed.day).success || !clock.safeParse(typed.clock).success) {
-    return {problem: problem('problem.dayAndTime')};
-  }
-  // Left as it was, a moment keeps its seconds and the offset of the place where it was recorded.
-  const isUntouched = typed.moment?.startsWith(`${typed.day}T${typed.clock}`);
-  return {value: isUntouched ? typed.moment : momentAt(typed.day, typed.clock)};
 }
 
 const numberText = (value, {language}) => typedNumber(value, language);

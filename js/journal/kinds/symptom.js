@@ -42,7 +42,7 @@ export const symptom = {
   }).transform(withEnd),
   when: ({startedAt}) => startedAt,
   lastDay: ({endedAt}) => (endedAt ? dayOf(endedAt) : OPEN_END),
-  topic: ({type, regions}) => `${isListedType(type) ? type : OWN_TOPICS + fold(type)} ${regions}`,
+  topic: ({type, regions}) => `${isListedType(type) ? type : OWN_TOPICS + fold(type)}\n${regions}`,
   words: ({type, note}) => [!isListedType(type) && type, note],
   codes: entry => [
     ...(isListedType(entry.type) ? [`symptomType.${entry.type}`] : []),
@@ -50,12 +50,12 @@ export const symptom = {
     ...entry.circumstances.map(code => `circumstance.${code}`),
   ],
   timeline: {type: 'symptoms'},
-  summary: ({record: entry}, wording) => ({
+  summary: ({record: entry, dated}, wording) => ({
     title: typeInWords(entry.type, wording),
     detail: joinFilled([
       regionsInWords(entry.regions, wording),
       intensityInWords(entry.intensity, wording),
-      spanInWords(entry, wording, dayOf(entry.startedAt)),
+      spanInWords(entry, wording, dated ? null : dayOf(entry.startedAt)),
       ...entry.circumstances.map(code => wording.t(`codes.circumstance.${code}`)),
     ]),
     text: entry.note,

@@ -1,0 +1,3 @@
+import {Text} from '../../controls';
+
+export const Observation = ({children}) => <Text testID="history.observation">{children}</Text>;

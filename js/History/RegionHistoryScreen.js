@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {Board, Button, EmptyState, Screen, useJournal, useWording} from '../controls';
+import {ratingsInWords} from '../journal/observations/symptoms';
+import {affectedDaysByRegion} from '../journal/symptoms/affectedDays';
+import {observationsIn, readCourses, spansOf} from '../journal/symptoms/courses';
+import {IntensityChart} from '../Symptom/IntensityChart';
+import {SymptomCard} from '../Symptom/SymptomCard';
+import {dayCount} from '../utilities/days';
+import {capitalized} from '../utilities/text';
+import {Observation} from './Partials/Observation';
+
+const ENTRIES_A_PAGE = 15;
+
+export function RegionHistoryScreen({route, navigation}) {
+  const wording = useWording();
+  const {t, format} = wording;
+  const {region, range} = route.params;
+  const [shown, setShown] = useState(ENTRIES_A_PAGE);
+  const isHere = ({regions}) => regions.includes(region);
+  const courses = useJournal(['regionCourses', region, range], async journal =>
+    (await readCourses(journal, range)).filter(course =>
+      spansOf(course, range).some(({observation}) => isHere(observation)),
+    ),
+  );
+  const title = capitalized(t(`codes.region.${region}`));
+  if (!courses) return <Screen title={title} />;
+  if (courses.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon="human" title={t('history.nothingHere')} text={format.days(range)} />
+      </Screen>
+    );
+  }
+
+  const rated = observationsIn(courses, range).filter(isHere);
+  return (
+    <Screen title={title}>
+      <Board title={t('history.intensity')}>
+        <Observation>
+          {t('history.regionDays', {affected: affectedDaysByRegion(courses, range)[region], days: dayCount(range)})}
+        </Observation>
+        {rated.length > 0 && (
+          <>
+            <Observation>{ratingsInWords(rated, wording)}</Observation>
+            <IntensityChart
+              observations={rated}
+              range={range}
+              joined={courses.length === 1}
+              testID="history.regionChart"
+            />
+          </>
+        )}
+      </Board>
+      <Board title={t('history.entries')}>
+        {courses
+          .slice(-shown)
+          .reverse()
+          .map(({symptom}) => (
+            <SymptomCard
+              key={symptom.id}
+              kind="symptom"
+              record={symptom}
+              dated
+              onPress={() => navigation.navigate('SymptomEditor', {id: symptom.id, returns: true})}
+              testID="history.entry"
+            />
+          ))}
+        {shown < courses.length && (
+          <Button look="secondary" label={t('common.showEarlier')} onPress={() => setShown(shown + ENTRIES_A_PAGE)} />
+        )}
+      </Board>
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {Board, Button, Card, Row, useToday, useWording} from '../controls';
+import {intensityInWords, regionsInWords, typeInWords} from '../journal/symptoms/wording';
+import {now} from '../utilities/moments';
+import {capitalized, joinFilled} from '../utilities/text';
+import {BodyThumbnail} from './BodyFigure';
+import {AdviceLine} from './DoctorAdvice';
+import {EndedSheet} from './Partials/EndedSheet';
+import {RatingSheet, useQuickSave} from './Partials/RatingSheet';
+
+// The day's doses come after these, and must not be buried.
+const SHOWN_AT_FIRST = 2;
+
+function OngoingCard({course}) {
+  const wording = useWording();
+  const {t, format} = wording;
+  const navigation = useNavigation();
+  const save = useQuickSave();
+  const today = useToday();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+
+  const {symptom, last, isNewOrWorse} = course;
+  const name = typeInWords(symptom.type, wording);
+  const places = capitalized(regionsInWords(last.regions, wording));
+  const since = t('symptom.since', {start: format.momentSeenFrom(symptom.startedAt, today)});
+  const rated = t('symptom.lastRating', {
+    rating: intensityInWords(last.intensity, wording),
+    at: format.momentSeenFrom(last.at, today),
+  });
+  const updateNow = () => ({symptomId: symptom.id, at: now(), regions: last.regions});
+  const action = (code, onPress) => (
+    <Button
+      compact
+      look="secondary"
+      label={t(`symptom.${code}`)}
+      aria-label={`${t(`symptom.${code}`)}: ${name}`}
+      onPress={onPress}
+      testID={`ongoing.${code}`}
+    />
+  );
+  function changePlaces(markedWorse) {
+    close();
+    navigation.navigate('SymptomUpdateEditor', {symptomId: symptom.id, isNewOrWorse: markedWorse});
+  }
+
+  return (
+    <Card
+      picture={<BodyThumbnail regions={last.regions} />}
+      title={name}
+      detail={joinFilled([places, since], '\n')}
+      text={rated}
+      extra={isNewOrWorse && <AdviceLine />}
+      onPress={() => navigation.navigate('SymptomEditor', {id: symptom.id, returns: true})}
+      testID="ongoing.card">
+      <Row wrap>
+        {action('same', () => save('symptomUpdate', {...updateNow(), intensity: last.intensity}, name))}
+        {action('changed', () => setSheet('changed'))}
+        {action('ended', () => setSheet('ended'))}
+      </Row>
+      {sheet === 'changed' && (
+        <RatingSheet
+          title={name}
+          detail={joinFilled([places, rated], '\n')}
+          kind="symptomUpdate"
+          valuesNow={updateNow}
+          footer={markedWorse => (
+            <Button
+              look="secondary"
+              icon="human"
+              label={t('symptom.changePlaces')}
+              onPress={() => changePlaces(markedWorse)}
+              testID="quick.places"
+            />
+          )}
+          onClose={close}
+        />
+      )}
+      {sheet === 'ended' && <EndedSheet course={course} onClose={close} />}
+    </Card>
+  );
+}
+
+export function OngoingBoard({courses}) {
+  const {t} = useWording();
+  const [showsAll, setShowsAll] = useState(false);
+  if (courses.length === 0) return null;
+  const hidden = courses.length - SHOWN_AT_FIRST;
+  return (
+    <Board title={t('symptom.ongoingTitle')}>
+      {courses.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(course => (
+        <OngoingCard key={course.symptom.id} course={course} />
+      ))}
+      {hidden > 0 && (
+        <Button
+          compact
+          look="secondary"
+          label={showsAll ? t('symptom.showFewer') : t('symptom.showMore', {count: hidden})}
+          aria-expanded={showsAll}
+          onPress={() => setShowsAll(!showsAll)}
+          testID="ongoing.showAll"
+        />
+      )}
+    </Board>
+  );
+}

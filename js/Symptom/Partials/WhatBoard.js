@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {COMMON_SYMPTOM_TYPES, FURTHER_SYMPTOM_TYPES, isListedType} from '../../codes/symptomTypes';
+import {Board, Labelled, Problem, TextBox, Tile, TileGrid, useWording} from '../../controls';
+import {useFormValue} from '../../controls/form';
+import {typeInWords} from '../../journal/symptoms/wording';
+import {unique} from '../../utilities/lists';
+
+/** The form's `type` is a tile's value, or `{typed}` for the user's own words. */
+export function WhatBoard({ownTypes}) {
+  const wording = useWording();
+  const {t} = wording;
+  const {value, onChange, problem} = useFormValue('type');
+  const [showsFurther, setShowsFurther] = useState(FURTHER_SYMPTOM_TYPES.includes(value));
+  const [firstType] = useState(value);
+  const isTyping = value?.typed !== undefined;
+  const ownTiles = unique([
+    ...ownTypes,
+    ...(typeof firstType === 'string' && !isListedType(firstType) ? [firstType] : []),
+  ]);
+
+  const tile = type => (
+    <Tile
+      key={type}
+      label={typeInWords(type, wording)}
+      selected={value === type}
+      onPress={() => onChange(type)}
+      testID={`symptom.type.${isListedType(type) ? type : 'earlier'}`}
+    />
+  );
+  return (
+    <Board title={t('symptom.what')}>
+      <TileGrid>
+        {COMMON_SYMPTOM_TYPES.map(tile)}
+        <Tile
+          label={t('symptom.moreTypes')}
+          icon={showsFurther ? 'chevron-up' : 'chevron-down'}
+          aria-expanded={showsFurther}
+          onPress={() => setShowsFurther(!showsFurther)}
+          testID="symptom.type.more"
+        />
+        {showsFurther && FURTHER_SYMPTOM_TYPES.map(tile)}
+        {ownTiles.map(tile)}
+        <Tile
+          label={t('symptom.ownWords')}
+          icon="pencil-outline"
+          selected={isTyping}
+          onPress={() => isTyping || onChange({typed: ''})}
+          testID="symptom.type.own"
+        />
+      </TileGrid>
+      {isTyping && (
+        <Labelled label={t('symptom.ownWordsLabel')}>
+          <TextBox
+            label={t('symptom.ownWordsLabel')}
+            value={value.typed}
+            onChange={typed => onChange({typed})}
+            invalid={Boolean(problem)}
+            autoFocus={value.typed === ''}
+            testID="symptom.type.input"
+          />
+        </Labelled>
+      )}
+      <Problem problem={problem} testID="symptom.type.problem" />
+    </Board>
+  );
+}
