@@ -1,3 +1,4 @@
+import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, View} from 'react-native';
 import {MenuProvider} from 'react-native-popup-menu';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import {
   useWording,
 } from '../controls';
 import {LockGate} from '../Lock/LockGate';
+import {LockScreen} from '../Lock/LockScreen';
 import {deferred} from './deferredScreens';
 import {Navigator} from './Navigator';
 import {usePresence} from './usePresence';
@@ -22,6 +24,8 @@ import {useStart} from './useStart';
 
 const FirstLaunch = deferred(() => import('./FirstLaunch'), 'FirstLaunch');
 const RecoveryScreen = deferred(() => import('../Backup/RecoveryScreen'), 'RecoveryScreen');
+const ErasingScreen = deferred(() => import('../Backup/ErasingScreen'), 'ErasingScreen');
+const LockedCard = deferred(() => import('./LockedCard'), 'LockedCard');
 
 /** `banner` is a line of text above every screen, by which the demo marks itself. */
 export function App({services, banner}) {
@@ -34,7 +38,8 @@ export function App({services, banner}) {
           <ServicesProvider services={services}>
             <FeedbackProvider>
               <Frame banner={banner}>
-                <LockGate>
+                {!start.error && <Presence />}
+                <LockGate lockScreen={<Locked isStarted={!start.error} />}>
                   <Overlays>
                     {start.error ? <RecoveryScreen error={start.error} onRetry={start.retry} /> : <Journal />}
                   </Overlays>
@@ -75,9 +80,25 @@ function Overlays({children}) {
   );
 }
 
-function Journal() {
+// Outside the lock: reminders are topped up on every opening, unlocked or not.
+function Presence() {
   usePresence();
-  return useSettings().welcomed ? <Navigator /> : <FirstLaunch />;
+  return null;
+}
+
+function Locked({isStarted}) {
+  const {erasing} = useSettings();
+  return (
+    <LockScreen>
+      <ErrorBoundary fallback={null}>{isStarted && !erasing && <LockedCard />}</ErrorBoundary>
+    </LockScreen>
+  );
+}
+
+function Journal() {
+  const {erasing, welcomed} = useSettings();
+  if (erasing) return <ErasingScreen />;
+  return welcomed ? <Navigator /> : <FirstLaunch />;
 }
 
 const useStyles = makeStyles(({colors}) => ({

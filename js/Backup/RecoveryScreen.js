@@ -1,6 +1,70 @@
-import {Button, Page, useWording} from '../controls';
+import {useState} from 'react';
+import {Banner, Board, Button, Page, Text, useAsk, useServices, useWording} from '../controls';
+import {RestoreButton} from './RestoreButton';
 
-export function RecoveryScreen({onRetry}) {
+function NewJournalBoard({onDone}) {
   const {t} = useWording();
-  return <Page title={t('common.screenFailed')} footer={<Button label={t('common.retry')} onPress={onRetry} />} />;
+  const {device, journal} = useServices();
+  const ask = useAsk();
+  const setAside = () => journal.whileClosed(() => device.storage.setAside());
+
+  async function startEmpty() {
+    const answers = [{value: 'startEmpty', label: t('recovery.startEmpty'), look: 'danger'}];
+    if (!(await ask({title: t('recovery.startEmptyTitle'), text: t('recovery.startEmptyText'), answers}))) return;
+    await setAside();
+    await onDone();
+  }
+
+  return (
+    <Board title={t('recovery.otherWays')}>
+      <Text>{t('recovery.restoreText')}</Text>
+      <RestoreButton beforeWrite={setAside} onDone={onDone} />
+      <Button look="secondary" label={t('recovery.startEmpty')} onPress={startEmpty} testID="recovery.startEmpty" />
+    </Board>
+  );
+}
+
+function NewSettingsBoard({onDone}) {
+  const {t} = useWording();
+  const {settings} = useServices();
+  return (
+    <Board title={t('recovery.otherWays')}>
+      <Text>{t('recovery.resetText')}</Text>
+      <Button
+        look="secondary"
+        label={t('recovery.reset')}
+        onPress={() => settings.reset().then(onDone)}
+        testID="recovery.reset"
+      />
+    </Board>
+  );
+}
+
+// By the error's code: what else helps, if trying again does not.
+const WAYS_OUT = {
+  unreadable: NewJournalBoard,
+  newerVersion: NewJournalBoard,
+  settingsUnreadable: NewSettingsBoard,
+  openElsewhere: null,
+  eraseUnfinished: null,
+};
+
+/** Shown in place of the app when it cannot start. Nothing is changed until the user chooses it. */
+export function RecoveryScreen({error, onRetry}) {
+  const {t} = useWording();
+  const [firstError] = useState(error);
+  const cause = error.code in WAYS_OUT ? error.code : 'unreadable';
+  const WayOut = WAYS_OUT[cause];
+  return (
+    <Page
+      title={t('common.appName')}
+      footer={<Button icon="refresh" label={t('common.retry')} onPress={onRetry} testID="recovery.retry" />}
+      testID="recovery.screen">
+      <Board title={t(`recovery.${cause}.title`)}>
+        <Text testID="recovery.cause">{t(`recovery.${cause}.text`)}</Text>
+        {error !== firstError && <Banner tone="advice" text={t('recovery.stillFailing')} testID="recovery.again" />}
+      </Board>
+      {WayOut && <WayOut onDone={onRetry} />}
+    </Page>
+  );
 }

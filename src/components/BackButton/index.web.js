@@ -1,0 +1,2 @@
+// A browser's back button leaves the app by itself.
+export const useBackLeavesApp = () => {};
