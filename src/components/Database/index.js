@@ -1,19 +1,16 @@
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {isSQLCipher, openAsync} from '@op-engineering/op-sqlite';
 import {FileSystem} from 'react-native-file-access';
+import {ensureFolder, namesIn, removePath} from '../Files/disk';
 import {JOURNAL_FOLDER} from '../Files/folders';
 import {randomBytes} from '../Random';
 import {createKey, readKey, removeKeys} from './keys';
 
 // Inside the journal's folder, which is what the system's backups leave out.
-const ASIDE = 'aside';
-
-const newName = () => bytesToHex(randomBytes(8));
-const isDatabase = name => name.endsWith('.sqlite');
-const listJournal = async () => ((await FileSystem.exists(JOURNAL_FOLDER)) ? FileSystem.ls(JOURNAL_FOLDER) : []);
+const ASIDE_FOLDER = `${JOURNAL_FOLDER}/aside`;
 
 async function nameNewDatabase() {
-  const name = `${newName()}.sqlite`;
+  const name = `${bytesToHex(randomBytes(8))}.sqlite`;
   await createKey(name);
   return name;
 }
@@ -22,7 +19,7 @@ export const storage = {
   async open() {
     // A build without SQLCipher would ignore the key and write plain text.
     if (!isSQLCipher()) throw new Error('op-sqlite was built without SQLCipher');
-    const name = (await listJournal()).find(isDatabase) ?? (await nameNewDatabase());
+    const name = (await namesIn(JOURNAL_FOLDER)).find(file => file.endsWith('.sqlite')) ?? (await nameNewDatabase());
     // x'…' marks a raw key, which opens at once. A passphrase would be stretched on every launch.
     const database = await openAsync({name, location: JOURNAL_FOLDER, encryptionKey: `x'${await readKey(name)}'`});
     return {
@@ -31,22 +28,17 @@ export const storage = {
     };
   },
 
-  /** Keeps the database, its key and the pictures out of the way. The next `open` starts an empty journal. */
+  /** Moves the database out of the way, and leaves its key and the pictures. The next `open` starts an empty one. */
   async setAside() {
-    const names = (await listJournal()).filter(name => name !== ASIDE);
-    const folder = `${JOURNAL_FOLDER}/${ASIDE}/${newName()}`;
-    await FileSystem.mkdir(folder);
-    // If this is cut short, no new database may meet the old pictures, which it would sweep away,
-    // and the old one must not open without its rollback file, whose name sorts after its own.
-    const ofDatabase = names.filter(name => name.includes('.sqlite')).sort();
-    for (const name of [...names.filter(other => !ofDatabase.includes(other)), ...ofDatabase]) {
-      await FileSystem.mv(`${JOURNAL_FOLDER}/${name}`, `${folder}/${name}`);
-    }
+    const names = (await namesIn(JOURNAL_FOLDER)).filter(name => name.includes('.sqlite'));
+    await ensureFolder(ASIDE_FOLDER);
+    // The database sorts before its rollback file, without which it must never be found.
+    for (const name of names.sort()) await FileSystem.mv(`${JOURNAL_FOLDER}/${name}`, `${ASIDE_FOLDER}/${name}`);
   },
 
   /** Removes the database, all that was set aside, and their keys. The folder stays: it bears the backup exclusion. */
   async erase() {
-    for (const name of await listJournal()) await FileSystem.unlink(`${JOURNAL_FOLDER}/${name}`);
+    for (const name of await namesIn(JOURNAL_FOLDER)) await removePath(`${JOURNAL_FOLDER}/${name}`);
     await removeKeys();
   },
 };

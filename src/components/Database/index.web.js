@@ -1,5 +1,3 @@
-import {files} from '../Files';
-
 const ASIDE = 'aside';
 
 const waiting = new Map();
@@ -31,12 +29,6 @@ const run = (command, ...values) =>
 
 const asideFolder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(ASIDE, {create: true});
 
-async function writeInto(folder, name, bytes) {
-  const file = await (await folder.getFileHandle(name, {create: true})).createWritable();
-  await file.write(bytes);
-  await file.close();
-}
-
 export const storage = {
   async open() {
     await run('open');
@@ -48,19 +40,22 @@ export const storage = {
     };
   },
 
-  /** Keeps a copy of the database and the pictures. The next `open` starts an empty journal. */
+  /** Copies the database out of the way, and leaves the pictures. The next `open` starts an empty one. */
   async setAside() {
-    const folder = await (await asideFolder()).getDirectoryHandle(String(Date.now()), {create: true});
-    for (const [name, bytes] of await run('readFiles')) await writeInto(folder, name, bytes);
-    const pictures = await folder.getDirectoryHandle('files', {create: true});
-    for (const name of await files.list()) await writeInto(pictures, name, await files.read(name));
+    const folder = await asideFolder();
+    const stamp = Date.now();
+    for (const [name, bytes] of await run('readFiles')) {
+      const copy = await (await folder.getFileHandle(`${stamp}-${name}`, {create: true})).createWritable();
+      await copy.write(bytes);
+      await copy.close();
+    }
     await run('wipeFiles');
   },
 
   /** Removes the database and all that was set aside. */
   async erase() {
     await run('wipeFiles');
-    const folder = await asideFolder();
-    for (const name of await Array.fromAsync(folder.keys())) await folder.removeEntry(name, {recursive: true});
+    const {name} = await asideFolder();
+    await (await navigator.storage.getDirectory()).removeEntry(name, {recursive: true});
   },
 };
