@@ -8,7 +8,8 @@ export function LockToggle() {
   const {t} = useWording();
   const {lock} = useServices();
   const [outcome, setOutcome] = useState(null);
-  const change = async on => setOutcome(!lock.isAvailable ? 'unavailable' : await (on ? lock.turnOn() : lock.turnOff()));
+  const change = async on =>
+    setOutcome(!lock.isAvailable ? 'unavailable' : await (on ? lock.turnOn() : lock.turnOff()));
   return (
     <>
       <Toggle
