@@ -1,1 +1,4 @@
-export const appointmentScreens = {};
+export const appointmentScreens = {
+  Appointments: {load: () => import('./AppointmentsScreen')},
+  AppointmentEditor: {load: () => import('./AppointmentEditorScreen'), hidesBar: true},
+};

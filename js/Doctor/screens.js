@@ -1,1 +1,4 @@
-export const doctorScreens = {};
+export const doctorScreens = {
+  Doctors: {load: () => import('./DoctorsScreen')},
+  DoctorEditor: {load: () => import('./DoctorEditorScreen'), hidesBar: true},
+};

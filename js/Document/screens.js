@@ -1,1 +1,4 @@
-export const documentScreens = {};
+export const documentScreens = {
+  Documents: {load: () => import('./DocumentsScreen')},
+  DocumentEditor: {load: () => import('./DocumentEditorScreen'), hidesBar: true},
+};

@@ -1,1 +1,4 @@
-export const resultScreens = {};
+export const resultScreens = {
+  Results: {load: () => import('./ResultsScreen')},
+  ResultEditor: {load: () => import('./ResultEditorScreen'), hidesBar: true},
+};

@@ -1,1 +1,2 @@
-export const camera = {};
+/** In a browser pictures come from the file chooser. */
+export const camera = {isAvailable: false};

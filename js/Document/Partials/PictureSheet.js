@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {Button, IconButton, makeStyles, Row, Sheet, useTheme, useWording} from '../../controls';
+import {StoredPicture} from '../StoredPicture';
+import {PictureNotice} from './PictureNotice';
+
+const SHARE_OF_WINDOW = 0.5;
+const MOST_ZOOM = 4;
+
+/** The whole picture at first, and then wider than the sheet with each step. */
+function ZoomedPicture({name, label, zoom}) {
+  const styles = useStyles();
+  const {boardWidth} = useTheme();
+  const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+  const picture = {name, label, testID: 'picture.shown'};
+  return (
+    <View style={[styles.window, {height}]}>
+      {zoom === 1 ? (
+        <StoredPicture {...picture} size="100%" />
+      ) : (
+        <ScrollView nestedScrollEnabled tabIndex={0}>
+          <ScrollView horizontal tabIndex={0}>
+            <View style={{width: boardWidth * zoom}}>
+              <StoredPicture {...picture} />
+            </View>
+          </ScrollView>
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+/** Shows one picture. `onTurn(step)` is given if there are others; `actions` are its buttons. */
+export function PictureSheet({name, title, notice, onTurn, actions, onClose}) {
+  const styles = useStyles();
+  const {t} = useWording();
+  const [zoom, setZoom] = useState(1);
+  const control = (code, icon, onPress, disabled) => (
+    <IconButton
+      icon={icon}
+      label={t(`picture.${code}`)}
+      onPress={onPress}
+      disabled={disabled}
+      testID={`picture.${code}`}
+    />
+  );
+  return (
+    <Sheet title={title} onClose={onClose} testID="picture.sheet">
+      <ZoomedPicture key={name} name={name} label={title} zoom={zoom} />
+      <Row style={styles.controls}>
+        {onTurn && control('previous', 'chevron-left', () => onTurn(-1))}
+        {control('smaller', 'magnify-minus-outline', () => setZoom(zoom - 1), zoom === 1)}
+        {control('larger', 'magnify-plus-outline', () => setZoom(zoom + 1), zoom === MOST_ZOOM)}
+        {onTurn && control('next', 'chevron-right', () => onTurn(1))}
+      </Row>
+      <PictureNotice notice={notice} />
+      <Row wrap>
+        {actions.map(({code, ...button}) => (
+          <Button
+            key={code}
+            compact
+            look="secondary"
+            label={t(`picture.${code}`)}
+            testID={`picture.${code}`}
+            {...button}
+          />
+        ))}
+      </Row>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  window: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.tile},
+  controls: {justifyContent: 'center'},
+}));

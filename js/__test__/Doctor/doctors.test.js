@@ -1,0 +1,61 @@
+import {render, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {FeedbackProvider, ServicesProvider, ThemeProvider} from '../../controls';
+import {CallDoctorButtons} from '../../Doctor/CallDoctorButtons';
+import {dialable} from '../../utilities/phoneNumbers';
+import {openApp, press, startServices, textsOf, type} from '../support';
+
+test('doctors are listed by name, and a name is required and limited', async () => {
+  await openApp({seed: ({journal}) => journal.save('doctor', {name: 'Weber'})});
+  await press('tab.more', 'more.doctors', 'doctor.add', 'doctor.save');
+  expect(textsOf('doctor.name.problem')).toEqual(['Please fill this in.']);
+  await type('doctor.name', 'x'.repeat(121));
+  expect(textsOf('doctor.name.problem')[0]).toContain('120');
+  await type('doctor.name', 'Özdemir');
+  await type('doctor.specialty', 'Neurology');
+  await type('doctor.phone', '030 1234');
+  await press('doctor.save');
+  expect(textsOf('doctor.row')).toEqual(['Özdemir | Neurology | 030 1234', 'Weber']);
+});
+
+test('deleting a doctor keeps the appointments', async () => {
+  async function seed({journal}) {
+    await journal.save('doctor', {id: 'weber', name: 'Weber'});
+    await journal.save('appointment', {doctorId: 'weber', startsAt: '2027-01-12T09:30:00+01:00', type: 'Infusion'});
+  }
+  const {journal} = await openApp({seed});
+  await press('tab.more', 'more.doctors', 'doctor.row', 'doctor.delete', 'confirm.delete');
+  expect(screen.getByText('No doctors yet')).toBeOnTheScreen();
+  expect(await journal.list('appointment')).toMatchObject([{doctorId: null, type: 'Infusion'}]);
+});
+
+test('the advice offers to call each doctor who has a number, and needs no navigation', async () => {
+  const services = await startServices();
+  await services.journal.save('doctor', {name: 'Dr Weber', phone: '030 / 12 34-5'});
+  await services.journal.save('doctor', {name: 'Dr Okafor'});
+  await render(
+    <ThemeProvider>
+      <ServicesProvider services={services}>
+        <FeedbackProvider>
+          <CallDoctorButtons />
+        </FeedbackProvider>
+      </ServicesProvider>
+    </ThemeProvider>,
+  );
+  await press('doctor.call');
+  expect(textsOf('doctor.call')).toEqual(['Call Dr Weber']);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:03012345');
+});
+
+test.each([
+  ['+49 (0) 30 123–45', '+493012345'],
+  ['(555) 010.1234', '5550101234'],
+  ['(+49) 30 123', '+4930123'],
+  ['+ 49 30 123', '+4930123'],
+  ['\u202a+44 20 7946\u202c', '+44207946'],
+  ['Desk: 030 1234 or 0171 5678', '0301234'],
+  ['Mon 8-12: 030 123456', '030123456'],
+  ['ask at the desk', ''],
+])('"%s" is dialled as "%s"', (typed, number) => {
+  expect(dialable(typed)).toBe(number);
+});

@@ -1,0 +1,79 @@
+import {screen} from '@testing-library/react-native';
+import {standInJpeg} from '../../../src/components/Pictures/standIn';
+import {countUpTo} from '../../utilities/numbers';
+import {openApp, press, textsOf, type} from '../support';
+
+async function seed({journal, pictures}) {
+  const pageFiles = [await pictures.add(standInJpeg(1)), await pictures.add(standInJpeg(2))];
+  await journal.save('result', {id: 'mri', kind: 'mri', date: '2027-01-04', title: 'Head'});
+  await journal.save('document', {id: 'letter', title: 'Letter', pageFiles, linkedType: 'result', linkedId: 'mri'});
+}
+
+async function openLetter() {
+  const app = await openApp({seed});
+  await press('tab.more', 'more.documents', 'document.row');
+  return app;
+}
+
+test('the viewer turns the pages, and says when one is not on this device', async () => {
+  const {journal, device} = await openLetter();
+  await press('document.pageFiles.picture', 'picture.next');
+  expect(await screen.findByRole('img', {name: 'Page 2'})).toBeOnTheScreen();
+  await device.files.remove((await journal.get('document', 'letter')).pageFiles[0]);
+  await press('picture.larger', 'picture.previous');
+  expect(screen.getByText('This picture is not on this device.')).toBeOnTheScreen();
+});
+
+test('a removed page is deleted on saving, and not before', async () => {
+  const {device} = await openLetter();
+  await press('document.pageFiles.picture', 'picture.remove', 'confirm.remove', 'screen.back', 'confirm.discard');
+  expect(await device.files.list()).toHaveLength(2);
+  await press('document.row', 'document.pageFiles.picture', 'picture.remove', 'confirm.remove', 'document.save');
+  expect([...device.files.stored.values()]).toEqual([standInJpeg(2)]);
+});
+
+test('deleting a document removes its files, and those of its draft', async () => {
+  const {device} = await openLetter();
+  await press('document.pageFiles.choose', 'document.delete', 'confirm.delete');
+  expect(screen.getByText('No documents yet')).toBeOnTheScreen();
+  expect(await device.files.list()).toEqual([]);
+});
+
+test('deleting what a document is linked to keeps the document and its files', async () => {
+  const {device, journal} = await openApp({seed});
+  await press('tab.more', 'more.results', 'result.row', 'result.delete', 'confirm.delete');
+  expect(await journal.get('document', 'letter')).toMatchObject({linkedType: null, linkedId: null});
+  expect(await device.files.list()).toHaveLength(2);
+});
+
+test('a link can be moved to an appointment, and removed', async () => {
+  const {journal} = await openApp({
+    async seed(services) {
+      await seed(services);
+      await services.journal.save('appointment', {id: 'visit', startsAt: '2027-01-05T09:00:00+01:00'});
+    },
+  });
+  await press('tab.more', 'more.documents', 'document.row', 'document.link', 'link.kind.appointment');
+  await press('appointment.row', 'document.save');
+  expect(await journal.get('document', 'letter')).toMatchObject({linkedType: 'appointment', linkedId: 'visit'});
+  await press('document.row', 'document.link.remove', 'document.save');
+  expect(textsOf('document.row')).toEqual(['Letter | 6 Jan · 2 pages']);
+});
+
+test('a long list shows its newest twenty, and more when asked', async () => {
+  const values = day => ({kind: 'lab', title: `Day ${day}`, date: `2026-12-${day}`});
+  await openApp({seed: ({journal}) => Promise.all(countUpTo(10, 31).map(day => journal.save('result', values(day))))});
+  await press('tab.more', 'more.documents', 'document.add', 'document.link');
+  expect(textsOf('result.row').at(-1)).toContain('Day 12');
+  await press('result.more');
+  expect(textsOf('result.row').at(-1)).toContain('Day 10');
+  expect(screen.queryByTestId('result.more')).toBeNull();
+});
+
+test('the timeline finds a document by its name, and by what it is linked to', async () => {
+  await openApp({seed});
+  await press('tab.timeline');
+  await type('timeline.search', 'letter mri');
+  await screen.findByText('Letter');
+  expect(textsOf('timeline.row')).toEqual(['Letter | 2 pages | Belongs to: Head']);
+});
