@@ -16,14 +16,14 @@ module.exports = (env, {mode}) => ({
     clean: true,
   },
   cache: {type: 'filesystem', buildDependencies: {config: [__filename]}},
-  // The patches change files in node_modules without changing a version.
-  snapshot: {unmanagedPaths: [path.join(root, 'node_modules/@op-engineering')]},
   devtool: mode === 'development' && 'cheap-module-source-map',
   resolve: {
     extensions: ['.web.js', '.js', '.json'],
     alias: {
       'react-native$': 'react-native-web',
       [`${ICONS}$`]: `${ICONS}/static`,
+      // react-native-svg looks for this only on older versions of react-native-web.
+      '@react-native/assets-registry/registry': false,
       // Paper tries these two icon packages before it settles for ours.
       '@expo/vector-icons/MaterialCommunityIcons': false,
       'react-native-vector-icons/MaterialCommunityIcons': false,

@@ -1,5 +1,4 @@
 import {appointmentScreens} from '../Appointment/screens';
-import {backupScreens} from '../Backup/screens';
 import {checkInScreens} from '../CheckIn/screens';
 import {doctorScreens} from '../Doctor/screens';
 import {documentScreens} from '../Document/screens';
@@ -13,7 +12,6 @@ import {reportScreens} from '../Report/screens';
 import {resultScreens} from '../Result/screens';
 import {settingsScreens} from '../Settings/screens';
 import {symptomScreens} from '../Symptom/screens';
-import {syncScreens} from '../Sync/screens';
 import {timelineScreens} from '../Timeline/screens';
 
 /**
@@ -24,7 +22,6 @@ import {timelineScreens} from '../Timeline/screens';
 export const SCREENS = {
   More: {load: () => import('./MoreScreen'), nearToday: true},
   ...appointmentScreens,
-  ...backupScreens,
   ...checkInScreens,
   ...doctorScreens,
   ...documentScreens,
@@ -38,6 +35,5 @@ export const SCREENS = {
   ...resultScreens,
   ...settingsScreens,
   ...symptomScreens,
-  ...syncScreens,
   ...timelineScreens,
 };

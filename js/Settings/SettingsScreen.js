@@ -1,6 +1,7 @@
 import {BackupBoard} from '../Backup/BackupBoard';
 import {Board, Labelled, Screen, useFeedback, useWording} from '../controls';
 import {ReminderDefaultsBoard} from '../Medication/ReminderDefaultsBoard';
+import {DeleteAllBoard} from './Partials/DeleteAllBoard';
 import {LanguageTiles} from './Partials/LanguageTiles';
 import {NameInput, useName} from './Partials/NameInput';
 import {OptionalFeatures} from './Partials/OptionalFeatures';
@@ -29,6 +30,7 @@ export function SettingsScreen() {
       <ReminderDefaultsBoard />
       <BackupBoard />
       <PrivacySummary />
+      <DeleteAllBoard />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Board, Button, Card, Row, useToday, useWording} from '../controls';
 import {intensityInWords, regionsInWords, typeInWords} from '../journal/symptoms/wording';
-import {now} from '../utilities/moments';
+import {dayOf, now} from '../utilities/moments';
 import {capitalized, joinFilled} from '../utilities/text';
 import {BodyThumbnail} from './BodyFigure';
 import {AdviceLine} from './DoctorAdvice';
@@ -27,7 +27,7 @@ function OngoingCard({course}) {
   const since = t('symptom.since', {start: format.momentSeenFrom(symptom.startedAt, today)});
   const rated = t('symptom.lastRating', {
     rating: intensityInWords(last.intensity, wording),
-    at: format.momentSeenFrom(last.at, today),
+    at: dayOf(last.at) === today ? format.time(last.at) : format.day(dayOf(last.at)),
   });
   const updateNow = () => ({symptomId: symptom.id, at: now(), regions: last.regions});
   const action = (code, onPress) => (

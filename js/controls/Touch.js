@@ -7,8 +7,8 @@ import {useWording} from './services';
 const STATEFUL_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /**
- * What every control is pressed through. It ignores a repeated touch, unless it is `repeatable` as steppers and games
- * are. If `onPress` returns a promise, presses wait for it, and its failure is shown as `failure` or "Not saved".
+ * What every control is pressed through. It ignores a repeated touch, unless it is `repeatable` as a stepper
+ * is. If `onPress` returns a promise, presses wait for it, and its failure is shown as `failure` or "Not saved".
  */
 export function Touch({onPress, repeatable, failure, role = 'button', style, disabled, ...rest}) {
   const busy = useRef(false);

@@ -58,11 +58,6 @@ export function createWriter(query, newId, change) {
   async function removeRecords(kind, records) {
     if (records.length === 0) return;
     await drop(kind, records);
-    await replaceRows(
-      query,
-      'deletion',
-      records.map(record => [kind, record.id, stampAfter(record.updatedAt)]),
-    );
     for (const childKind of childKindsOf(kind)) {
       const children = await reader.list(childKind, {parentIds: records.map(record => record.id)});
       const {whenGone} = KINDS[childKind].parent;
@@ -77,7 +72,13 @@ export function createWriter(query, newId, change) {
     save,
     drop,
     /** Deletes a record, and deletes or unlinks those that belong to it. */
-    remove: async (kind, id) => removeRecords(kind, await reader.getMany(kind, [id])),
+    async remove(kind, id) {
+      const record = await reader.get(kind, id);
+      if (!record) return;
+      // Its children get no marker: if a later edit on another phone brings it back, they must come back with it.
+      await replaceRows(query, 'deletion', [[kind, id, stampAfter(record.updatedAt)]]);
+      await removeRecords(kind, [record]);
+    },
     /** Null removes the value. */
     async setLocal(key, value) {
       if (value === null) await query('DELETE FROM local_value WHERE key = ?', [key]);

@@ -23,8 +23,7 @@ export function createServices(device) {
     // Awaited below: the screen that reports a journal which will not open needs its language first.
     opening.catch(() => {});
     await settings.load().finally(language.apply);
-    await opening;
-    await services.eraser.resume();
+    await ((await services.eraser.resume()) ? journal.open() : opening);
   }
 
   const services = {

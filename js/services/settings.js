@@ -17,19 +17,28 @@ export function createSettings(store) {
   const changes = createSignal();
   const enqueue = createQueue();
   let current = DEFAULTS;
+  let loadFailure = null;
 
   async function replace(next) {
     await store.write(JSON.stringify(next));
     current = next;
+    loadFailure = null;
     await changes.emit(current);
   }
 
   return {
     async load() {
-      current = {...DEFAULTS, ...JSON.parse(await store.read())};
+      try {
+        current = {...DEFAULTS, ...JSON.parse(await store.read())};
+        loadFailure = null;
+      } catch (cause) {
+        loadFailure = Object.assign(new Error('The settings cannot be read', {cause}), {code: 'settingsUnreadable'});
+        throw loadFailure;
+      }
     },
     get: () => current,
-    set: changed => enqueue(() => replace({...current, ...changed})),
+    // Writing defaults over settings that could not be read would turn the lock off. Only `reset` may.
+    set: changed => enqueue(() => (loadFailure ? Promise.reject(loadFailure) : replace({...current, ...changed}))),
     reset: () => enqueue(() => replace(DEFAULTS)),
     subscribe: changes.subscribe,
   };

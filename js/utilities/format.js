@@ -27,7 +27,12 @@ export function createFormat(locale) {
     moment: moment => `${format.day(dayOf(moment))}, ${format.time(moment)}`,
     /** The time alone if the moment is on `day`. */
     momentSeenFrom: (moment, day) => (dayOf(moment) === day ? format.time(moment) : format.moment(moment)),
-    days: ({from, to}) => (from === to ? format.day(from) : `${format.day(from)} – ${format.day(to)}`),
+    days({from, to}) {
+      if (from === to) return format.day(to);
+      if (from.slice(0, 7) !== to.slice(0, 7)) return `${format.day(from)} – ${format.day(to)}`;
+      // Within one month, the month is named once. Hermes has no formatRange.
+      return format.day(to).replace(/\b\d\d?\b(\.?)/, (last, dot) => `${Number(from.slice(8))}${dot}–${last}`);
+    },
     number: (value, decimals) =>
       formatter(Intl.NumberFormat, {
         minimumFractionDigits: decimals ?? 0,

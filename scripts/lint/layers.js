@@ -2,7 +2,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const root = path.join(__dirname, '../..');
-const GATHERING = ['Today', 'Timeline', 'History', 'Report', 'Settings', 'Info'];
+const GATHERING = ['Today', 'Timeline', 'History', 'Report', 'Settings'];
 const subjects = fs
   .readdirSync(path.join(root, 'js'))
   .filter(folder => /^[A-Z]/.test(folder) && folder !== 'App' && !GATHERING.includes(folder));

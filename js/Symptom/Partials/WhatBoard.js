@@ -40,14 +40,14 @@ export function WhatBoard({ownTypes}) {
         />
         {showsFurther && FURTHER_SYMPTOM_TYPES.map(tile)}
         {ownTiles.map(tile)}
-        <Tile
-          label={t('symptom.ownWords')}
-          icon="pencil-outline"
-          selected={isTyping}
-          onPress={() => isTyping || onChange({typed: ''})}
-          testID="symptom.type.own"
-        />
       </TileGrid>
+      <Tile
+        label={t('symptom.ownWords')}
+
+        selected={isTyping}
+        onPress={() => isTyping || onChange({typed: ''})}
+        testID="symptom.type.own"
+      />
       {isTyping && (
         <Labelled label={t('symptom.ownWordsLabel')}>
           <TextBox

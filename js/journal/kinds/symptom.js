@@ -4,7 +4,7 @@ import {inBodyOrder, REGIONS} from '../../codes/regions';
 import {isListedType} from '../../codes/symptomTypes';
 import {OPEN_END} from '../../utilities/days';
 import {dayOf, instantOf, MINUTE_MS, momentOf, offsetOf} from '../../utilities/moments';
-import {fold, joinFilled} from '../../utilities/text';
+import {capitalized, fold, joinFilled} from '../../utilities/text';
 import {flag, freeText, moment, name, oneOf, optional, rating, record, wholeNumber} from '../fields';
 import {intensityInWords, regionsInWords, spanInWords, typeInWords} from '../symptoms/wording';
 
@@ -53,7 +53,7 @@ export const symptom = {
   summary: ({record: entry, dated}, wording) => ({
     title: typeInWords(entry.type, wording),
     detail: joinFilled([
-      regionsInWords(entry.regions, wording),
+      capitalized(regionsInWords(entry.regions, wording)),
       intensityInWords(entry.intensity, wording),
       spanInWords(entry, wording, dated ? null : dayOf(entry.startedAt)),
       ...entry.circumstances.map(code => wording.t(`codes.circumstance.${code}`)),

@@ -1,4 +1,4 @@
-import {joinFilled} from '../../utilities/text';
+import {capitalized, joinFilled} from '../../utilities/text';
 import {id, moment, record} from '../fields';
 import {intensityInWords, regionsInWords, typeInWords} from '../symptoms/wording';
 import {observationFields, regionCodes} from './symptom';
@@ -14,7 +14,7 @@ export const symptomUpdate = {
   summary: ({record: update, parent}, wording) => ({
     title: wording.t('symptom.updateOf', {type: typeInWords(parent?.type ?? '', wording)}),
     detail: joinFilled([
-      regionsInWords(update.regions, wording),
+      capitalized(regionsInWords(update.regions, wording)),
       intensityInWords(update.intensity, wording),
       wording.format.time(update.at),
     ]),
