@@ -1,1 +1,6 @@
-export const infoScreens = {};
+export const infoScreens = {
+  Info: {load: () => import('./InfoScreen')},
+  Article: {load: () => import('./ArticleScreen')},
+  Emergency: {load: () => import('./EmergencyScreen')},
+  EmergencyEditor: {load: () => import('./EmergencyEditorScreen'), hidesBar: true},
+};
