@@ -1,1 +1,5 @@
-export const gameScreens = {};
+export const gameScreens = {
+  Games: {load: () => import('./GamesScreen')},
+  Game: {load: () => import('./GameScreen'), hidesBar: true},
+  GameScores: {load: () => import('./GameScoresScreen')},
+};

@@ -7,3 +7,14 @@ export const GAMES_BY_SKILL = {
 };
 
 export const GAME_CODES = Object.values(GAMES_BY_SKILL).flat();
+
+export const GAME_ICONS = {
+  cardPairs: 'cards-outline',
+  numberSpan: 'numeric',
+  targetTapping: 'target',
+  stroopColours: 'palette-outline',
+  wordFinding: 'comment-question-outline',
+  categoryNaming: 'format-list-bulleted',
+  mentalRotation: 'rotate-right',
+  pathRecall: 'map-marker-path',
+};

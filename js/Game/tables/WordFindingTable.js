@@ -1,0 +1,46 @@
+import {Button, makeStyles, Row, Text, Tile, TileGrid, useWording} from '../../controls';
+import {RoundPage} from '../Partials/RoundPage';
+import {WordBox, WordButtons} from '../Partials/WordEntry';
+
+export function WordFindingTable({round}) {
+  const styles = useStyles();
+  const {t} = useWording();
+  const {state, play} = round;
+  const skip = (
+    <Button compact look="secondary" label={t('game.wordFinding.skip')} onPress={play.skip} testID="game.skip" />
+  );
+  return (
+    <RoundPage
+      round={round}
+      prompt={t('game.wordFinding.prompt')}
+      actions={!state.choices && <WordButtons round={round} />}>
+      <Text size="title" centered aria-live="polite" style={styles.clue} testID="game.clue">
+        {state.clue}
+      </Text>
+      {state.choices ? (
+        <TileGrid columns={1}>
+          {state.choices.map(word => (
+            <Tile key={word} size="button" label={word} onPress={() => play.choose(word)} testID="game.choice" />
+          ))}
+        </TileGrid>
+      ) : (
+        <>
+          <WordBox round={round} />
+          <Row wrap>
+            <Button
+              compact
+              look="secondary"
+              label={t('game.wordFinding.choices')}
+              onPress={play.offerChoices}
+              testID="game.choices"
+            />
+            {skip}
+          </Row>
+        </>
+      )}
+    </RoundPage>
+  );
+}
+
+// Room for a long clue, so that the box stays where it is from one to the next.
+const useStyles = makeStyles(({font}) => ({clue: {minHeight: 3 * font('title').lineHeight}}));
