@@ -50,6 +50,14 @@ function readMinutes({choice, amount, unit}, wording) {
   return isPossible ? {value: minutes} : {problem: problem('symptom.problem.length', {years: LONGEST_YEARS})};
 }
 
+function timingFor({isNow}, startedAt, {choice, end}, endOrMinutes) {
+  if (choice === 'until') return endingAt(startedAt, endOrMinutes);
+  if (isNow) return lastingUntil(startedAt, endOrMinutes);
+  // An end that has not moved keeps the clock on which it was recorded.
+  const unmoved = endingAt(startedAt, end.moment);
+  return unmoved.durationMinutes === endOrMinutes ? unmoved : lastingFrom(startedAt, endOrMinutes);
+}
+
 /** `{timing}` with the record's start, end and duration, or `{problems}`. */
 export function readTiming({start, duration}, wording) {
   const {value: startedAt, problem: startProblem} = readMoment(start);
@@ -59,9 +67,7 @@ export function readTiming({start, duration}, wording) {
   const {value, problem: endProblem} =
     duration.choice === 'until' ? readMoment(duration.end) : readMinutes(duration, wording);
   if (endProblem) return {problems: {duration: endProblem}};
-  if (duration.choice !== 'until')
-    return {timing: start.isNow ? lastingUntil(startedAt, value) : lastingFrom(startedAt, value)};
-  const timing = endingAt(startedAt, value);
+  const timing = timingFor(start, startedAt, duration, value);
   return timing.durationMinutes < 0 ? {problems: {duration: problem('symptom.problem.endBeforeStart')}} : {timing};
 }
 

@@ -11,6 +11,10 @@ jest.mock('react-native-reanimated', () => {
 
 configure({asyncUtilTimeout: 20000});
 
+// SQLite and real timers answer in their own time, which no act() can wrap. Every other error is shown.
+const showError = console.error;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || showError(message, ...rest);
+
 beforeEach(() => {
   setTimeZone('Europe/Berlin');
   setNow('2027-01-06T10:00:00+01:00');

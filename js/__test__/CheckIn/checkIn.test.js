@@ -1,0 +1,87 @@
+import {act, screen} from '@testing-library/react-native';
+import {openApp, press, setAppState, setNow, textsOf, type} from '../support';
+
+test('nothing is preselected, and an empty Save says what is missing', async () => {
+  const {journal} = await openApp();
+  expect(screen.queryAllByRole('radio', {checked: true})).toEqual([]);
+  await press('checkIn.save');
+  expect(textsOf('checkIn.problem')).toEqual(['Choose your fatigue, your mood or both.']);
+  await press('checkIn.mood.4', 'checkIn.save');
+  expect(textsOf('checkIn.save')).toEqual(['Saved']);
+  expect(await journal.list('checkIn')).toMatchObject([{fatigue: null, mood: 4}]);
+});
+
+test('the buttons and a screen reader step the slider, which stops at its ends', async () => {
+  await openApp();
+  await press('checkIn.fatigue.9', 'checkIn.fatigue.more', 'checkIn.fatigue.more');
+  expect(textsOf('checkIn.fatigue.value')).toEqual(['10 of 10']);
+  await act(() =>
+    screen.getByTestId('checkIn.fatigue').props.onAccessibilityAction({nativeEvent: {actionName: 'decrement'}}),
+  );
+  await press('checkIn.fatigue.less');
+  expect(screen.getByTestId('checkIn.fatigue')).toHaveAccessibilityValue({text: '8 of 10'});
+});
+
+test('Undo brings back the check-in as it was', async () => {
+  const {journal} = await openApp();
+  await press(
+    'checkIn.fatigue.6',
+    'checkIn.save',
+    'checkIn.fatigue.2',
+    'checkIn.mood.1',
+    'checkIn.save',
+    'message.undo',
+  );
+  expect(await journal.list('checkIn')).toMatchObject([{fatigue: 6, mood: null}]);
+  expect(textsOf('checkIn.fatigue.value')).toEqual(['6 of 10']);
+});
+
+test('a check-in at 00:30 has the local date', async () => {
+  setNow('2027-01-07T00:30:00+01:00');
+  const {journal} = await openApp();
+  await press('checkIn.fatigue.3', 'checkIn.save');
+  expect(await journal.list('checkIn')).toMatchObject([{date: '2027-01-07'}]);
+});
+
+test('left open overnight, Today makes a new check-in and leaves yesterday alone', async () => {
+  const {journal} = await openApp();
+  await press('checkIn.fatigue.6', 'checkIn.mood.3', 'checkIn.save');
+  setNow('2027-01-07T07:00:00+01:00');
+  await setAppState('active');
+  expect(textsOf('checkIn.fatigue.value')).toEqual(['0 to 10']);
+  await press('checkIn.fatigue.2', 'checkIn.save');
+  expect(await journal.list('checkIn')).toMatchObject([
+    {date: '2027-01-06', fatigue: 6, mood: 3},
+    {date: '2027-01-07', fatigue: 2, mood: null},
+  ]);
+});
+
+test('a check-in begun before midnight keeps that date', async () => {
+  setNow('2027-01-06T23:59:00+01:00');
+  const {journal} = await openApp();
+  await press('checkIn.fatigue.6');
+  setNow('2027-01-07T00:01:00+01:00');
+  await press('checkIn.mood.2', 'checkIn.save');
+  expect(await journal.list('checkIn')).toMatchObject([{date: '2027-01-06', fatigue: 6, mood: 2}]);
+});
+
+test('the last seven days show their gaps, and any earlier day can be filled in with a note', async () => {
+  const {journal} = await openApp({seed: app => app.journal.save('checkIn', {date: '2027-01-05', fatigue: 4})});
+  await press('checkIn.otherDays');
+  expect(textsOf('checkIns.day').map(text => text.split(' | ')[1])).toEqual([
+    'No entry',
+    'Fatigue 4 of 10',
+    ...Array(5).fill('No entry'),
+  ]);
+
+  await type('checkIns.date', '2027-01-07');
+  await press('checkIns.open');
+  expect(textsOf('checkIns.date.problem')[0]).toContain('future');
+  await type('checkIns.date', '2026-11-02');
+  await press('checkIns.open', 'checkInEditor.mood.5');
+  await type('checkInEditor.note', 'At the sea');
+  await press('checkInEditor.save');
+  expect(await journal.list('checkIn', {to: '2026-12-31'})).toMatchObject([
+    {date: '2026-11-02', fatigue: null, mood: 5, note: 'At the sea'},
+  ]);
+});

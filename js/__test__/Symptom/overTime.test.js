@@ -1,0 +1,191 @@
+import {screen} from '@testing-library/react-native';
+import {openApp, press, relaunch, setNow, textsOf, type} from '../support';
+
+const episode = (startedAt, durationMinutes, more) => ({
+  type: 'spasticity',
+  regions: ['leftLowerLeg'],
+  intensity: 6,
+  startedAt,
+  durationMinutes,
+  ...more,
+});
+const withSymptoms = (...symptoms) => ({
+  async seed({journal}) {
+    for (const symptom of symptoms) await journal.save('symptom', symptom);
+  },
+});
+
+test('numbness that spreads, fades and ends is one symptom with four observations', async () => {
+  setNow('2027-02-01T08:00:00+01:00');
+  const app = await openApp();
+  const on = moment => (setNow(`${moment}:00+01:00`), relaunch(app));
+  await press(
+    'today.logSymptom',
+    'symptom.region.leftFoot',
+    'symptom.type.numbness',
+    'symptom.intensity.3',
+    'symptom.save',
+  );
+  await on('2027-02-03T09:00');
+  await press('ongoing.changed', 'quick.places', 'symptom.region.leftLowerLeg', 'symptom.intensity.5', 'symptom.save');
+  await on('2027-02-05T09:00');
+  await press('ongoing.changed', 'quick.places', 'symptom.region.leftThigh', 'symptom.intensity.7', 'symptom.save');
+  expect(textsOf('ongoing.card')).toEqual(['Numbness | Left leg\nSince 1 Feb, 08:00 | Last: 7 of 10 · 09:00']);
+  await on('2027-02-20T09:00');
+  await press(
+    'ongoing.changed',
+    'quick.places',
+    'symptom.region.leftThigh',
+    'symptom.region.leftLowerLeg',
+    'symptom.intensity.1',
+    'symptom.save',
+  );
+  await on('2027-02-26T08:00');
+  await press('ongoing.ended', 'ended.now');
+  expect(await app.journal.list('symptom')).toMatchObject([
+    {intensity: 3, regions: ['leftFoot'], durationMinutes: 36000},
+  ]);
+
+  await press('tab.timeline');
+  await press(screen.getAllByTestId('timeline.row').at(-1));
+  expect(textsOf('course.observation').map(text => text.split(' | ')[0])).toEqual([
+    '1 of 10',
+    '7 of 10',
+    '5 of 10',
+    '3 of 10 · at the start',
+  ]);
+
+  await on('2027-02-27T10:00');
+  await press('tab.more', 'more.history');
+  expect(textsOf('history.regionRow')).toEqual([
+    'Left foot | 26 of 28 days',
+    'Left lower leg | 17 of 28 days',
+    'Left thigh | 15 of 28 days',
+  ]);
+  await press('history.region.leftThigh', 'history.regionChart.values');
+  expect(screen.getByText('5 Feb: 7 of 10')).toBeOnTheScreen();
+
+  // Not another 25 days.
+  await on('2027-03-01T10:00');
+  expect(textsOf('today.again')).toEqual(['Numbness | left foot · ongoing from now']);
+  await press('today.again', 'quick.intensity.2');
+  expect((await app.journal.list('symptom'))[1]).toMatchObject({
+    startedAt: '2027-03-01T10:00:00+01:00',
+    durationMinutes: null,
+  });
+  expect(screen.queryByTestId('today.again')).toBeNull();
+});
+
+test('Same, Changed and Ended each save at once, and each can be undone', async () => {
+  const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null, {isNewOrWorse: true})));
+  await press('ongoing.same');
+  expect(await journal.list('symptomUpdate')).toMatchObject([
+    {intensity: 6, regions: ['leftLowerLeg'], isNewOrWorse: false},
+  ]);
+  await press('message.undo', 'ongoing.changed', 'quick.newOrWorse');
+  expect(textsOf('symptom.advice')[0]).toContain('contact a doctor');
+  await press('quick.intensity.8');
+  expect(await journal.list('symptomUpdate')).toMatchObject([{intensity: 8, isNewOrWorse: true}]);
+
+  await press('ongoing.ended', 'ended.now');
+  expect(screen.queryByTestId('ongoing.card')).toBeNull();
+  await press('message.undo');
+  expect(textsOf('ongoing.card')[0]).toContain('Since 4 Jan, 08:00 | Last: 8 of 10');
+});
+
+test('an end at another time must lie after the start and the last update', async () => {
+  const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
+  await press('ongoing.same', 'ongoing.ended');
+  for (const [day, message] of [
+    ['2027-01-03', 'before the start'],
+    ['2027-01-05', 'an update from after'],
+    ['2027-01-07', 'future'],
+    ['', 'both a date'],
+  ]) {
+    await type('ended.at.day', day);
+    await press('ended.save');
+    expect(textsOf('ended.at.problem')[0]).toContain(message);
+  }
+  await type('ended.at.day', '2027-01-06');
+  await press('ended.save');
+  expect(await journal.list('symptom')).toMatchObject([{durationMinutes: 3000}]);
+});
+
+test('an update can be corrected and deleted, and an ended symptom reopened', async () => {
+  const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
+  await press('ongoing.same', 'ongoing.card', 'course.observation', 'symptom.intensity.2', 'symptom.save');
+  expect(textsOf('course.observation')[0]).toContain('2 of 10');
+  await press('course.observation', 'symptom.delete', 'confirm.delete');
+  expect(await journal.count('symptomUpdate')).toBe(0);
+
+  await press(
+    'screen.back',
+    'ongoing.ended',
+    'ended.now',
+    'tab.timeline',
+    'timeline.row',
+    'course.reopen',
+    'tab.today',
+  );
+  expect(textsOf('ongoing.card')[0]).toContain('Since 4 Jan, 08:00 | Last: 6 of 10');
+});
+
+test('deleting a symptom says that its updates go too', async () => {
+  const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
+  await press('ongoing.same', 'ongoing.same', 'ongoing.card', 'symptom.delete');
+  expect(screen.getByText(/Its 2 updates are deleted with it/)).toBeOnTheScreen();
+  await press('confirm.delete');
+  expect([await journal.count('symptom'), await journal.count('symptomUpdate')]).toEqual([0, 0]);
+});
+
+test('Log again takes over a short duration, but not the rating, the mark or an overlap', async () => {
+  const {journal} = await openApp(
+    withSymptoms(episode('2027-01-05T08:00:00+01:00', 30, {isNewOrWorse: true, note: 'Once'})),
+  );
+  expect(textsOf('today.again')).toEqual(['Spasticity | left lower leg · 30 min']);
+  await press('today.again', 'quick.intensity.2');
+  expect((await journal.list('symptom'))[1]).toMatchObject({
+    startedAt: '2027-01-06T09:30:00+01:00',
+    durationMinutes: 30,
+    intensity: 2,
+    isNewOrWorse: false,
+    note: '',
+  });
+  expect(textsOf('today.again')).toEqual(['Spasticity | left lower leg · ongoing from now']);
+  await press('message.undo');
+  expect(await journal.count('symptom')).toBe(1);
+});
+
+test('Log again offers the four most logged, in an order that using them does not change', async () => {
+  const types = [
+    'pain',
+    'tremor',
+    'itching',
+    'pain',
+    'tremor',
+    'balance',
+    'itching',
+    'speech',
+    'speech',
+    'sleep',
+    'sleep',
+  ];
+  await openApp(
+    withSymptoms(...types.map((code, index) => episode(`2026-12-${10 + index}T08:00:00+01:00`, 5, {type: code}))),
+  );
+  const names = () => textsOf('today.again').map(text => text.split(' | ')[0]);
+  expect(names()).toEqual(['Tremor', 'Itching', 'Speech', 'Sleep']);
+  await press(screen.getAllByTestId('today.again')[2], 'quick.intensity.1');
+  expect(names()).toEqual(['Tremor', 'Itching', 'Speech', 'Sleep']);
+});
+
+test('of many ongoing symptoms, Today shows two until asked for more', async () => {
+  await openApp(
+    withSymptoms(
+      ...['pain', 'tremor', 'itching', 'speech'].map(code => episode('2027-01-04T08:00:00+01:00', null, {type: code})),
+    ),
+  );
+  expect(textsOf('ongoing.card')).toHaveLength(2);
+  await press('ongoing.showAll');
+  expect(textsOf('ongoing.card')).toHaveLength(4);
+});
