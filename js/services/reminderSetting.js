@@ -27,6 +27,7 @@ export async function setReminders({journal, scheduler, wording, fullNames, anew
   });
   const noticeText = {title: t('reminder.noticeTitle'), body: t('reminder.noticeBody')};
 
+  await withdrawAnswered(journal, scheduler, medications);
   const pending = await scheduler.pending();
   const pendingById = indexedBy(pending, reminder => reminder.id);
   const notice = pending.find(reminder => !reminder.medicationId);
@@ -37,7 +38,6 @@ export async function setReminders({journal, scheduler, wording, fullNames, anew
     if (medicationId && !reminded.includes(medicationId)) await scheduler.cancel(medicationId);
   }
   await scheduler.withdraw(idsOf(unwanted));
-  await withdrawAnswered(journal, scheduler, medications);
 
   const toSet = wanted.filter(reminder => anew || !isSame(reminder, pendingById.get(reminder.id)));
   const setsNotice = noticeAt && (anew || !isSame({scheduledAt: noticeAt, ...noticeText}, notice));

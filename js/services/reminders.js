@@ -71,7 +71,8 @@ export function createReminders(services) {
     state: () => state,
     subscribe: changes.subscribe,
     async requestPermission() {
-      await scheduler.requestPermission();
+      // If the question cannot be put, the state that follows says that reminders are not allowed.
+      await scheduler.requestPermission().catch(() => {});
       await refresh();
     },
     async showFullNames(fullNames) {

@@ -1,4 +1,5 @@
 import {today} from '../../utilities/days';
+import {lastDayOfCourse} from '../kinds/therapyCourse';
 import {isRunning, planAt} from './schedule';
 import {lastSlotOf} from './slots';
 
@@ -20,4 +21,15 @@ export async function currentMedications(journal, day) {
     .sort(byName);
   const isListed = !latest || running.some(course => course.id === latest.id);
   return {medications, courses: isListed ? running : [...running, latest]};
+}
+
+/** `{current, past}`, each `{medications, courses}`. Here, what has yet to begin counts as current. */
+export async function readMedicationList(journal, day) {
+  const medications = (await journal.list('medication')).sort(byName);
+  const courses = await journal.list('therapyCourse', {newestFirst: true});
+  const part = isCurrent => ({
+    medications: medications.filter(medication => isRunning(medication, day) === isCurrent),
+    courses: courses.filter(course => lastDayOfCourse(course) >= day === isCurrent),
+  });
+  return {current: part(true), past: part(false)};
 }

@@ -4,7 +4,7 @@ import {dayOf, isInFuture, now} from '../../utilities/moments';
 import {medication as medicationKind, PLAN_FIELDS} from '../kinds/medication';
 import {fillInDoses, keepFilled} from './filling';
 import {readSchedule} from './history';
-import {planAt, timesOn} from './schedule';
+import {dayOfComingPlan, planAt, slotAfter, timesOn} from './schedule';
 import {lastSlotOf, slotAt, slotOf} from './slots';
 import {isActedOn} from './status';
 
@@ -35,7 +35,7 @@ function mustWait(edited, doses, present) {
 }
 
 /** The medication as an edit leaves it. `doses` are from `readNearbyDoses`. */
-export function afterEdit(stored, changes, doses) {
+function afterEdit(stored, changes, doses) {
   const edited = medicationKind.schema.parse({...stored, ...changes, earlierPlans: stored.earlierPlans});
   if (agree(stored, edited, PLAN_FIELDS)) return edited;
 
@@ -49,6 +49,24 @@ export function afterEdit(stored, changes, doses) {
     earlierPlans.push(closed(restOfToday, lastSlotOf(dayOf(present))));
   }
   return {...edited, earlierPlans};
+}
+
+/** What saving these fields would lead to, or null while they make no schedule. `stored` is empty for a new one. */
+export function previewEdit(stored, changes, doses) {
+  const parsed = medicationKind.schema.safeParse({
+    id: 'new',
+    createdAt: now(),
+    updatedAt: now(),
+    ...stored,
+    ...changes,
+    name: 'any',
+  });
+  if (!parsed.success) return null;
+  const edited = stored ? afterEdit(stored, parsed.data, doses) : parsed.data;
+  const answered = doses.filter(isActedOn).map(dose => dose.slot);
+  let nextSlot = slotAfter(edited, presentSlot(doses));
+  while (answered.includes(nextSlot)) nextSlot = slotAfter(edited, nextSlot);
+  return {nextSlot, startsTomorrow: edited.active && dayOfComingPlan(edited) !== null};
 }
 
 /** Creates a medication, or changes the given fields of one. Every edit of a medication goes through here. */

@@ -1,8 +1,8 @@
-import {addDays} from '../../utilities/days';
+import {addDays, today} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
 import {instantOf, isInFuture} from '../../utilities/moments';
 import {matchDoses} from './matching';
-import {dayOfDose, timeOfDose} from './status';
+import {dayOfDose, missedFrom, timeOfDose} from './status';
 
 const inOrder = (one, other) =>
   instantOf(timeOfDose(one)) - instantOf(timeOfDose(other)) || one.medication.name.localeCompare(other.medication.name);
@@ -28,3 +28,10 @@ export async function readSchedule(journal, range) {
 /** As `readSchedule`, up to now. */
 export const readDoses = async (journal, range) =>
   (await readSchedule(journal, range)).filter(dose => !isInFuture(timeOfDose(dose)));
+
+/** Today's doses, after those of last night that are less than twelve hours old. */
+export async function readTodaysDoses(journal) {
+  const day = today();
+  const doses = await readSchedule(journal, {from: addDays(day, -1), to: day});
+  return doses.filter(dose => dayOfDose(dose) === day || (dose.scheduledAt && Date.now() < missedFrom(dose)));
+}

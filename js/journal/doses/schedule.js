@@ -1,8 +1,8 @@
 // A medication's own fields are its newest plan. `earlierPlans` are those before it, oldest first, each holding up to
-// and including the slot `through`. Nothing here depends on the time zone.
+// and including the slot `through`.
 import {addDays, daysBetween, laterDay, weekdayOf} from '../../utilities/days';
-import {dayOf} from '../../utilities/moments';
-import {slotAt, slotOf} from './slots';
+import {dayOf, now} from '../../utilities/moments';
+import {lastSlotOf, slotAt, slotOf} from './slots';
 
 export const LONGEST_INTERVAL = 366;
 
@@ -39,12 +39,19 @@ export function placesOn(medication, day) {
 /** The first planned slot after the given one, or null. */
 export function slotAfter(medication, after) {
   // A plan that is on its way out may still hold today, and the newest may begin years from now.
-  const firstDays = [dayOf(after), laterDay(addDays(dayOf(after), 1), medication.startDate)];
+  const firstDay = dayOf(after);
+  const secondDay = laterDay(addDays(firstDay, 1), medication.startDate);
   for (let step = 0; step <= LONGEST_INTERVAL; step++) {
-    const day = step === 0 ? firstDays[0] : addDays(firstDays[1], step - 1);
+    const day = step === 0 ? firstDay : addDays(secondDay, step - 1);
     const place = placesOn(medication, day).find(({slot, isPlanned}) => isPlanned && slot > after);
     if (place) return place.slot;
     if (!isRunning(medication, day)) break;
   }
   return null;
+}
+
+/** The day from which a medication's newest plan holds, if that is still to come. */
+export function dayOfComingPlan({earlierPlans}) {
+  const through = earlierPlans.at(-1)?.through;
+  return through > slotOf(now()) && through === lastSlotOf(dayOf(through)) ? addDays(dayOf(through), 1) : null;
 }

@@ -2,9 +2,7 @@ import {MEDICATION_FORMS} from '../../codes/medicationForms';
 import {THERAPY_ROUTES} from '../../codes/therapies';
 import {addDays, today} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
-import {dayOf, now} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
-import {slotOf} from './slots';
 import {DOSE_STATUSES, statusOf} from './status';
 
 const A_SUNDAY = '2023-12-31';
@@ -20,12 +18,6 @@ export function scheduleInWords({scheduleType, weekdays, intervalDays, times}, w
       ? weekdays.map(weekday => weekdayInWords(weekday, wording)).join(', ')
       : t('medication.everyDays', {count: scheduleType === 'daily' ? 1 : intervalDays});
   return joinFilled([days, times.map(format.clock).join(', ')]);
-}
-
-/** The day from which a medication's newest plan holds, if that is still to come. */
-export function dayOfComingPlan({earlierPlans}) {
-  const through = earlierPlans.at(-1)?.through;
-  return through?.endsWith('23:59') && through > slotOf(now()) ? addDays(dayOf(through), 1) : null;
 }
 
 export function datesInWords(medication, {t, format}) {

@@ -2,9 +2,9 @@ import * as z from 'zod';
 import {MEDICATION_FORMS} from '../../codes/medicationForms';
 import {unique} from '../../utilities/lists';
 import {joinFilled} from '../../utilities/text';
-import {LONGEST_INTERVAL} from '../doses/schedule';
+import {dayOfComingPlan, LONGEST_INTERVAL} from '../doses/schedule';
 import {slotField} from '../doses/slots';
-import {datesInWords, dayOfComingPlan, formInWords, scheduleInWords} from '../doses/wording';
+import {datesInWords, formInWords, scheduleInWords} from '../doses/wording';
 import {clock, day, flag, id, name, oneOf, optional, record, shortText, wholeNumber} from '../fields';
 import {problem} from '../problems';
 

@@ -11,7 +11,7 @@ const LONGEST_COURSE = 36600;
 export const lastDayOfCourse = ({startDate, durationDays}) =>
   durationDays ? addDays(startDate, durationDays - 1) : OPEN_END;
 
-export function courseDatesInWords(course, {t, format}) {
+function courseDatesInWords(course, {t, format}) {
   const {startDate: from, durationDays: count} = course;
   if (!count) return t(from > today() ? 'medication.from' : 'medication.since', {day: format.day(from)});
   return joinFilled([format.days({from, to: lastDayOfCourse(course)}), t('duration.days', {count})]);

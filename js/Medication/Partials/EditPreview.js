@@ -1,0 +1,26 @@
+import {useFormikContext} from 'formik';
+import {Text, useJournal, useMinute, useWording} from '../../controls';
+import {readFields} from '../../controls/form/fieldList';
+import {previewEdit, readNearbyDoses} from '../../journal/doses/editing';
+import {dayOf} from '../../utilities/moments';
+
+/** Says, before it is saved, from when an edit holds and when the next dose is. */
+export function EditPreview({id, fields}) {
+  const wording = useWording();
+  const {t, format} = wording;
+  const {values} = useFormikContext();
+  const known = useJournal(['editPreview', id, useMinute()], async journal =>
+    id ? {stored: await journal.get('medication', id), doses: await readNearbyDoses(journal, id)} : {doses: []},
+  );
+  const preview = known && previewEdit(known.stored, readFields(fields, values, wording).record, known.doses);
+  if (!preview) return null;
+  const {nextSlot, startsTomorrow} = preview;
+  const next = nextSlot
+    ? t('medication.nextDose', {when: `${format.weekday(dayOf(nextSlot))} ${format.moment(nextSlot)}`})
+    : t('medication.noNextDose');
+  return (
+    <Text size="small" centered aria-live="polite" testID="medication.summary">
+      {startsTomorrow ? `${t('medication.startsTomorrow')} ${next}` : next}
+    </Text>
+  );
+}
