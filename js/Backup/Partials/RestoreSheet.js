@@ -1,0 +1,107 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {Banner, Button, Column, Row, Sheet, Text, useServices, useWording} from '../../controls';
+import {ProgressBar} from '../../controls/ProgressBar';
+import {countRecords, Refusal} from '../../journal/exchange/format';
+import {joinFilled} from '../../utilities/text';
+import {refusalInWords} from './refusalInWords';
+import {useProgress} from './useProgress';
+
+function Holdings({contents, names}) {
+  const {t, format} = useWording();
+  const counts = Object.entries(contents.records).map(([kind, records]) => [kind, records.length]);
+  const rows = [...counts, ['pictures', names.length]].filter(([, count]) => count > 0);
+  return (
+    <Column testID="restore.holds">
+      {rows.map(([list, count]) => (
+        <Row key={list} accessible>
+          <Column grow>
+            <Text>{t(`restore.list.${list}`)}</Text>
+          </Column>
+          <Text bold>{format.number(count)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+function Question({checked, onConfirm, onCancel}) {
+  const {t, format} = useWording();
+  const count = countRecords(checked.contents);
+  return (
+    <>
+      <Text bold>{t('restore.holds', {count, number: format.number(count)})}</Text>
+      <Text>{t('restore.how')}</Text>
+      {checked.missingPictures > 0 && (
+        <Banner
+          tone="advice"
+          text={t('restore.missingPictures', {count: checked.missingPictures})}
+          testID="restore.missing"
+        />
+      )}
+      <Holdings {...checked} />
+      <Button label={t('restore.confirm')} onPress={onConfirm} testID="restore.confirm" />
+      <Button look="secondary" label={t('common.cancel')} onPress={onCancel} testID="restore.cancel" />
+    </>
+  );
+}
+
+function outcomeInWords({added, changed, orphans}, {t, format}) {
+  const counted = (key, count) => count > 0 && t(`restore.${key}`, {count, number: format.number(count)});
+  const news = joinFilled([counted('added', added), counted('changed', changed)], ' ') || t('restore.nothingNew');
+  return joinFilled([t('restore.done'), news, counted('orphans', orphans)], ' ');
+}
+
+/** Checks `source`, asks, and restores. `onClose` is told whether the journal was written to. */
+export function RestoreSheet({source, beforeWrite, onClose}) {
+  const wording = useWording();
+  const {t} = wording;
+  const {backup} = useServices();
+  const [progress, setProgress] = useProgress();
+  const [{stage, checked, outcome, error}, setStep] = useState({stage: 'checking'});
+  const fail = (cause, key) =>
+    setStep({stage: 'failed', error: cause instanceof Refusal ? refusalInWords(cause, wording) : t(key)});
+
+  const check = useEffectEvent(() =>
+    backup.check(source, setProgress).then(
+      result => setStep({stage: 'asking', checked: result}),
+      cause => fail(cause, 'restore.unreadable'),
+    ),
+  );
+  useEffect(() => void check(), []);
+
+  async function restore() {
+    setProgress(0);
+    setStep({stage: 'writing'});
+    try {
+      await beforeWrite?.();
+      setStep({stage: 'done', outcome: await backup.restore(checked, setProgress)});
+    } catch (cause) {
+      fail(cause, 'restore.notWritten');
+    }
+  }
+
+  // Writing cannot be called off, and closing would hide how it ends.
+  const close = () => stage !== 'writing' && onClose(stage === 'done');
+  return (
+    <Sheet title={t('restore.title')} onClose={close} testID="restore.sheet">
+      {['checking', 'writing'].includes(stage) && (
+        <ProgressBar label={t(`restore.${stage}`)} value={progress} testID="restore.progress" />
+      )}
+      {stage === 'asking' && <Question checked={checked} onConfirm={restore} onCancel={close} />}
+      {stage === 'failed' && (
+        <>
+          <Banner tone="error" text={error} testID="restore.error" />
+          <Text>{t('common.entriesAreSafe')}</Text>
+        </>
+      )}
+      {stage === 'done' && (
+        <Text role="alert" testID="restore.done">
+          {outcomeInWords(outcome, wording)}
+        </Text>
+      )}
+      {['failed', 'done'].includes(stage) && (
+        <Button label={t('common.close')} onPress={close} testID="restore.close" />
+      )}
+    </Sheet>
+  );
+}

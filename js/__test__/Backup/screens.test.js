@@ -1,0 +1,73 @@
+import {screen} from '@testing-library/react-native';
+import {launch, openApp, press, startServices, textsOf} from '../support';
+import {addExample, addOneOfEach, everythingIn, exportOf, fileWith, jsonBytes} from './support';
+
+const textOf = async testID => (await screen.findByTestId(testID)) && textsOf(testID)[0];
+
+async function openSettings(seed) {
+  const app = await openApp({seed});
+  await press('tab.more', 'more.settings');
+  return app;
+}
+
+test('Settings warns that an export is not encrypted, and shows its date only once it was shared', async () => {
+  const {device} = await openSettings(addOneOfEach);
+  expect(await screen.findByText(/It is not encrypted/)).toBeOnTheScreen();
+  device.sharing.accepts = false;
+  await press('settings.export');
+  expect(textsOf('backup.last')).toEqual(['No export yet']);
+  device.sharing.accepts = true;
+  await press('settings.export');
+  expect(await screen.findByText('Last export: 6 Jan, 10:00')).toBeOnTheScreen();
+  expect(device.sharing.shared).toMatchObject([{name: 'journal-2027-01-06.zip', mimeType: 'application/zip'}]);
+});
+
+test('an export says so if it fails, or lacks a page', async () => {
+  const {device} = await openSettings(app => addExample(app, 'document'));
+  jest.spyOn(device.sharing, 'createFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  await press('settings.export');
+  expect(await screen.findByText(/^Not exported/)).toBeOnTheScreen();
+  device.files.stored.clear();
+  await press('settings.export');
+  expect(await textOf('export.missing')).toContain('1 page or photo is not on this device');
+});
+
+test('at first launch a restore shows what the file holds, asks, and sets the reminders', async () => {
+  const old = await startServices();
+  await addExample(old, 'document');
+  await addExample(old, 'profile', 'Kim');
+  await old.journal.save('medication', {id: (await addExample(old, 'medication')).id, remindersOn: true});
+  const app = await launch();
+  app.device.sharing.chosen = await exportOf(old);
+
+  await press('notice.accept', 'settings.restore');
+  expect(await textOf('restore.holds')).toBe('Medications | 1 | Documents | 1 | Your name | 1 | Pages and photos | 1');
+  await press('restore.cancel');
+  expect(await app.journal.count('document')).toBe(0);
+  await press('settings.restore', 'restore.confirm');
+  expect(await textOf('restore.done')).toBe('Restored. 3 entries were added.');
+  await press('restore.close', 'welcome.start');
+  expect(await everythingIn(app)).toEqual(await everythingIn(old));
+  expect(await app.device.reminderScheduler.pending()).not.toEqual([]);
+});
+
+test('a bad file and a failed write are both shown, and change nothing', async () => {
+  const {device, journal} = await openSettings();
+  await press('settings.restore');
+  expect(screen.queryByTestId('restore.sheet')).toBeNull();
+
+  const documents = [{id: 'd1', title: 'Letter', pageFiles: ['page.jpg']}];
+  device.sharing.chosen = jsonBytes(fileWith({documents, notes: [{id: 'n1', at: 'noon', text: 'Hot'}]}));
+  await press('settings.restore');
+  expect(await textOf('restore.error')).toContain('Entry: number 1 (n1)');
+
+  device.sharing.chosen = jsonBytes(fileWith({documents}));
+  await press('restore.close', 'settings.restore');
+  expect(await textOf('restore.missing')).toContain('1 page or photo that is not in this file');
+  device.storage.beforeStatement = sql => {
+    if (sql === 'COMMIT') throw new Error('The disk is full');
+  };
+  await press('restore.confirm');
+  expect(await textOf('restore.error')).toMatch(/^Not restored/);
+  expect(await journal.count('document')).toBe(0);
+});

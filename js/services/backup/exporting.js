@@ -1,0 +1,31 @@
+import {readContents} from '../../journal/exchange/contents';
+import {pictureNamesIn} from '../../journal/exchange/format';
+import {today} from '../../utilities/days';
+import {now} from '../../utilities/moments';
+import {createArchive} from './archive';
+
+const AFTER_READING = 0.1;
+const AFTER_JOURNAL = 0.3;
+
+/** Resolves to `{isShared, missingPictures}`. */
+export async function exportJournal({device, journal, settings}, onProgress) {
+  const contents = await readContents(journal);
+  onProgress(AFTER_READING);
+  const wanted = [...pictureNamesIn(contents)];
+  const stored = new Set(await device.files.list());
+  const names = wanted.filter(name => stored.has(name));
+
+  const file = await device.sharing.createFile(`journal-${today()}.zip`);
+  const archive = createArchive(file.append);
+  await archive.addJournal(contents);
+  for (const [index, name] of names.entries()) {
+    onProgress(AFTER_JOURNAL + ((1 - AFTER_JOURNAL) * index) / names.length);
+    await archive.addPicture(name, await device.files.read(name));
+  }
+  await archive.end();
+  onProgress(1);
+
+  const isShared = await file.share('application/zip');
+  if (isShared) await settings.set({exportedAt: now()});
+  return {isShared, missingPictures: wanted.length - names.length};
+}
