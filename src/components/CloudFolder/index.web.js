@@ -1,1 +1,1 @@
-export const cloudFolder = {};
+export const cloudFolder = {kind: 'needsPhone'};
