@@ -15,8 +15,9 @@ export function createPictures({device: {files}, journal, opened}) {
 
   async function sweep() {
     const names = await files.list();
-    // Pictures that are older than this database may belong to one that was set aside. Their list holds them.
-    if (await journal.getLocal(INHERITED)) await release(names);
+    // Pictures that are older than this database may belong to one that was set aside for recovery, and are spared.
+    const inherited = await journal.getLocal(INHERITED);
+    if (inherited) await release(names.filter(name => !inherited.includes(name)));
     else await journal.setLocal(INHERITED, await unheldFiles(journal, names));
   }
 

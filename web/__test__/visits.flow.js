@@ -79,6 +79,7 @@ inEveryLook(() =>
     await app.tap('appointment.questions.0.answered');
     await app.expectAccessible('appointment-questions');
     await app.tap('appointment.save');
+    await app.get('appointment.row').waitFor();
     await app.expectAccessible('appointments');
     await app.tapAll('screen.back', 'more.doctors');
     await app.expectAccessible('doctors');
@@ -91,6 +92,7 @@ inEveryLook(() =>
     await app.expectAccessible('result-problem');
     await app.fill('result.labValue', '31');
     await app.tap('result.save');
+    await app.get('result.row').waitFor();
     await app.expectAccessible('results');
 
     await app.tapAll('screen.back', 'more.documents');
@@ -110,6 +112,7 @@ inEveryLook(() =>
     await app.tapAll('picture.crop', 'crop.top.cutMore', 'crop.left.cutMore');
     await app.expectAccessible('crop');
     await app.tapAll('crop.apply', 'sheet.close', 'document.save');
+    await app.get('document.row').waitFor();
     await app.expectAccessible('documents');
   }),
 );

@@ -41,6 +41,7 @@ function Question({question, number, isLast, autoFocus, onChange, onMove, onRemo
       <Row wrap>
         <Tile
           role="checkbox"
+          icon={question.answered ? 'checkbox-marked-outline' : 'checkbox-blank-outline'}
           label={t('appointment.answered')}
           selected={question.answered}
           onPress={() => onChange({answered: !question.answered})}
@@ -112,6 +113,12 @@ export function QuestionsInput({value, onChange, testID}) {
 const useStyles = makeStyles(({colors, scale, space}) => ({
   question: {paddingBottom: space.m, marginBottom: space.s, borderBottomWidth: 1, borderColor: colors.border},
   text: {minHeight: 80 * scale},
-  answered: {paddingHorizontal: space.xl},
+  answered: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.m,
+    alignContent: 'center',
+    paddingHorizontal: space.m,
+  },
   controls: {gap: 0},
 }));

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Button, Column, Tile, TileGrid, useAsk, useServices, useWording} from '../../controls';
+import {Button, Column, Sheet, Text, Tile, TileGrid, useAsk, useServices, useWording} from '../../controls';
 import {StoredPicture} from '../StoredPicture';
 import {CameraSheet} from './CameraSheet';
 import {Cropper} from './Cropper';
@@ -14,7 +14,7 @@ export function PictureListInput({value, onChange, limit, noun, testID}) {
   const {t} = useWording();
   const {camera} = useServices().device;
   const ask = useAsk();
-  const {notice, setNotice, add, addFromLibrary, remove} = usePictureList({value, onChange, limit});
+  const {notice, setNotice, add, addFromLibrary, stopAdding, remove} = usePictureList({value, onChange, limit});
   // `{sheet, name, isFresh}`: what is open, for which picture, and whether that has just been taken.
   const [step, setStep] = useState({});
   const hasRoom = value.length < limit;
@@ -87,6 +87,12 @@ export function PictureListInput({value, onChange, limit, noun, testID}) {
         />
       )}
       {!step.sheet && <PictureNotice notice={notice} />}
+      {/* This covers Save, which would otherwise leave out the pages that are still being read. */}
+      {stopAdding && (
+        <Sheet title={t('picture.adding')} onClose={stopAdding}>
+          <Text>{t('picture.addingHint')}</Text>
+        </Sheet>
+      )}
       {step.sheet === 'camera' && (
         <CameraSheet
           Viewfinder={step.Viewfinder}

@@ -8,7 +8,7 @@ export function PictureNotice({notice}) {
   const {code, ...values} = notice;
   return (
     <Banner
-      tone={code === 'cancelled' ? 'accent' : 'advice'}
+      tone={['cancelled', 'stopped'].includes(code) ? 'accent' : 'advice'}
       text={t(`picture.notice.${code}`, values)}
       testID="picture.notice">
       {code === 'denied' && (

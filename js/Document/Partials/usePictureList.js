@@ -4,12 +4,14 @@ import {useServices} from '../../controls';
 /**
  * Changes a field's list of pictures. Each is stored at once, so that the editor's draft can hold it. When the editor
  * closes, those that neither a record nor a draft holds are deleted.
+ * `stopAdding` is set while the photo library is open, or what was chosen there is being read.
  * `notice` is `{code, ...values}` if the last step did not go as planned; the codes are under `picture.notice`.
  */
 export function usePictureList({value, onChange, limit}) {
   const {pictures, device} = useServices();
   const [notice, setNotice] = useState(null);
-  // Reading pictures takes a while, and the list can change meanwhile.
+  const [adding, setAdding] = useState(null);
+  // Pictures are added one by one, faster than the form shows them.
   const latest = useRef(value);
   const seen = useRef(new Set());
   useEffect(() => {
@@ -20,6 +22,8 @@ export function usePictureList({value, onChange, limit}) {
     const names = seen.current;
     return () => void pictures.release([...names]);
   }, [pictures]);
+
+  useEffect(() => () => adding?.abort(), [adding]);
 
   function change(names) {
     latest.current = names;
@@ -35,19 +39,42 @@ export function usePictureList({value, onChange, limit}) {
     return name;
   }
 
-  async function addFromLibrary() {
-    const chosen = await device.pictures.pick(limit - value.length).catch(() => null);
-    if (!chosen?.length) return setNotice({code: chosen ? 'cancelled' : 'libraryFailed'});
+  /** Gives the notice for what was left out, if anything was. */
+  async function addAll(chosen, signal) {
     const left = {notStored: 0, overLimit: 0, unreadable: 0};
     for (const read of chosen) {
+      // Read even if it is not wanted, since that deletes the picker's copy.
       const bytes = await read().catch(() => null);
+      if (signal.aborted) continue;
       if (!bytes) left.unreadable++;
       else if (latest.current.length >= limit) left.overLimit++;
       else if (!(await add(bytes))) left.notStored++;
     }
     const code = Object.keys(left).find(reason => left[reason] > 0);
-    setNotice(code ? {code, count: left[code], max: limit} : null);
+    return code ? {code, count: left[code], max: limit} : null;
   }
 
-  return {notice, setNotice, add, addFromLibrary, remove: name => change(value.filter(one => one !== name))};
+  async function addFromLibrary() {
+    const job = new AbortController();
+    setAdding(job);
+    const outcome = await device.pictures.pick(limit - value.length).then(
+      chosen => (chosen.length > 0 ? addAll(chosen, job.signal) : {code: 'cancelled'}),
+      () => ({code: 'libraryFailed'}),
+    );
+    if (!job.signal.aborted) endAdding(outcome);
+  }
+
+  function endAdding(outcome) {
+    setAdding(null);
+    setNotice(outcome);
+  }
+
+  return {
+    notice,
+    setNotice,
+    add,
+    addFromLibrary: () => void addFromLibrary(),
+    stopAdding: adding && (() => endAdding({code: 'stopped'})),
+    remove: name => change(value.filter(one => one !== name)),
+  };
 }

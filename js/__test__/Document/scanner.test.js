@@ -77,6 +77,21 @@ test('a document takes 100 pages, and says that the rest was left out', async ()
   expect(await savePages(app)).toEqual(countUpTo(1, 100));
 });
 
+test('Save is out of reach while pages are being read, and stopping keeps those that are there', async () => {
+  const app = await openScanner();
+  let finishReading;
+  app.device.pictures.pick = async () => [
+    async () => standInJpeg(1),
+    () => new Promise(resolve => (finishReading = resolve)),
+  ];
+  await press('document.pageFiles.choose');
+  expect(screen.queryByTestId('document.save')).toBeNull();
+  await press('sheet.close');
+  finishReading(standInJpeg(2));
+  expect(textsOf('picture.notice')[0]).toContain('Stopped');
+  expect(await savePages(app)).toEqual([1]);
+});
+
 test('discarding a scan deletes its pages', async () => {
   const {device} = await openScanner();
   await press('document.pageFiles.choose');

@@ -49,6 +49,15 @@ test('a new database never sweeps the pictures of the one before it', async () =
   expect(marksOn(device)).toEqual([1, 2, 3, 4]);
 });
 
+test('a picture from the database before goes once a restored document that holds it is deleted', async () => {
+  const device = {...(await filledDevice()), storage: newDevice().storage};
+  const {journal} = await launchOn(device);
+  await journal.save('document', {id: 'restored', title: 'Letter', pageFiles: await device.files.list()});
+  await journal.remove('document', 'restored');
+  await settle();
+  expect(marksOn(device)).toEqual([]);
+});
+
 test('a picture that two documents share goes with the second', async () => {
   const {device, journal, pictures} = await startServices();
   const pageFiles = [await pictures.add(standInJpeg(1))];
