@@ -10,6 +10,7 @@ const TABS = [
   {code: 'more', route: 'More', icon: 'dots-horizontal'},
 ];
 
+// Buttons rather than tabs, which VoiceOver would read as plain text.
 export function BottomBar({routes, navigation}) {
   const styles = useStyles();
   const {t} = useWording();
@@ -17,14 +18,15 @@ export function BottomBar({routes, navigation}) {
   const current = TABS.find(({route}) => route === routes[1]?.name) ?? TABS[0];
   return (
     <View role="navigation" style={[styles.bar, {paddingBottom: bottom}]}>
-      <View role="tablist" style={styles.tabs}>
+      <View style={styles.tabs}>
         {TABS.map(({code, route, icon}) => {
           const selected = code === current.code;
           return (
             <Touch
               key={code}
-              role="tab"
-              aria-selected={selected}
+
+              aria-current={selected}
+              accessibilityState={{selected}}
               onPress={() => openTab(navigation, route)}
               style={styles.tab}
               testID={`tab.${code}`}>

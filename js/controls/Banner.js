@@ -3,6 +3,7 @@ import {Icon} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 import {makeStyles, useTheme} from './theme/theme';
+import {useAnnouncement} from './useAnnouncement';
 
 const ICONS = {accent: 'information-outline', advice: 'alert-circle-outline', error: 'alert-outline'};
 
@@ -10,6 +11,7 @@ const ICONS = {accent: 'information-outline', advice: 'alert-circle-outline', er
 export function Banner({tone = 'accent', text, children, testID}) {
   const styles = useStyles();
   const {colors, scale} = useTheme();
+  useAnnouncement(tone !== 'accent' && text);
   return (
     <View style={[styles.banner, {borderColor: colors[tone]}]}>
       <Row style={styles.message}>

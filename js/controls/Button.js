@@ -1,6 +1,6 @@
 import {Icon} from './Icon';
 import {Text} from './Text';
-import {makeStyles} from './theme/theme';
+import {makeStyles, useTheme} from './theme/theme';
 import {Touch} from './Touch';
 
 const INK = {primary: 'onFill', secondary: 'accent', danger: 'error'};
@@ -8,9 +8,10 @@ const INK = {primary: 'onFill', secondary: 'accent', danger: 'error'};
 /** A pill. `look` is 'primary', 'secondary' or 'danger'. A `compact` one sits beside others, as on a card. */
 export function Button({label, icon, look = 'primary', compact, style, ...touch}) {
   const styles = useStyles();
+  const {scale} = useTheme();
   return (
     <Touch style={[styles.pill, styles[look], compact && styles.compact, style]} {...touch}>
-      {icon && <Icon name={icon} tone={INK[look]} />}
+      {icon && scale < 1.5 && <Icon name={icon} tone={INK[look]} />}
       <Text size={compact ? 'body' : 'button'} bold centered tone={INK[look]} style={styles.label}>
         {label}
       </Text>

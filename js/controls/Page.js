@@ -32,7 +32,12 @@ function ScrollingBody({children}) {
   );
   return (
     // The tab stop lets a keyboard scroll a page that has nothing to press.
-    <FormScrollView ref={scroller} tabIndex={0} bottomOffset={ROOM_FOR_FOOTER} keyboardShouldPersistTaps="handled">
+    <FormScrollView
+      ref={scroller}
+      tabIndex={0}
+      bottomOffset={ROOM_FOR_FOOTER}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive">
       <View ref={content} collapsable={false} style={styles.content}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
@@ -87,7 +92,7 @@ export function Page({
       </View>
       {scrolls ? <ScrollingBody>{children}</ScrollingBody> : <View style={styles.fixedBody}>{children}</View>}
       {footer && (
-        <AboveKeyboard style={styles.footerFrame}>
+        <AboveKeyboard offset={{opened: bottom}} style={styles.footerFrame}>
           <View style={styles.footer}>{footer}</View>
         </AboveKeyboard>
       )}

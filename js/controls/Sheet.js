@@ -1,8 +1,8 @@
 import {useEffect, useRef} from 'react';
-import {ScrollView, View} from 'react-native';
+import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AboveKeyboard} from '../../src/components/Keyboard';
+import {useKeyboardHeight} from '../../src/components/Keyboard';
 import {IconButton} from './Button';
 import {useCoversScreen} from './overlays';
 import {Row} from './Row';
@@ -11,12 +11,16 @@ import {Text} from './Text';
 import {makeStyles} from './theme/theme';
 import {isRepeatedTouch} from './touchGuard';
 
-function Panel({title, onClose, children, testID}) {
+function Panel({bottom, title, onClose, children, testID}) {
   const styles = useStyles();
   const {t} = useWording();
-  const {bottom} = useSafeAreaInsets();
   const panel = useRef(null);
-  useEffect(() => void panel.current.focus(), []);
+  const heading = useRef(null);
+  useEffect(() => {
+    // The first moves a browser's focus, the second a phone's screen reader.
+    panel.current.focus();
+    AccessibilityInfo.sendAccessibilityEvent?.(heading.current, 'focus');
+  }, []);
   return (
     <View
       ref={panel}
@@ -28,12 +32,22 @@ function Panel({title, onClose, children, testID}) {
       style={[styles.panel, {paddingBottom: bottom}]}
       testID={testID}>
       <Row style={styles.header}>
-        <Text role="heading" aria-level={2} size="title" tone="accent" numberOfLines={3} style={styles.title}>
+        <Text
+          ref={heading}
+          role="heading"
+          aria-level={2}
+          size="title"
+          tone="accent"
+          numberOfLines={3}
+          style={styles.title}>
           {title}
         </Text>
         <IconButton look="plain" icon="close" label={t('common.close')} onPress={onClose} testID="sheet.close" />
       </Row>
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive">
         {children}
       </ScrollView>
     </View>
@@ -47,6 +61,8 @@ function Panel({title, onClose, children, testID}) {
 export function Sheet({tall, ...panel}) {
   const styles = useStyles();
   const {t} = useWording();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   useCoversScreen();
   return (
     <Portal>
@@ -54,12 +70,10 @@ export function Sheet({tall, ...panel}) {
         visible
         onDismiss={event => isRepeatedTouch(event, 'backdrop') || panel.onClose()}
         overlayAccessibilityLabel={t('common.cancel')}
-        style={styles.atBottom}
+        style={[styles.atBottom, {marginBottom: keyboardHeight}]}
         contentContainerStyle={[styles.frame, tall && styles.tall]}
         testID="sheet">
-        <AboveKeyboard style={styles.fill}>
-          <Panel {...panel} />
-        </AboveKeyboard>
+        <Panel bottom={keyboardHeight > 0 ? 0 : insets.bottom} {...panel} />
       </Modal>
     </Portal>
   );
@@ -68,10 +82,9 @@ export function Sheet({tall, ...panel}) {
 const useStyles = makeStyles(({colors, radius, size, space}) => {
   const roundTop = {borderTopLeftRadius: radius.board, borderTopRightRadius: radius.board};
   return {
-    atBottom: {justifyContent: 'flex-end', paddingTop: 64, marginBottom: 0},
+    atBottom: {justifyContent: 'flex-end', paddingTop: 64},
     frame: {...roundTop, flexShrink: 1, width: '100%', maxWidth: size.column, alignSelf: 'center'},
     tall: {height: 660},
-    fill: {flexGrow: 1, flexShrink: 1},
     panel: {
       ...roundTop,
       flexGrow: 1,

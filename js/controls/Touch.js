@@ -4,8 +4,6 @@ import {useFeedback} from './feedback';
 import {isRepeatedTouch} from './touchGuard';
 import {useWording} from './services';
 
-const STATEFUL_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
-
 /**
  * What every control is pressed through. It ignores a repeated touch, unless it is `repeatable` as a stepper
  * is. If `onPress` returns a promise, presses wait for it, and its failure is shown as `failure` or "Not saved".
@@ -24,18 +22,10 @@ export function Touch({onPress, repeatable, failure, role = 'button', style, dis
     work.then(null, () => feedback.fail(failure ?? t('common.notSaved'))).then(() => (busy.current = false));
   }
 
-  // In a browser only buttons take the space bar by themselves.
-  function pressBySpace(event) {
-    if (event.key !== ' ' || disabled || event.repeat) return;
-    event.preventDefault();
-    press();
-  }
-
   return (
     <Pressable
       role={role}
       onPress={press}
-      onKeyDown={STATEFUL_ROLES.includes(role) ? pressBySpace : undefined}
       disabled={disabled}
       style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}

@@ -6,7 +6,7 @@ const CoverContext = createContext(null);
 
 /** Puts `children` out of reach of touch, keyboard and screen reader while `covered`. */
 export const Coverable = ({covered, children}) => (
-  <View aria-hidden={covered} inert={covered} style={[styles.fill, covered && styles.covered]}>
+  <View collapsable={false} aria-hidden={covered} inert={covered} style={[styles.fill, covered && styles.covered]}>
     {children}
   </View>
 );

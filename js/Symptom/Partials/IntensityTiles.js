@@ -1,8 +1,10 @@
-import {ChoiceTiles, Text, useWording} from '../../controls';
+import {ChoiceTiles, Text, useTheme, useWording} from '../../controls';
 import {countUpTo} from '../../utilities/numbers';
 
 export function IntensityTiles({value, onChange, testID}) {
   const {t} = useWording();
+  const {boardWidth, scale} = useTheme();
+  const fitsTwoRows = boardWidth >= 328 && scale <= 1.3;
   const options = countUpTo(0, 10).map(rating => ({
     value: rating,
     label: String(rating),
@@ -16,8 +18,8 @@ export function IntensityTiles({value, onChange, testID}) {
         value={value}
         onChange={onChange}
         tileWidth={48}
-        columns={6}
-        maxScale={1.2}
+        columns={fitsTwoRows ? 6 : 4}
+        maxScale={1}
         size="title"
         testID={testID}
       />

@@ -4,6 +4,8 @@ import {IconButton} from '../Button';
 import {Column, Row} from '../Row';
 import {useWording} from '../services';
 import {useTheme} from '../theme/theme';
+import {Touch} from '../Touch';
+import {PickerSheet} from './PickerSheet';
 import {useInputStyles} from './useInputStyles';
 
 function Picker({mode, value, invalid, ...rest}) {
@@ -20,6 +22,8 @@ function Picker({mode, value, invalid, ...rest}) {
       shown={isShowable ? inWords() : t('common.choose')}
       locale={format.locale}
       dark={dark}
+      Press={Touch}
+      Panel={PickerSheet}
       style={[styles.box, invalid && styles.invalid]}
       textStyle={styles.text}
       {...rest}

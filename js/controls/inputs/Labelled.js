@@ -7,6 +7,7 @@ import {Row} from '../Row';
 import {useWording} from '../services';
 import {Text} from '../Text';
 import {makeStyles} from '../theme/theme';
+import {useAnnouncement} from '../useAnnouncement';
 
 /** Counts the presses of Save, so that each one scrolls to the first problem again. */
 export const AttemptContext = createContext(0);
@@ -22,12 +23,15 @@ export function Problem({problem, testID}) {
     if (row.current) reveal(row.current);
   }, [attempt, reveal]);
 
-  if (!problem) return null;
+  const message = problem && describeProblem(problem, t);
+  useAnnouncement(message);
+
+  if (!message) return null;
   return (
     <Row ref={row} style={styles.problem}>
       <Icon name="alert-outline" tone="error" />
       <Text role="alert" tone="error" bold style={styles.message} testID={testID}>
-        {describeProblem(problem, t)}
+        {message}
       </Text>
     </Row>
   );

@@ -43,6 +43,7 @@ export const TEXT_SIZES = {
   bar: {size: 13, maxScale: 1.1},
   small: {size: 15},
   body: {size: 17},
+  pinned: {size: 17, maxScale: 1.2, bold: true},
   button: {size: 20, maxScale: 1.6, bold: true},
   title: {size: 22, maxScale: 1.5, bold: true},
   heading: {size: 28, maxScale: 1.15, bold: true},

@@ -3,3 +3,4 @@ import {Fragment} from 'react';
 
 export {ScrollView as FormScrollView, View as AboveKeyboard} from 'react-native';
 export const KeyboardProvider = Fragment;
+export const useKeyboardHeight = () => 0;
