@@ -75,8 +75,8 @@ export function createLock({device: {biometrics}, settings, language}) {
     async turnOn() {
       const outcome = await askOnce('lock.prompt.turnOn');
       if (outcome !== 'passed') return outcome;
-      await settings.set({lockOn: true});
       await biometrics.markOn();
+      await settings.set({lockOn: true});
       return outcome;
     },
     async turnOff() {

@@ -1,0 +1,123 @@
+import {isSQLCipher} from '@op-engineering/op-sqlite';
+import {FileSystem} from 'react-native-file-access';
+import {phone} from '../../Biometrics/__test__/keychainFake';
+import {storage} from '../index';
+
+const FOLDER = '/data/Journal';
+// Each file by its path. A database is `{key, rows}`.
+const mockDisk = new Map();
+
+jest.mock('react-native-keychain/src/NativeKeychainManager', () => require('../../Biometrics/__test__/keychainFake'));
+jest.mock('../../Random', () => ({randomBytes: count => new Uint8Array(require('node:crypto').randomBytes(count))}));
+jest.mock('react-native-file-access', () => {
+  const within = folder => [...mockDisk.keys()].filter(path => `${path}/`.startsWith(`${folder}/`));
+  return {
+    Dirs: {DocumentDir: '/data', CacheDir: '/cache'},
+    FileSystem: {
+      exists: async path => within(path).length > 0,
+      ls: async folder => [...new Set(within(folder).map(path => path.slice(folder.length + 1).split('/')[0]))].filter(Boolean),
+      mkdir: async () => {},
+      mv: jest.fn(async (source, target) => void mockDisk.set(target, mockDisk.get(source)).delete(source)),
+      unlink: async path => within(path).forEach(inner => mockDisk.delete(inner)),
+    },
+  };
+});
+// As SQLCipher: opening makes a missing file, and a wrong key fails only at the first statement.
+jest.mock('@op-engineering/op-sqlite', () => ({
+  isSQLCipher: jest.fn(() => true),
+  async openAsync({name, location, encryptionKey}) {
+    const path = `${location}/${name}`;
+    if (!mockDisk.has(path)) mockDisk.set(path, {key: encryptionKey, rows: []});
+    const file = mockDisk.get(path);
+    return {
+      async execute(sql, values) {
+        if (file.key !== encryptionKey) throw new Error('[op-sqlite] file is not a database (code 26)');
+        file.rows.push(...values.map(text => ({text})));
+        return {rows: file.rows, rowsAffected: values.length};
+      },
+      closeAsync: async () => {},
+    };
+  },
+}));
+
+const readAll = async () => (await storage.open()).query('SELECT');
+const snapshot = () => JSON.stringify([[...mockDisk], [...phone.items]]);
+
+async function writeJournal() {
+  await (await storage.open()).query('INSERT', ['first']);
+  return [...mockDisk.keys()].findLast(path => path.endsWith('.sqlite'));
+}
+
+beforeEach(() => {
+  mockDisk.clear();
+  phone.reset('android');
+});
+
+test("the first opening makes a file in the journal's folder, under a raw key that is read without a prompt", async () => {
+  const path = await writeJournal();
+  expect(path).toMatch(/^\/data\/Journal\/[0-9a-f]{16}\.sqlite$/);
+  expect(mockDisk.get(path).key).toMatch(/^x'[0-9a-f]{64}'$/);
+  expect([...phone.items.values()].map(item => item.options)).toMatchObject([
+    {accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly', storage: 'KeystoreAESGCM_NoAuth'},
+  ]);
+  expect(await readAll()).toEqual([{text: 'first'}]);
+  expect(phone.prompts).toEqual([]);
+});
+
+test('a build without SQLCipher writes nothing', async () => {
+  isSQLCipher.mockReturnValueOnce(false);
+  await expect(storage.open()).rejects.toThrow('SQLCipher');
+  expect(mockDisk.size).toBe(0);
+});
+
+test('no file is made under a key that could not be stored', async () => {
+  phone.failure = 'E_STORAGE_ACCESS_ERROR';
+  await expect(storage.open()).rejects.toThrow();
+  expect(mockDisk.size).toBe(0);
+});
+
+test.each([
+  ['missing', () => phone.items.clear()],
+  ['unreadable', () => (phone.failure = 'E_AUTH_INTERACTION_NOT_ALLOWED')],
+])('with its key %s, neither the database nor the keychain is touched', async (_, breakKey) => {
+  await writeJournal();
+  breakKey();
+  const before = snapshot();
+  await expect(storage.open()).rejects.toThrow();
+  expect(snapshot()).toBe(before);
+});
+
+test('setting aside keeps the old file, its rollback file, its key and the pictures, and a new file gets a new key', async () => {
+  const path = await writeJournal();
+  const old = mockDisk.get(path);
+  mockDisk.set(`${path}-journal`, 'rollback').set(`${FOLDER}/files/a.jpg`, 'picture');
+  await storage.setAside();
+  expect(await readAll()).toEqual([]);
+
+  const kept = path.replace(FOLDER, `${FOLDER}/aside`);
+  expect([kept, `${kept}-journal`, `${FOLDER}/files/a.jpg`].map(name => mockDisk.get(name))).toEqual([old, 'rollback', 'picture']);
+  const keys = [...phone.items.values()].map(({password}) => `x'${password}'`);
+  expect(new Set(keys).size).toBe(2);
+  expect(keys).toContain(old.key);
+});
+
+test('if setting aside fails, the journal is still there with its rollback file', async () => {
+  const path = await writeJournal();
+  mockDisk.set(`${path}-journal`, 'rollback');
+  FileSystem.mv.mockRejectedValueOnce(new Error('No space left'));
+  await expect(storage.setAside()).rejects.toThrow();
+  expect(mockDisk.has(`${path}-journal`)).toBe(true);
+  expect(await readAll()).toEqual([{text: 'first'}]);
+});
+
+test('erasing removes every database and its key, and keeps the folder itself', async () => {
+  mockDisk.set(FOLDER, 'left out of backups');
+  phone.items.set('lock.on', {options: {}});
+  await writeJournal();
+  await storage.setAside();
+  await writeJournal();
+  await storage.erase();
+  await storage.erase();
+  expect([...mockDisk.keys()]).toEqual([FOLDER]);
+  expect([...phone.items.keys()]).toEqual(['lock.on']);
+});
