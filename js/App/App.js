@@ -1,3 +1,4 @@
+import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, View} from 'react-native';
 import {MenuProvider} from 'react-native-popup-menu';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
@@ -24,6 +25,7 @@ import {useStart} from './useStart';
 const FirstLaunch = deferred(() => import('./FirstLaunch'), 'FirstLaunch');
 const RecoveryScreen = deferred(() => import('../Backup/RecoveryScreen'), 'RecoveryScreen');
 const ErasingScreen = deferred(() => import('../Backup/ErasingScreen'), 'ErasingScreen');
+const LockedCard = deferred(() => import('./LockedCard'), 'LockedCard');
 
 /** `banner` is a line of text above every screen, by which the demo marks itself. */
 export function App({services, banner}) {
@@ -37,7 +39,7 @@ export function App({services, banner}) {
             <FeedbackProvider>
               <Frame banner={banner}>
                 {!start.error && <Presence />}
-                <LockGate lockScreen={<LockScreen />}>
+                <LockGate lockScreen={<Locked isStarted={!start.error} />}>
                   <Overlays>
                     {start.error ? <RecoveryScreen error={start.error} onRetry={start.retry} /> : <Journal />}
                   </Overlays>
@@ -82,6 +84,15 @@ function Overlays({children}) {
 function Presence() {
   usePresence();
   return null;
+}
+
+function Locked({isStarted}) {
+  const {erasing} = useSettings();
+  return (
+    <LockScreen>
+      <ErrorBoundary fallback={null}>{isStarted && !erasing && <LockedCard />}</ErrorBoundary>
+    </LockScreen>
+  );
 }
 
 function Journal() {

@@ -29,7 +29,7 @@ describe.each(FIXTURES)('%s', name => {
     for (const {kind, id, data} of await storedIn(name, 'SELECT * FROM record')) {
       expect(KINDS[kind].schema.parse(await journal.get(kind, id))).toMatchObject(JSON.parse(data));
     }
-    expect(await journal.getLocal('draft.note.new')).toMatchObject({text: 'Not saved yet'});
+    expect(await journal.getLocal('draft.note.new')).toMatchObject({values: {text: 'Not saved yet'}});
   });
 
   test('is shown and searched', async () => {
