@@ -6,6 +6,8 @@ import initSqlite from '@sqlite.org/sqlite-wasm';
 const PATIENCE_MS = 1500;
 const POOL = {name: 'journal', preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true};
 
+// SQLite would print each statement that fails. The failure is thrown anyway.
+self.sqlite3ApiConfig = {warn: () => {}};
 const loading = initSqlite();
 let isClaimed = false;
 let database;
