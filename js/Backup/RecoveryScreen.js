@@ -1,28 +1,6 @@
 import {useState} from 'react';
-import {Banner, Board, Button, Page, Text, useAsk, useServices, useWording} from '../controls';
-import {RestoreButton} from './RestoreButton';
-
-function NewJournalBoard({onDone}) {
-  const {t} = useWording();
-  const {device, journal} = useServices();
-  const ask = useAsk();
-  const setAside = () => journal.whileClosed(() => device.storage.setAside());
-
-  async function startEmpty() {
-    const answers = [{value: 'startEmpty', label: t('recovery.startEmpty'), look: 'danger'}];
-    if (!(await ask({title: t('recovery.startEmptyTitle'), text: t('recovery.startEmptyText'), answers}))) return;
-    await setAside();
-    await onDone();
-  }
-
-  return (
-    <Board title={t('recovery.otherWays')}>
-      <Text>{t('recovery.restoreText')}</Text>
-      <RestoreButton beforeWrite={setAside} onDone={onDone} />
-      <Button look="secondary" label={t('recovery.startEmpty')} onPress={startEmpty} testID="recovery.startEmpty" />
-    </Board>
-  );
-}
+import {Banner, Board, Button, Page, Text, useServices, useWording} from '../controls';
+import {NewJournalBoard} from './Partials/NewJournalBoard';
 
 function NewSettingsBoard({onDone}) {
   const {t} = useWording();

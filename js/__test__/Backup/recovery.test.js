@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {launch, newDevice, openApp, press, relaunch, startServices, textsOf} from '../support';
+import {exportOf} from './support';
 
 const at = '2027-01-05T09:00:00+01:00';
 const holds = (bytes, text) => Buffer.from(bytes).includes(text);
@@ -19,13 +20,15 @@ async function openBroken(breakJournal, settings) {
 
 const loseKey = ({device}) => void (device.storage.openFailure = new Error('The key of the database is missing'));
 const fromTheFuture = ({journal}) => journal.query('PRAGMA user_version = 99');
-const garble = ({device}) => device.storage.writeFile(device.storage.readFile().fill(7, 100, 4096));
+const garbleFrom =
+  start =>
+  ({device}) =>
+    device.storage.writeFile(device.storage.readFile().fill(7, start));
 
 async function exportWithNote(text) {
   const other = await startServices();
   await other.journal.save('note', {at, text});
-  await other.backup.exportAll();
-  return other.device.sharing.shared[0].bytes;
+  return exportOf(other);
 }
 
 test('an unreadable key offers Retry and Restore, and Retry opens the journal once the key is back', async () => {
@@ -49,8 +52,18 @@ test('a journal from a newer version asks for an update, and is not touched', as
 });
 
 test('a damaged file leads to the same screen as an unreadable key', async () => {
-  await openBroken(garble);
+  await openBroken(garbleFrom(0));
   expect(await screen.findByText('Your journal cannot be opened')).toBeVisible();
+});
+
+test('damage that shows only when a screen reads offers Restore there', async () => {
+  const reactsReport = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const {device, fileBefore} = await openBroken(garbleFrom(4096));
+  device.sharing.chosen = await exportWithNote('Restored note');
+  await press('settings.restore', 'restore.confirm', 'restore.close', 'tab.timeline');
+  expect(await screen.findByText('Restored note')).toBeVisible();
+  expect(device.storage.keptAside).toEqual([fileBefore]);
+  reactsReport.mockRestore();
 });
 
 test.each([
@@ -65,7 +78,7 @@ test.each([
   expect(storage.keptAside).toEqual([]);
   await press('restore.confirm');
   await screen.findByTestId('restore.done');
-  await press('sheet.close', 'tab.timeline');
+  await press('restore.close', 'tab.timeline');
   expect(await screen.findByText('Restored note')).toBeVisible();
   expect(screen.queryByText('Old note')).toBeNull();
 

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {MIGRATIONS} from '../../journal/migrations';
 import {createServices} from '../../services/createServices';
+import {exportOf, restore} from '../Backup/support';
 import {newDevice, startServices} from '../support';
 
 const at = '2027-01-05T09:00:00+01:00';
@@ -120,13 +121,10 @@ describe.each([
   );
 
   test('in a restore', async () => {
-    const other = await journalWithEntries('second');
-    await other.backup.exportAll();
-    const [{bytes}] = other.device.sharing.shared;
-    const source = {size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length)};
+    const bytes = await exportOf(await journalWithEntries('second'));
     await expectWholeAtEveryWrite({
       prepare: journalWithEntries,
-      act: async ({backup}) => backup.restore(await backup.check(source)),
+      act: services => restore(services, bytes),
       isKilled,
       atLeast: 10,
     });
