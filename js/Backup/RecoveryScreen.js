@@ -30,17 +30,21 @@ const WAYS_OUT = {
 /** Shown in place of the app when it cannot start. Nothing is changed until the user chooses it. */
 export function RecoveryScreen({error, onRetry}) {
   const {t} = useWording();
-  const [firstError] = useState(error);
+  const [retries, setRetries] = useState(0);
+  // If it works, this screen is gone.
+  const retry = () => onRetry().then(() => setRetries(retries + 1));
   const cause = error.code in WAYS_OUT ? error.code : 'unreadable';
   const WayOut = WAYS_OUT[cause];
   return (
     <Page
       title={t('common.appName')}
-      footer={<Button icon="refresh" label={t('common.retry')} onPress={onRetry} testID="recovery.retry" />}
+      footer={<Button icon="refresh" label={t('common.retry')} onPress={retry} testID="recovery.retry" />}
       testID="recovery.screen">
       <Board title={t(`recovery.${cause}.title`)}>
         <Text testID="recovery.cause">{t(`recovery.${cause}.text`)}</Text>
-        {error !== firstError && <Banner tone="advice" text={t('recovery.stillFailing')} testID="recovery.again" />}
+        {retries > 0 && (
+          <Banner key={retries} tone="advice" text={t('recovery.stillFailing')} testID="recovery.again" />
+        )}
       </Board>
       {WayOut && <WayOut onDone={onRetry} />}
     </Page>

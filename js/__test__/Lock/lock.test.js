@@ -1,6 +1,18 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
-import {launch, newDevice, openApp, press, quickAdd, relaunch, setAppState, setNow, settle, textsOf, type} from '../support';
+import {
+  launch,
+  newDevice,
+  openApp,
+  press,
+  quickAdd,
+  relaunch,
+  setAppState,
+  setNow,
+  settle,
+  textsOf,
+  type,
+} from '../support';
 import {isLocked, stayAway} from './support';
 
 const EVEN_HIDDEN = {includeHiddenElements: true};

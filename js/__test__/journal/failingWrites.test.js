@@ -44,7 +44,10 @@ async function contentsOf({storage, files}) {
   for (const {name} of await query("SELECT name FROM sqlite_schema WHERE type = 'table'")) {
     const rows = await query(`SELECT * FROM ${name}`);
     // The picture sweep's own note is no part of the journal.
-    contents[name] = rows.filter(row => row.key !== 'pictures.inherited').map(JSON.stringify).sort();
+    contents[name] = rows
+      .filter(row => row.key !== 'pictures.inherited')
+      .map(JSON.stringify)
+      .sort();
   }
   return contents;
 }

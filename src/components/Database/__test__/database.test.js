@@ -15,7 +15,8 @@ jest.mock('react-native-file-access', () => {
     Dirs: {DocumentDir: '/data', CacheDir: '/cache'},
     FileSystem: {
       exists: async path => within(path).length > 0,
-      ls: async folder => [...new Set(within(folder).map(path => path.slice(folder.length + 1).split('/')[0]))].filter(Boolean),
+      ls: async folder =>
+        [...new Set(within(folder).map(path => path.slice(folder.length + 1).split('/')[0]))].filter(Boolean),
       mkdir: async () => {},
       mv: jest.fn(async (source, target) => void mockDisk.set(target, mockDisk.get(source)).delete(source)),
       unlink: async path => within(path).forEach(inner => mockDisk.delete(inner)),
@@ -95,7 +96,11 @@ test('setting aside keeps the old file, its rollback file, its key and the pictu
   expect(await readAll()).toEqual([]);
 
   const kept = path.replace(FOLDER, `${FOLDER}/aside`);
-  expect([kept, `${kept}-journal`, `${FOLDER}/files/a.jpg`].map(name => mockDisk.get(name))).toEqual([old, 'rollback', 'picture']);
+  expect([kept, `${kept}-journal`, `${FOLDER}/files/a.jpg`].map(name => mockDisk.get(name))).toEqual([
+    old,
+    'rollback',
+    'picture',
+  ]);
   const keys = [...phone.items.values()].map(({password}) => `x'${password}'`);
   expect(new Set(keys).size).toBe(2);
   expect(keys).toContain(old.key);
