@@ -8,11 +8,12 @@ const SHORTEST_PART = 4;
 
 export const mainName = entry => entry.split('/')[0];
 
-/** What is left of a word without case, accents, umlauts however typed, spaces, punctuation and doubled letters. */
-export const skeletonOf = word =>
+/** A word without what people vary: case, accents, the way an umlaut is typed, punctuation, ph for f, doubling. */
+const skeletonOf = word =>
   fold(word)
     .normalize('NFD')
     .replace(/[^\p{L}\d]/gu, '')
+    .replaceAll('ph', 'f')
     .replace(/(.)\1+/g, '$1')
     .replace(/([aou])e/g, '$1');
 

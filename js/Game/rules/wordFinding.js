@@ -11,6 +11,8 @@ function posed(state, puzzle) {
   return {...state, puzzle, entry, clue, typed: '', doubted: [], choices: null};
 }
 
+const otherEntries = state => state.deck.map(([entry]) => entry).filter(entry => entry !== state.entry);
+
 const solved = (state, points, says) =>
   posed(right(state, points, says, {word: mainName(state.entry)}), state.puzzle + 1);
 
@@ -20,14 +22,16 @@ function submit(state) {
   const {typed, entry, grammar} = state;
   const answer = answerOf(wordsOf(typed), grammar);
   if (answer === '') return state;
-  return entrySpelt(answer, [entry], grammar) || entryMistyped(answer, [entry])
+  // Another word that the list knows is no slip, however close: "pilot" for "pillow".
+  const meant = entrySpelt(answer, [entry, ...otherEntries(state)], grammar) ?? entryMistyped(answer, [entry]);
+  return meant === entry
     ? solved(state, TYPED_POINTS, 'rightWord')
     : missed({...state, typed: '', doubted: [answer]}, 'unknown', {word: answer});
 }
 
 function offerChoices(state) {
   const {shuffled} = chanceFor(state.seed, state.puzzle + 1);
-  const others = shuffled(state.deck.map(([entry]) => entry).filter(entry => entry !== state.entry));
+  const others = shuffled(otherEntries(state));
   const choices = shuffled([state.entry, ...others.slice(0, CHOICES - 1)]).map(mainName);
   return {...state, choices, typed: '', doubted: [], verdict: null};
 }
