@@ -1,11 +1,15 @@
 import initSqlite from '@sqlite.org/sqlite-wasm';
 import {useWording} from '../js/controls';
+import {mergeInto} from '../js/journal/exchange/merge';
+import {readExport} from '../js/journal/exchange/readExport';
 import {createJournal} from '../js/journal/journal';
-import {KINDS, kindsWhere} from '../js/journal/kinds';
 import {createLanguage} from '../js/services/language';
 import {createSettings} from '../js/services/settings';
 import {clockOf, dayOf, now} from '../js/utilities/moments';
+import {camera} from '../src/components/Camera/index.web';
 import {locales} from '../src/components/Locale/index.web';
+import {pictures} from '../src/components/Pictures/index.web';
+import {printer} from '../src/components/Printer/index.web';
 import {randomBytes} from '../src/components/Random/index.web';
 import {createStandInDevice} from '../src/components/standIns';
 import {runInBrowser} from '../web/runInBrowser';
@@ -26,16 +30,15 @@ async function skipFirstLaunch(device) {
 
 async function fillJournal(device, language) {
   const sample = sampleJournal({today: dayOf(now()), clock: clockOf(now()), language});
-  await device.files.write?.(LETTER_FILE, await drawLetter(language));
-  await createJournal(device).transaction(async writer => {
-    for (const kind of kindsWhere(({list}) => list in sample)) await writer.put(kind, sample[KINDS[kind].list]);
-    await writer.save('profile', {name: sample.name});
-    await writer.save('emergencyInfo', sample.emergencyInfo);
-  });
+  await device.files.write(LETTER_FILE, await drawLetter(language));
+  await mergeInto(createJournal(device), await readExport(sample));
 }
 
 initSqlite().then(async sqlite => {
-  const device = createStandInDevice({sqlite, locales, randomBytes});
+  // What a browser can really do needs no stand-in.
+  const device = {...createStandInDevice({sqlite, locales, randomBytes}), camera, pictures, printer};
   await fillJournal(device, await skipFirstLaunch(device));
+  // For trying refusals, by hand or from a browser test: standIns.biometrics.outcome = 'failed'
+  window.standIns = device;
   runInBrowser(device, {banner: <DemoBanner />});
 });

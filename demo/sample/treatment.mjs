@@ -15,23 +15,23 @@ function medications(life) {
   return [
     medication({
       name: 'Baclofen',
-      substance: 'Baclofen',
+      substance: '',
       doseText: '10 mg',
-      form: say('Tablet', 'Tablette'),
+      form: 'tablet',
       times: life.busy ? ['08:00', '14:00', '20:00'] : ['08:00', '20:00'],
     }),
     medication({
       name: 'Gabapentin',
-      substance: 'Gabapentin',
+      substance: '',
       doseText: '300 mg',
-      form: say('Capsule', 'Kapsel'),
+      form: 'capsule',
       times: life.busy ? ['09:00', '21:30'] : ['21:30'],
     }),
     medication({
       name: 'Vitamin D',
       substance: 'Colecalciferol',
       doseText: say('20,000 IU', '20.000 IE'),
-      form: say('Capsule', 'Kapsel'),
+      form: 'capsule',
       scheduleType: 'weekdays',
       weekdays: [7],
       times: ['09:00'],
@@ -39,17 +39,19 @@ function medications(life) {
   ];
 }
 
-function dose(life, medicationId, ago, time) {
+function dose(life, {id: medicationId, doseText}, ago, time) {
   const scheduledAt = life.moment(ago, time);
   const status = ago < 2 || life.chance(0.93) ? 'taken' : life.pick(['skipped', 'missed', 'missed']);
-  const actedAt = status === 'missed' ? null : scheduledAt;
-  return life.record(scheduledAt, {medicationId, scheduledAt, status, actedAt});
+  const [actedAt, origin] = status === 'missed' ? [null, 'schedule'] : [scheduledAt, 'user'];
+  return life.record(scheduledAt, {medicationId, scheduledAt, status, actedAt, doseText, origin});
 }
 
-const dosesOf = (life, {id, weekdays, times}) =>
+const dosesOf = (life, medication) =>
   [...life.pastDays, 0]
-    .filter(ago => weekdays.length === 0 || weekdays.includes(life.weekday(ago)))
-    .flatMap(ago => times.filter(time => ago > 0 || time < life.clock).map(time => dose(life, id, ago, time)));
+    .filter(ago => medication.scheduleType === 'daily' || medication.weekdays.includes(life.weekday(ago)))
+    .flatMap(ago =>
+      medication.times.filter(time => ago > 0 || time < life.clock).map(time => dose(life, medication, ago, time)),
+    );
 
 function courses(life) {
   const course = (ago, fields) =>
@@ -59,15 +61,15 @@ function courses(life) {
       kind: 'disease-modifying',
       substance: 'Ocrelizumab',
       doseText: life.say('600 mg every 6 months', '600 mg alle 6 Monate'),
-      route: 'Infusion',
+      route: 'intravenous',
       durationDays: null,
     }),
     ...life.yearly(NUMB_LEG.ago - 6).map(ago =>
       course(ago, {
         kind: 'corticosteroid',
-        substance: life.say('Methylprednisolone', 'Methylprednisolon'),
+        substance: life.say('Methyl\u00adprednisolone', 'Methyl\u00adprednisolon'),
         doseText: life.say('1000 mg a day', '1000 mg täglich'),
-        route: 'Infusion',
+        route: 'intravenous',
         durationDays: 3,
         notes: life.say('At the day clinic. Slept little.', 'In der Tagesklinik. Wenig geschlafen.'),
       }),
