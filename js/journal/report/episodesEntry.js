@@ -1,0 +1,63 @@
+import {grouped, unique} from '../../utilities/lists';
+import {dayOf} from '../../utilities/moments';
+import {joinFilled} from '../../utilities/text';
+import {statisticsOf} from '../observations/statistics';
+import {regionsOf} from '../symptoms/courses';
+import {durationInWords, intensityInWords, regionsInWords, typeInWords} from '../symptoms/wording';
+import {intensityStrip} from './strip';
+
+const NOTES_SHOWN = 3;
+
+/** "left hand (12); right hand (3)", the most frequent first. */
+const countedInWords = (items, inWords) =>
+  [...grouped(items, String).values()]
+    .sort((one, other) => other.length - one.length)
+    .map(own => `${inWords(own[0])} (${own.length})`)
+    .join('; ');
+
+function placesInWords(courses, wording) {
+  const places = courses.map(regionsOf);
+  const inWords = regions => regionsInWords(regions, wording);
+  if (unique(places.map(String)).length === 1) return inWords(places[0]);
+  return countedInWords(
+    places.filter(regions => regions.length > 0),
+    inWords,
+  );
+}
+
+/** Short episodes of one type, counted together. The group comes from `coursesByType`. */
+export function episodesEntry({type, courses, days}, axis, wording) {
+  const {t, format} = wording;
+  const observations = courses.flatMap(course => course.observations);
+  const ratings = statisticsOf(observations.map(({intensity}) => intensity));
+  const lengths = statisticsOf(courses.map(({symptom}) => symptom.durationMinutes));
+  const fromTo = ({min, max}, inWords) =>
+    min === max ? inWords(min) : t('report.episodes.fromTo', {min: inWords(min), max: inWords(max)});
+  const circumstances = countedInWords(
+    courses.flatMap(({symptom}) => symptom.circumstances),
+    code => t(`codes.circumstance.${code}`),
+  );
+  const noted = observations.filter(({note}) => note.trim() !== '');
+  return {
+    title: typeInWords(type, wording),
+    facts: [
+      placesInWords(courses, wording),
+      t('report.episodes.count', {episodes: courses.length, count: days}),
+      t('report.episodes.ratings', {ratings: fromTo(ratings, String), average: format.number(ratings.average, 1)}),
+    ],
+    detail: joinFilled([
+      t('report.episodes.each', {length: fromTo(lengths, minutes => durationInWords(minutes, wording))}),
+      format.days({from: courses[0].from, to: courses.at(-1).from}),
+      circumstances && t('report.symptom.circumstances', {circumstances}),
+      noted.length > NOTES_SHOWN && t('report.episodes.notes', {shown: NOTES_SHOWN, notes: noted.length}),
+    ]),
+    lines: noted.slice(-NOTES_SHOWN).map(({at, intensity, note}) => ({
+      label: format.day(dayOf(at)),
+      value: intensityInWords(intensity, wording),
+      note,
+    })),
+    regions: unique(courses.flatMap(regionsOf)),
+    // No line joins one episode to the next, not even within a day.
+    strip: {...intensityStrip(courses, axis), joinDays: -1},
+  };
+}
