@@ -1,6 +1,8 @@
 import {saveMedication} from '../../journal/doses/editing';
 import {readSchedule} from '../../journal/doses/history';
 import {recordDose} from '../../journal/doses/recording';
+import {readContents} from '../../journal/exchange/contents';
+import {mergeInto} from '../../journal/exchange/merge';
 import {setNow, startServices} from '../support';
 
 export const DAILY = {
@@ -27,7 +29,7 @@ export async function phoneWith(at, values) {
   return handle(services, (await enterMedication(services, at, values)).id);
 }
 
-export function handle(services, id) {
+function handle(services, id) {
   const {journal, reminders} = services;
   return {
     ...services,
@@ -55,3 +57,19 @@ export function handle(services, id) {
 
 export const briefly = doses => doses.map(({slot, status}) => `${slot} ${status}`);
 export const inUtc = doses => doses.map(({scheduledAt}) => new Date(scheduledAt).toISOString().replace(':00.000', ''));
+
+const send = async (from, to) => mergeInto(to.journal, await readContents(from.journal), {as: 'sync'});
+
+export async function secondPhone(first) {
+  const second = handle(await startServices(), first.id);
+  await send(first, second);
+  await second.reminders.refresh();
+  return second;
+}
+
+export async function syncPhones(one, other) {
+  await send(one, other);
+  await send(other, one);
+  await send(one, other);
+  await Promise.all([one.reminders.refresh(), other.reminders.refresh()]);
+}

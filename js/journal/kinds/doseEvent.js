@@ -23,7 +23,7 @@ export const doseEvent = {
     // Who wrote this version. Null in another program's file.
     origin: optional(oneOf(['schedule', 'user'])),
   })
-    .refine(dose => dose.scheduledAt !== null || (isActedOn(dose) && dose.actedAt !== null), {
+    .refine(dose => dose.scheduledAt !== null || (dose.status === 'taken' && dose.actedAt !== null), {
       path: ['scheduledAt'],
       error: problem('problem.moment'),
     })

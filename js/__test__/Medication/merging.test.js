@@ -1,0 +1,78 @@
+import {mergeInto} from '../../journal/exchange/merge';
+import {readExport} from '../../journal/exchange/readExport';
+import {setNow, startServices} from '../support';
+import {readSchedule} from '../../journal/doses/history';
+import {briefly, DAILY, phoneWith, secondPhone, syncPhones} from './support';
+
+async function twoPhones() {
+  const one = await phoneWith('2027-01-05T21:00');
+  return [one, await secondPhone(one)];
+}
+
+describe('two phones', () => {
+  test('a dose taken at the old time uses up the one at the new time', async () => {
+    const phones = await twoPhones();
+    await phones[0].edit('2027-01-05T22:00', {times: ['20:00']});
+    await phones[1].record('2027-01-06T08:00', 'taken');
+    await syncPhones(...phones);
+    for (const phone of phones) {
+      expect(briefly(await phone.doses('2027-01-06'))).toEqual(['2027-01-06T08:00 taken']);
+      expect((await phone.pending())[0]).toBe('2027-01-07T20:00');
+    }
+  });
+
+  test('doses that one phone filled in go when it learns that the medication was stopped', async () => {
+    const phones = await twoPhones();
+    await phones[0].edit('2027-01-06T12:00', {active: false});
+    await phones[1].open('2027-03-01T12:00');
+    await syncPhones(...phones);
+    for (const {journal} of phones)
+      expect(briefly(await journal.list('doseEvent'))).toEqual(['2027-01-06T08:00 missed']);
+  });
+
+  test('taking back a mistaken Taken reaches the other phone', async () => {
+    const phones = await twoPhones();
+    await phones[0].record('2027-01-06T08:00', 'taken');
+    await syncPhones(...phones);
+    await phones[0].record('2027-01-06T08:00', 'due', '2027-01-06T08:05');
+    await syncPhones(...phones);
+    expect(briefly(await phones[1].doses('2027-01-06'))).toEqual(['2027-01-06T08:00 due']);
+  });
+});
+
+describe("a file with only the specification's fields", () => {
+  async function restored(medication, doses) {
+    const {journal} = await startServices();
+    setNow('2027-01-06T10:00');
+    const doseEvents = doses.map(([scheduledAt, status], index) => ({
+      id: `d${index}`,
+      medicationId: 'm',
+      scheduledAt,
+      status,
+    }));
+    const file = {format: 'ms-journal', version: 1, medications: [{...DAILY, id: 'm', ...medication}], doseEvents};
+    await mergeInto(journal, await readExport(file));
+    await mergeInto(journal, await readExport(file));
+    return briefly(await readSchedule(journal, {from: '2027-01-01', to: '2027-01-06'}));
+  }
+
+  test("keeps its history, and this morning's dose does not use up tonight's", async () => {
+    const doses = [
+      ['2027-01-03T09:00:00+01:00', 'missed'],
+      ['2027-01-05T08:00:00+01:00', 'due'],
+      ['2027-01-06T08:00:00+01:00', 'taken'],
+      ['2027-01-06T20:00:00+01:00', 'due'],
+    ];
+    expect(await restored({times: ['08:00', '20:00']}, doses)).toEqual([
+      '2027-01-03T09:00 missed',
+      '2027-01-05T08:00 missed',
+      '2027-01-06T08:00 taken',
+      '2027-01-06T20:00 due',
+    ]);
+  });
+
+  test('a dose written in UTC is not filled in a second time', async () => {
+    const doses = [['2027-01-06T07:00:00Z', 'taken']];
+    expect(await restored({createdAt: '2027-01-06T06:00:00+01:00'}, doses)).toEqual(['2027-01-06T07:00 taken']);
+  });
+});
