@@ -1,9 +1,7 @@
-import {render, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {FeedbackProvider, ServicesProvider, ThemeProvider} from '../../controls';
-import {CallDoctorButtons} from '../../Doctor/CallDoctorButtons';
 import {dialable} from '../../utilities/phoneNumbers';
-import {openApp, press, startServices, textsOf, type} from '../support';
+import {openApp, press, textsOf, type} from '../support';
 
 test('doctors are listed by name, and a name is required and limited', async () => {
   await openApp({seed: ({journal}) => journal.save('doctor', {name: 'Weber'})});
@@ -29,19 +27,13 @@ test('deleting a doctor keeps the appointments', async () => {
   expect(await journal.list('appointment')).toMatchObject([{doctorId: null, type: 'Infusion'}]);
 });
 
-test('the advice offers to call each doctor who has a number, and needs no navigation', async () => {
-  const services = await startServices();
-  await services.journal.save('doctor', {name: 'Dr Weber', phone: '030 / 12 34-5'});
-  await services.journal.save('doctor', {name: 'Dr Okafor'});
-  await render(
-    <ThemeProvider>
-      <ServicesProvider services={services}>
-        <FeedbackProvider>
-          <CallDoctorButtons />
-        </FeedbackProvider>
-      </ServicesProvider>
-    </ThemeProvider>,
-  );
+test('the advice to contact a doctor offers to call each one who has a number', async () => {
+  async function seed({journal}) {
+    await journal.save('doctor', {name: 'Dr Weber', phone: '030 / 12 34-5'});
+    await journal.save('doctor', {name: 'Dr Okafor'});
+  }
+  await openApp({seed});
+  await press('today.logSymptom', 'symptom.newOrWorse');
   await press('doctor.call');
   expect(textsOf('doctor.call')).toEqual(['Call Dr Weber']);
   expect(Linking.openURL).toHaveBeenCalledWith('tel:03012345');
