@@ -17,7 +17,7 @@ export function SessionEditorScreen({route}) {
   if (exercise === undefined) return null;
 
   // A stored session keeps its form, even if its exercise has changed category since.
-  const hasSets = session ? session.sets.length > 0 : exercise?.category === 'strength';
+  const hasSets = id ? session?.sets.length > 0 : exercise?.category === 'strength';
   const completion = [
     {value: true, label: t('session.completed')},
     {value: false, label: t('session.partly')},

@@ -23,6 +23,7 @@ inEveryLook(() => {
     await app.tap('exercise.category.strength');
     await app.expectAccessible('exerciseEditor');
     await app.tap('exercise.save');
+    await app.get('exercise.row').waitFor();
     await app.expectAccessible('exercises');
     await app.tapAll('exercise.row', 'exercise.log');
     await app.fill('session.set.1.reps', '10');
@@ -31,6 +32,7 @@ inEveryLook(() => {
     await app.fill('session.set.1.weightKg', '30');
     await app.fill('session.set.2.weightKg', '32,5');
     await app.tap('session.save');
+    await app.get('session.row').waitFor();
     await app.expectAccessible('exercise');
     await app.tapAll('tab.more', 'more.info');
     await app.expectAccessible('info');
@@ -41,6 +43,7 @@ inEveryLook(() => {
     await app.fill('emergencyInfo.contactPhone', '030 12345');
     await app.expectAccessible('emergencyEditor');
     await app.tap('emergencyInfo.save');
+    await app.get('emergencyCard.call').waitFor();
     await app.expectAccessible('emergency');
   });
 

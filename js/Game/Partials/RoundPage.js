@@ -1,7 +1,10 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {Board, Icon, IconButton, makeStyles, Row, Screen, Text, useWording} from '../../controls';
+import {Large} from './Squares';
 
+// One size, at which no score wraps and pushes the board down.
+const STATUS_SIZE = 26;
 const MOODS = {right: {icon: 'check-circle', tone: 'accent'}, missed: {icon: 'information-outline', tone: 'advice'}};
 
 const minutesAndSeconds = seconds => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -37,12 +40,19 @@ export function RoundPage({round, prompt, actions, children}) {
   return (
     <Screen title={t(`codes.game.${round.code}`)} footer={footer}>
       <Row>
-        <Text size="button" style={styles.score} testID="game.score">
+        <Large fontSize={STATUS_SIZE} style={styles.score} testID="game.score">
           {t('game.points', {count: round.state.score})}
-        </Text>
-        <Text tone="muted" aria-label={t('game.timeLeft', {time})} role="timer" style={styles.time} testID="game.time">
+        </Large>
+        <Large
+          fontSize={STATUS_SIZE}
+          bold={false}
+          tone="muted"
+          role="timer"
+          aria-label={t('game.timeLeft', {time})}
+          style={styles.time}
+          testID="game.time">
           {time}
-        </Text>
+        </Large>
         <IconButton icon="pause" label={t('game.pause')} onPress={() => round.setPaused(true)} testID="game.pause" />
       </Row>
       <Board>{children}</Board>
@@ -53,6 +63,6 @@ export function RoundPage({round, prompt, actions, children}) {
 const useStyles = makeStyles(({size, space}) => ({
   commentary: {minHeight: size.touch, justifyContent: 'center'},
   shrinking: {flexShrink: 1},
-  score: {flex: 1, paddingLeft: space.s},
+  score: {flex: 1, textAlign: 'left', paddingLeft: space.s},
   time: {fontVariant: ['tabular-nums']},
 }));

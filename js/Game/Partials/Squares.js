@@ -1,4 +1,5 @@
 import {useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, Text, Tile, TileGrid, useTheme} from '../../controls';
 
 // The header, the score, the board's frame and the footer.
@@ -8,7 +9,8 @@ const TALLEST = 112;
 /** A height for each of `rows` at which the board fits the window, with `besides` points left for other things. */
 export function useRowHeight(rows, besides = 0) {
   const {size, space} = useTheme();
-  const fitting = (useWindowDimensions().height - ROOM_AROUND_BOARD - besides) / rows - space.m;
+  const {top, bottom} = useSafeAreaInsets();
+  const fitting = (useWindowDimensions().height - top - bottom - ROOM_AROUND_BOARD - besides) / rows - space.m;
   return Math.round(Math.min(Math.max(fitting, size.control), TALLEST));
 }
 

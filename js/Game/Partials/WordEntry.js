@@ -1,7 +1,7 @@
 import {Button, TextBox, useWording} from '../../controls';
 import {NAME_LIMIT} from '../../journal/fields';
 
-export function WordBox({round: {state, play}}) {
+export function WordBox({round: {state, play}, autoFocus}) {
   const {t} = useWording();
   return (
     <TextBox
@@ -11,10 +11,11 @@ export function WordBox({round: {state, play}}) {
       onChange={play.type}
       onSubmitEditing={() => play.submit()}
       maxLength={NAME_LIMIT}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       enterKeyHint="send"
-      // Keeps the keyboard open for the next word. The browser build does not know `submitBehavior`.
-      blurOnSubmit={false}
+      // Keeps the keyboard open for the next word.
+      submitBehavior="submit"
       testID="game.answer"
     />
   );

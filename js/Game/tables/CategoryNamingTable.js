@@ -11,7 +11,7 @@ export function CategoryNamingTable({round}) {
       <Text size="heading" tone="accent" centered testID="game.category">
         {category}
       </Text>
-      <WordBox round={round} />
+      <WordBox round={round} autoFocus />
       {named.length > 0 && (
         <Text centered testID="game.named">
           {named.map(mainName).join(' · ')}

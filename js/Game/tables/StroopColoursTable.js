@@ -15,7 +15,7 @@ export function StroopColoursTable({round}) {
   return (
     <RoundPage round={round} prompt={t('game.stroopColours.prompt')}>
       <View accessible role="img" aria-label={t('game.stroopColours.shown', {word, ink})} style={styles.panel}>
-        <Large fontSize={Math.min(Math.floor(boardWidth / 4.6), 88)} style={{color: INKS[ink]}} testID="game.word">
+        <Large fontSize={Math.min(Math.floor(boardWidth / 5), 88)} style={{color: INKS[ink]}} testID="game.word">
           {t(`game.colour.${word}`).toUpperCase()}
         </Large>
       </View>

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {Button, makeStyles, Row, Text, Tile, TileGrid, useWording} from '../../controls';
 import {RoundPage} from '../Partials/RoundPage';
 import {WordBox, WordButtons} from '../Partials/WordEntry';
@@ -6,17 +7,16 @@ export function WordFindingTable({round}) {
   const styles = useStyles();
   const {t} = useWording();
   const {state, play} = round;
-  const skip = (
-    <Button compact look="secondary" label={t('game.wordFinding.skip')} onPress={play.skip} testID="game.skip" />
-  );
   return (
     <RoundPage
       round={round}
       prompt={t('game.wordFinding.prompt')}
       actions={!state.choices && <WordButtons round={round} />}>
-      <Text size="title" centered aria-live="polite" style={styles.clue} testID="game.clue">
-        {state.clue}
-      </Text>
+      <View style={styles.clue}>
+        <Text size="title" centered aria-live="polite" testID="game.clue">
+          {state.clue}
+        </Text>
+      </View>
       {state.choices ? (
         <TileGrid columns={1}>
           {state.choices.map(word => (
@@ -34,7 +34,13 @@ export function WordFindingTable({round}) {
               onPress={play.offerChoices}
               testID="game.choices"
             />
-            {skip}
+            <Button
+              compact
+              look="secondary"
+              label={t('game.wordFinding.skip')}
+              onPress={play.skip}
+              testID="game.skip"
+            />
           </Row>
         </>
       )}
@@ -43,4 +49,4 @@ export function WordFindingTable({round}) {
 }
 
 // Room for a long clue, so that the box stays where it is from one to the next.
-const useStyles = makeStyles(({font}) => ({clue: {minHeight: 3 * font('title').lineHeight}}));
+const useStyles = makeStyles(({font}) => ({clue: {minHeight: 3 * font('title').lineHeight, justifyContent: 'center'}}));
