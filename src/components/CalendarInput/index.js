@@ -1,57 +1,86 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import {useState} from 'react';
-import {Platform, Pressable, Text, View} from 'react-native';
+import {Keyboard, Platform, StyleSheet, Text} from 'react-native';
 
-const PATTERNS = {date: 'YYYY-MM-DD', time: 'HH:mm'};
+// The picker works in UTC, where every day and time exists, and on which JavaScript and the system always agree.
+const timeZoneName = 'GMT';
+const MODES = {
+  date: {
+    pattern: 'YYYY-MM-DD',
+    toDate: day => new Date(`${day}T12:00:00Z`),
+    toValue: date => date.toISOString().slice(0, 10),
+  },
+  time: {
+    pattern: 'HH:mm',
+    toDate: clock => new Date(`2001-01-15T${clock}:00Z`),
+    toValue: date => date.toISOString().slice(11, 16),
+  },
+};
 
-function dateOf(mode, value) {
-  if (!value) return new Date();
-  // No clock changed on this day, so every time of day exists on it.
-  return dayjs(mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`).toDate();
-}
+/**
+ * The system's picker for a 'date' ('YYYY-MM-DD') or a 'time' ('HH:mm'). `shown` is the value in words.
+ * The field is a `Press`. Android has a dialog of its own, and on iOS the wheels open in a `Panel`.
+ */
+export function CalendarInput({
+  mode,
+  value,
+  shown,
+  onChange,
+  label,
+  locale,
+  dark,
+  style,
+  textStyle,
+  Press,
+  Panel,
+  testID,
+}) {
+  const {pattern, toDate, toValue} = MODES[mode];
+  const [onWheels, setOnWheels] = useState(null);
 
-/** The system's picker for a 'date' ('YYYY-MM-DD') or a 'time' ('HH:mm'). `shown` is the value in words. */
-export function CalendarInput({mode, value, shown, onChange, label, locale, dark, style, textStyle, testID}) {
-  const [open, setOpen] = useState(false);
-  // Android shows a dialog, which closes itself. iOS shows wheels in place, until the field is pressed again.
-  const isDialog = Platform.OS === 'android';
-
-  function pick(event, date) {
-    if (isDialog) setOpen(false);
-    onChange(dayjs(date).format(PATTERNS[mode]));
+  function open() {
+    Keyboard.dismiss();
+    const start = toDate(value || dayjs().format(pattern));
+    if (Platform.OS === 'ios') return setOnWheels(start);
+    // As a component, the dialog would jump back to `value` whenever the screen behind it renders.
+    DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      timeZoneName,
+      onValueChange: (event, date) => onChange(toValue(date)),
+    });
   }
 
-  function toggle() {
-    // The wheels report only a turn, so the value that they open on has to count as chosen.
-    if (!open && !value && !isDialog) pick(null, new Date());
-    setOpen(!open);
+  function choose() {
+    setOnWheels(null);
+    onChange(toValue(onWheels));
   }
 
   return (
-    <View>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${shown}`}
-        aria-expanded={open}
-        onPress={toggle}
-        style={style}
-        testID={testID}>
+    <>
+      <Press aria-label={`${label}: ${shown}`} onPress={open} style={style} testID={testID}>
         <Text allowFontScaling={false} style={textStyle}>
           {shown}
         </Text>
-      </Pressable>
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          display={isDialog ? 'default' : 'spinner'}
-          value={dateOf(mode, value)}
-          locale={locale}
-          themeVariant={dark ? 'dark' : 'light'}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
-        />
+      </Press>
+      {onWheels && (
+        <Panel title={label} onChoose={choose} onCancel={() => setOnWheels(null)}>
+          <DateTimePicker
+            mode={mode}
+            display="spinner"
+            value={onWheels}
+            timeZoneName={timeZoneName}
+            locale={locale}
+            themeVariant={dark ? 'dark' : 'light'}
+            onValueChange={(event, date) => setOnWheels(date)}
+            style={styles.wheels}
+            testID={`${testID}.wheels`}
+          />
+        </Panel>
       )}
-    </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({wheels: {alignSelf: 'center'}});
