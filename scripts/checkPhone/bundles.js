@@ -1,4 +1,3 @@
-const fs = require('node:fs');
 const path = require('node:path');
 const {PLATFORMS, assertNone, inRoot, reactNative, read, run} = require('./tools');
 
@@ -12,13 +11,13 @@ const OURS_NOT_FOR_RELEASE = /standIn|__test__|\.web\.js$|^(demo|web|bench|scrip
 const LIBRARIES_NOT_FOR_PHONES = ['@sqlite.org/sqlite-wasm', 'react-native-web', 'react-dom'];
 
 const bundleIn = (scratch, platform) => path.join(scratch, `${platform}.bundle`);
-const megabytes = file => `${(fs.statSync(file).size / 1e6).toFixed(1)} MB`;
 
 /** Our own files in a bundle, and the names of the libraries in it. */
 function contentsOf(bundle) {
-  const files = JSON.parse(read(`${bundle}.map`)).sources.map(file =>
-    path.relative(inRoot(), inRoot(file)).replaceAll('\\', '/'),
-  );
+  const {sections} = JSON.parse(read(`${bundle}.map`));
+  const files = sections
+    .flatMap(({map}) => map.sources)
+    .map(file => path.relative(inRoot(), inRoot(file)).replaceAll('\\', '/'));
   const libraryOf = file => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1];
   return {ours: files.filter(file => !libraryOf(file)), libraries: new Set(files.map(libraryOf))};
 }
@@ -65,8 +64,8 @@ const checksFor = platform => ({
     if (!HERMES_COMPILERS[machine]) return {skipped: `React Native ships no Hermes compiler for ${machine}`};
     const bundle = bundleIn(scratch, platform);
     const compiler = inRoot('node_modules/hermes-compiler/hermesc', HERMES_COMPILERS[machine]);
-    run(compiler, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
-    return megabytes(`${bundle}.hbc`);
+    // Optimising would take several times as long, and only the syntax is in question.
+    run(compiler, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle]);
   },
 });
 
