@@ -1,6 +1,6 @@
 // Builds the app and the demo, and runs the browser tests against both. Arguments go on to Playwright.
 const {execSync, spawn} = require('node:child_process');
-const {build, findChromium, findOnPath, serve} = require('./webBuild');
+const {buildApp, buildDemo, findChromium, findOnPath, serve} = require('./webBuild');
 
 // The report's test reads its PDF with pdftotext, and needs a font for text that is not Latin.
 function ensureTools() {
@@ -13,7 +13,7 @@ function ensureTools() {
 
 async function main() {
   ensureTools();
-  const env = {...process.env, APP_URL: await serve(build()), DEMO_URL: await serve(build({demo: true}))};
+  const env = {...process.env, APP_URL: await serve(buildApp()), DEMO_URL: await serve(buildDemo())};
   const command = [require.resolve('@playwright/test/cli'), 'test', '--config', 'web/playwright.config.js'];
   spawn(process.execPath, [...command, ...process.argv.slice(2)], {env, stdio: 'inherit'}).on('exit', code => {
     process.exit(code ?? 1);

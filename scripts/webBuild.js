@@ -6,14 +6,14 @@ const sirv = require('sirv');
 
 const root = path.join(__dirname, '..');
 
-/** Makes the production build in dist/, or the demo's in build/demo/, and gives its folder. */
-function build({demo = false} = {}) {
-  execFileSync('npm', ['run', '--silent', 'build:web', '--', ...(demo ? ['--env', 'demo'] : [])], {
-    cwd: root,
-    stdio: 'inherit',
-  });
-  return path.join(root, demo ? 'build/demo' : 'dist');
+/** Makes a production build of an entry file, and gives its folder. */
+function build({entry, folder}) {
+  const flags = ['--env', `entry=${entry}`, '--env', `folder=${folder}`];
+  execFileSync('npm', ['run', '--silent', 'build:web', '--', ...flags], {cwd: root, stdio: 'inherit'});
+  return path.join(root, folder);
 }
+const buildApp = () => build({entry: './index.web.js', folder: 'dist'});
+const buildDemo = () => build({entry: './demo/index.web.js', folder: 'build/demo'});
 
 /** Serves a folder on a free port of this machine, for as long as the process has other work. */
 async function serve(folder) {
@@ -31,4 +31,4 @@ const findOnPath = name =>
 const findChromium = () =>
   process.env.CHROMIUM_PATH ?? ['chromium', 'chromium-browser', 'google-chrome'].map(findOnPath).find(Boolean);
 
-module.exports = {build, serve, findChromium, findOnPath};
+module.exports = {build, buildApp, buildDemo, serve, findChromium, findOnPath};

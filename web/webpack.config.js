@@ -5,12 +5,12 @@ const webpack = require('webpack');
 const root = path.join(__dirname, '..');
 const ICONS = '@react-native-vector-icons/material-design-icons';
 
-module.exports = (env, {mode}) => ({
-  name: `${env.demo ? 'demo' : 'app'}-${mode}`,
+module.exports = ({entry = './index.web.js', folder = 'dist'}, {mode}) => ({
+  name: `${path.basename(folder)}-${path.basename(path.dirname(entry))}-${mode}`,
   context: root,
-  entry: env.entry ?? (env.demo ? './demo/index.web.js' : './index.web.js'),
+  entry,
   output: {
-    path: path.join(root, env.demo ? 'build/demo' : 'dist'),
+    path: path.join(root, folder),
     filename: '[name].[contenthash:8].js',
     assetModuleFilename: '[name].[contenthash:8][ext]',
     clean: true,
