@@ -28,7 +28,7 @@ export function LockGate({lockScreen, children}) {
 
   return (
     <View style={styles.fill}>
-      <View style={[styles.fill, !isOpen && styles.unseen]}>
+      <View collapsable={false} style={[styles.fill, !isOpen && styles.unseen]}>
         <Coverable covered={!isOpen}>{hasOpened && children}</Coverable>
       </View>
       {!isOpen && (

@@ -33,7 +33,7 @@ export function LockScreen({children}) {
   return (
     // A message from the screens underneath could name an entry.
     <Page title={t('common.appName')} footer={footer} showsMessages={false} testID="lock.screen">
-      <EmptyState icon="lock-outline" title={t('lock.locked')} text={t('lock.howToUnlock')} />
+      <EmptyState icon="lock-outline" title={t('lock.locked')} text={!hasFailed && t('lock.howToUnlock')} />
       {hasFailed && <Banner tone="advice" text={t('lock.failed')} testID="lock.failed" />}
       {children}
     </Page>

@@ -82,6 +82,8 @@ inEveryLook(() => {
 
   test('the lock screen is accessible', async ({app, page}) => {
     await app.startDemo();
+    await app.tapAll('tab.more', 'more.info', 'info.emergency', 'emergency.edit');
+    await app.tapAll('emergencyInfo.showOnLockScreen', 'emergencyInfo.save');
     await app.tapAll('tab.more', 'more.settings', 'settings.lock');
     await expect(app.get('settings.lock')).toBeChecked();
     await page.evaluate(() => (window.standIns.biometrics.outcome = 'failed'));
@@ -96,6 +98,7 @@ inEveryLook(() => {
       await page.clock.setSystemTime(Date.now() + 120000);
     }
     await app.get('lock.failed').waitFor();
+    await app.get('emergencyCard').waitFor();
     await expect(app.get('settings.lock')).toHaveCount(0);
     await app.expectAccessible('lock');
   });
