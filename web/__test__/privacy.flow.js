@@ -25,7 +25,8 @@ async function filesWithCanary() {
     }
   }
   await search(await navigator.storage.getDirectory());
-  return found.sort();
+  const picture = await caches.match('/pictures/page.jpg');
+  return [...found.sort(), ...(picture ? ['picture'] : [])];
 }
 
 async function damageDatabase() {
@@ -63,13 +64,14 @@ inEveryLook(() => {
   test('a damaged journal is set aside, and deleting all data leaves nothing in the browser', async ({app, page}) => {
     await app.start();
     await addNote(app, 'CANARY');
+    await page.evaluate(async () => (await caches.open('pictures')).put('/pictures/page.jpg', new Response('CANARY')));
     await besideTheApp(page, damageDatabase);
     await page.goto(process.env.APP_URL);
     await app.tap('recovery.retry');
     await app.expectAccessible('recovery');
     await app.tapAll('recovery.startEmpty', 'confirm.startEmpty');
     await addNote(app, 'CANARY');
-    expect(await besideTheApp(page, filesWithCanary)).toEqual(['.opaque', 'aside']);
+    expect(await besideTheApp(page, filesWithCanary)).toEqual(['.opaque', 'aside', 'picture']);
 
     await page.goto(process.env.APP_URL);
     await app.tapAll('tab.more', 'more.settings', 'deleteAll.confirm');

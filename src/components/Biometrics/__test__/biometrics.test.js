@@ -1,7 +1,7 @@
 import {biometrics} from '../index';
 import {phone} from './keychainFake';
 
-jest.mock('react-native-keychain/src/NativeKeychainManager', () => require('./keychainFake'));
+jest.mock('react-native-keychain/lib/commonjs/NativeKeychainManager', () => require('./keychainFake'));
 
 const ask = () => biometrics.authenticate({title: 'Unlock', cancel: 'Cancel'});
 

@@ -7,7 +7,9 @@ const FOLDER = '/data/Journal';
 // Each file by its path. A database is `{key, rows}`.
 const mockDisk = new Map();
 
-jest.mock('react-native-keychain/src/NativeKeychainManager', () => require('../../Biometrics/__test__/keychainFake'));
+jest.mock('react-native-keychain/lib/commonjs/NativeKeychainManager', () =>
+  require('../../Biometrics/__test__/keychainFake'),
+);
 jest.mock('../../Random', () => ({randomBytes: count => new Uint8Array(require('node:crypto').randomBytes(count))}));
 jest.mock('react-native-file-access', () => {
   const within = folder => [...mockDisk.keys()].filter(path => `${path}/`.startsWith(`${folder}/`));
