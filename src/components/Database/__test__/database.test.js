@@ -1,37 +1,23 @@
 import {isSQLCipher} from '@op-engineering/op-sqlite';
-import {FileSystem} from 'react-native-file-access';
 import {phone} from '../../Biometrics/__test__/keychainFake';
+import {disk, FileSystem, wipeDisk} from '../../Files/__test__/fileAccessFake';
 import {storage} from '../index';
 
-const FOLDER = '/data/Journal';
-// Each file by its path. A database is `{key, rows}`.
-const mockDisk = new Map();
+const FOLDER = '/data/My App/Library/Journal';
 
 jest.mock('react-native-keychain/lib/commonjs/NativeKeychainManager', () =>
   require('../../Biometrics/__test__/keychainFake'),
 );
 jest.mock('../../Random', () => ({randomBytes: count => new Uint8Array(require('node:crypto').randomBytes(count))}));
-jest.mock('react-native-file-access', () => {
-  const within = folder => [...mockDisk.keys()].filter(path => `${path}/`.startsWith(`${folder}/`));
-  return {
-    Dirs: {DocumentDir: '/data', CacheDir: '/cache'},
-    FileSystem: {
-      exists: async path => within(path).length > 0,
-      ls: async folder =>
-        [...new Set(within(folder).map(path => path.slice(folder.length + 1).split('/')[0]))].filter(Boolean),
-      mkdir: async () => {},
-      mv: jest.fn(async (source, target) => void mockDisk.set(target, mockDisk.get(source)).delete(source)),
-      unlink: async path => within(path).forEach(inner => mockDisk.delete(inner)),
-    },
-  };
-});
+jest.mock('react-native-file-access', () => require('../../Files/__test__/fileAccessFake'));
 // As SQLCipher: opening makes a missing file, and a wrong key fails only at the first statement.
 jest.mock('@op-engineering/op-sqlite', () => ({
   isSQLCipher: jest.fn(() => true),
   async openAsync({name, location, encryptionKey}) {
+    const {disk} = require('../../Files/__test__/fileAccessFake');
     const path = `${location}/${name}`;
-    if (!mockDisk.has(path)) mockDisk.set(path, {key: encryptionKey, rows: []});
-    const file = mockDisk.get(path);
+    if (!disk.has(path)) disk.set(path, {key: encryptionKey, rows: []});
+    const file = disk.get(path);
     return {
       async execute(sql, values) {
         if (file.key !== encryptionKey) throw new Error('[op-sqlite] file is not a database (code 26)');
@@ -44,22 +30,22 @@ jest.mock('@op-engineering/op-sqlite', () => ({
 }));
 
 const readAll = async () => (await storage.open()).query('SELECT');
-const snapshot = () => JSON.stringify([[...mockDisk], [...phone.items]]);
+const snapshot = () => JSON.stringify([[...disk], [...phone.items]]);
 
 async function writeJournal() {
   await (await storage.open()).query('INSERT', ['first']);
-  return [...mockDisk.keys()].findLast(path => path.endsWith('.sqlite'));
+  return [...disk.keys()].at(-1);
 }
 
 beforeEach(() => {
-  mockDisk.clear();
+  wipeDisk();
   phone.reset('android');
 });
 
 test("the first opening makes a file in the journal's folder, under a raw key that is read without a prompt", async () => {
   const path = await writeJournal();
-  expect(path).toMatch(/^\/data\/Journal\/[0-9a-f]{16}\.sqlite$/);
-  expect(mockDisk.get(path).key).toMatch(/^x'[0-9a-f]{64}'$/);
+  expect(path).toMatch(/Library\/Journal\/[0-9a-f]{16}\.sqlite$/);
+  expect(disk.get(path).key).toMatch(/^x'[0-9a-f]{64}'$/);
   expect([...phone.items.values()].map(item => item.options)).toMatchObject([
     {accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly', storage: 'KeystoreAESGCM_NoAuth'},
   ]);
@@ -70,13 +56,13 @@ test("the first opening makes a file in the journal's folder, under a raw key th
 test('a build without SQLCipher writes nothing', async () => {
   isSQLCipher.mockReturnValueOnce(false);
   await expect(storage.open()).rejects.toThrow('SQLCipher');
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
 });
 
 test('no file is made under a key that could not be stored', async () => {
   phone.failure = 'E_STORAGE_ACCESS_ERROR';
   await expect(storage.open()).rejects.toThrow();
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
 });
 
 test.each([
@@ -92,13 +78,13 @@ test.each([
 
 test('setting aside keeps the old file, its rollback file, its key and the pictures, and a new file gets a new key', async () => {
   const path = await writeJournal();
-  const old = mockDisk.get(path);
-  mockDisk.set(`${path}-journal`, 'rollback').set(`${FOLDER}/files/a.jpg`, 'picture');
+  const old = disk.get(path);
+  disk.set(`${path}-journal`, 'rollback').set(`${FOLDER}/files/a.jpg`, 'picture');
   await storage.setAside();
   expect(await readAll()).toEqual([]);
 
   const kept = path.replace(FOLDER, `${FOLDER}/aside`);
-  expect([kept, `${kept}-journal`, `${FOLDER}/files/a.jpg`].map(name => mockDisk.get(name))).toEqual([
+  expect([kept, `${kept}-journal`, `${FOLDER}/files/a.jpg`].map(name => disk.get(name))).toEqual([
     old,
     'rollback',
     'picture',
@@ -110,21 +96,21 @@ test('setting aside keeps the old file, its rollback file, its key and the pictu
 
 test('if setting aside fails, the journal is still there with its rollback file', async () => {
   const path = await writeJournal();
-  mockDisk.set(`${path}-journal`, 'rollback');
-  FileSystem.mv.mockRejectedValueOnce(new Error('No space left'));
+  disk.set(`${path}-journal`, 'rollback');
+  jest.spyOn(FileSystem, 'mv').mockRejectedValueOnce(new Error('No space left'));
   await expect(storage.setAside()).rejects.toThrow();
-  expect(mockDisk.has(`${path}-journal`)).toBe(true);
+  expect(disk.has(`${path}-journal`)).toBe(true);
   expect(await readAll()).toEqual([{text: 'first'}]);
 });
 
 test('erasing removes every database and its key, and keeps the folder itself', async () => {
-  mockDisk.set(FOLDER, 'left out of backups');
+  disk.set(FOLDER, 'left out of backups');
   phone.items.set('lock.on', {options: {}});
   await writeJournal();
   await storage.setAside();
   await writeJournal();
   await storage.erase();
   await storage.erase();
-  expect([...mockDisk.keys()]).toEqual([FOLDER]);
+  expect([...disk.keys()]).toEqual([FOLDER]);
   expect([...phone.items.keys()]).toEqual(['lock.on']);
 });
