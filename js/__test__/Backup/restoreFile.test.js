@@ -70,6 +70,17 @@ test.each([
   expect(await restored(zipSync(entries))).toEqual(await restored(whole));
 });
 
+test.each([
+  ['2027-01-05 08:00:00+01:00', 'leftFoot'],
+  ['2027-01-05T08:00:00+0100', 'LEFTFOOT'],
+  [' 2027-01-05T08:00+01:00 ', ' leftfoot '],
+])('the moment %j and the code %j have one meaning, and are read that way', async (startedAt, region) => {
+  const symptoms = [{id: 's1', startedAt, type: 'pain', regions: ['head', region], intensity: 3}];
+  expect((await restored(jsonBytes(fileWith({symptoms})))).records.symptom).toMatchObject([
+    {startedAt: '2027-01-05T08:00:00+01:00', regions: ['head', 'leftFoot']},
+  ]);
+});
+
 async function refusalOf(bytes, locales) {
   const app = await startServices(newDevice({locales}));
   const before = await everythingIn(app);
@@ -86,6 +97,8 @@ test.each([
   ["another program's JSON", jsonBytes({entries: []}), 'not an export'],
   ['a zip with no journal', zipSync({'a.txt': page}), 'not an export'],
   ['a newer version', jsonBytes({...good, version: 2}), 'newer version'],
+  ['a version in quotes', jsonBytes({...good, version: '1'}), 'without quotes'],
+  ['a moment with no offset', withCheckIn({updatedAt: '2027-01-05 08:00:00'}), 'Field: Last changed'],
   ['JSON cut short', strToU8(text.slice(0, -20)), 'cut short'],
   ['a zip cut short', whole.subarray(0, -30), 'cut short'],
   ['a page with one wrong bit', edited(whole, (zip, listed) => (zip[listed - 200] ^= 1)), 'damaged'],

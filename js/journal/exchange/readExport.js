@@ -5,6 +5,7 @@ import {id, moment, oneOf} from '../fields';
 import {KINDS} from '../kinds';
 import {FORMAT, LISTED_KINDS, MOST_RECORDS, Refusal, refusal, VERSION} from './format';
 import {leadOver} from './precedence';
+import {respelled, valueAt, withValueAt} from './spelling';
 
 const OLDEST = '1900-01-01T00:00:00+00:00';
 const RECORDS_A_STEP = 250;
@@ -13,9 +14,8 @@ const deletion = z.object({kind: oneOf(Object.keys(KINDS)), id, deletedAt: momen
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 function checkHeading(file) {
-  if (!isObject(file) || file.format !== FORMAT || !Number.isInteger(file.version) || file.version < 1) {
-    throw refusal('notAnExport');
-  }
+  if (!isObject(file) || file.format !== FORMAT) throw refusal('notAnExport');
+  if (!Number.isInteger(file.version) || file.version < 1) throw refusal('noVersion');
   if (file.version > VERSION) throw refusal('newerVersion');
 }
 
@@ -29,9 +29,15 @@ function listIn(file, kind) {
 function parse(schema, values, place) {
   const {data, error} = schema.safeParse(values);
   if (!error) return data;
+  let mended = values;
+  for (const issue of error.issues) {
+    const value = valueAt(values, issue.path);
+    const meant = respelled(value, issue);
+    if (meant !== value) mended = withValueAt(mended, issue.path, meant);
+  }
+  if (mended !== values) return parse(schema, mended, place);
   const [{path, message}] = error.issues;
-  const value = path.reduce((within, key) => within?.[key], values);
-  throw new Refusal(message, {...place, field: path, value});
+  throw new Refusal(message, {...place, field: path, value: valueAt(values, path)});
 }
 
 // A record may name a picture as it lies in the zip.

@@ -1,0 +1,20 @@
+// A file that was edited by hand, or passed through another program, may spell a value in a way that has one meaning.
+import {fold} from '../../utilities/text';
+
+const LOOSE_MOMENT = /^(\d{4}-\d\d-\d\d)[ T](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(?:(Z)|([+-]\d\d):?(\d\d))$/;
+
+/** How a code, day, time or moment that zod's `issue` rejects is spelled in the format. Else the value as it was. */
+export function respelled(value, issue) {
+  if (typeof value !== 'string') return value;
+  if (issue.code === 'invalid_value') return issue.values.find(code => fold(`${code}`) === fold(value)) ?? value;
+  if (!['date', 'time', 'datetime'].includes(issue.format)) return value;
+  const [isMoment, day, clock, seconds = ':00', utc, hours, minutes] = LOOSE_MOMENT.exec(value.trim()) ?? [];
+  return isMoment ? `${day}T${clock}${seconds}${utc ?? `${hours}:${minutes}`}` : value.trim();
+}
+
+export const valueAt = (values, path) => path.reduce((within, key) => within?.[key], values);
+
+export const withValueAt = (values, [key, ...rest], value) =>
+  Object.assign(Array.isArray(values) ? [...values] : {...values}, {
+    [key]: rest.length > 0 ? withValueAt(values[key], rest, value) : value,
+  });
