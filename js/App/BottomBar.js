@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TAB_ROLES} from '../../src/components/TabRoles';
 import {Icon, makeStyles, openTab, Text, Touch, useWording} from '../controls';
 
 const TABS = [
@@ -10,7 +11,6 @@ const TABS = [
   {code: 'more', route: 'More', icon: 'dots-horizontal'},
 ];
 
-// Buttons rather than tabs, which VoiceOver would read as plain text.
 export function BottomBar({routes, navigation}) {
   const styles = useStyles();
   const {t} = useWording();
@@ -18,15 +18,15 @@ export function BottomBar({routes, navigation}) {
   const current = TABS.find(({route}) => route === routes[1]?.name) ?? TABS[0];
   return (
     <View role="navigation" style={[styles.bar, {paddingBottom: bottom}]}>
-      <View style={styles.tabs}>
+      <View role={TAB_ROLES.bar} style={styles.tabs}>
         {TABS.map(({code, route, icon}) => {
           const selected = code === current.code;
           return (
             <Touch
               key={code}
 
-              aria-current={selected}
-              accessibilityState={{selected}}
+              role={TAB_ROLES.tab}
+              aria-selected={selected}
               onPress={() => openTab(navigation, route)}
               style={styles.tab}
               testID={`tab.${code}`}>

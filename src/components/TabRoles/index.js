@@ -1,0 +1,1 @@
+export const TAB_ROLES = {bar: 'tablist', tab: 'tab'};
