@@ -26,6 +26,8 @@ inEveryLook(() => {
     await app.expectAccessible('doctorMode');
     await app.get('section.marked').evaluate(board => board.scrollIntoView());
     await app.expectAccessible('doctorMode-symptoms');
+    await app.tap('doctorMode.range.12m');
+    await app.expectAccessible('doctorMode-year');
     await app.tapAll('screen.back', 'more.report');
     await app.expectAccessible('builder');
     await app.tap('report.showPreview');

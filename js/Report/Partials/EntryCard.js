@@ -1,10 +1,11 @@
 import {View} from 'react-native';
+import {FIGURE, viewsFor} from '../../codes/figure';
 import {makeStyles, Row, Text, useTheme} from '../../controls';
 import {BodyThumbnail} from '../../Symptom/BodyFigure';
 import {Strip} from './Strip';
 
-// With less room than this for each step of text size, the map goes above the words.
-const ROOM_FOR_MAP = 220;
+// With less room than this beside it, at normal text size, the map goes above the words.
+const ROOM_FOR_WORDS = 170;
 
 function Line({label, value, text, note}) {
   const styles = useStyles();
@@ -39,12 +40,14 @@ export function EntryCard({entry, isLarge}) {
   const styles = useStyles();
   const {boardWidth, scale} = useTheme();
   const {title, facts, mark, detail, text, lines = [], regions = [], strip} = entry;
-  const isBeside = boardWidth / scale >= ROOM_FOR_MAP;
+  const mapHeight = isLarge ? 132 : 104;
+  const mapWidth = (viewsFor(regions).length * mapHeight * FIGURE.width) / FIGURE.height;
+  const isBeside = (boardWidth - mapWidth) / scale >= ROOM_FOR_WORDS;
   const Face = isBeside ? Row : View;
   return (
     <View style={[styles.card, mark && styles.marked]} testID="section.entry">
       <Face style={styles.face}>
-        {regions.length > 0 && <BodyThumbnail regions={regions} height={isLarge ? 132 : 104} />}
+        {regions.length > 0 && <BodyThumbnail regions={regions} height={mapHeight} />}
         <Text style={isBeside && styles.words}>
           <Text bold>{title}</Text>
           {facts.filter(Boolean).map(fact => `${isLarge ? '\n' : ' · '}${fact}`)}

@@ -66,7 +66,7 @@ test('marked symptoms come first, then ongoing ones, finished ones and counted e
   const entries = shown('section.entry');
   expect(entries[1]).toContain('Last updated 2 Mar');
   expect(entries[2]).toContain('Not updated since 10 Feb');
-  expect(entries[4]).toContain('Each 15 min to 1 h · 1–4 Mar · Circumstances: Heat (3)');
+  expect(entries[4]).toContain('Each 15 min to 1 h · 1–4 Mar\nCircumstances: Heat (3)');
 });
 
 test('a mark on an update puts its symptom first, and weeks of "the same" are not listed', async () => {

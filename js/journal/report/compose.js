@@ -11,10 +11,12 @@ function section(code, entries, {t}, legend) {
   return {code, title: t(`report.section.${code}`), entries, ...said};
 }
 
+const legendOf = (code, {marks}, {t}) =>
+  joinFilled([t(`report.legend.${code}`), marks.length > 0 && t('report.legend.steroids')], ' ');
+
 function symptomSections(courses, wording, axis) {
-  const {t} = wording;
   const {marked, others} = symptomEntries(courses, axis, wording);
-  const legend = joinFilled([t('report.legend.symptoms'), axis.marks.length > 0 && t('report.legend.steroids')], ' ');
+  const legend = legendOf('symptoms', axis, wording);
   if (courses.length === 0) return section('symptoms', [], wording);
   if (marked.length === 0) return [section('marked', [], wording), section('symptoms', others, wording, legend)];
   return [
@@ -32,7 +34,7 @@ const scaleSection = scale => (periods, wording, axis) => {
     remark: checkInObservations(periods, scale, wording).join(' '),
     entries: [],
     chart: points.length > 0 && {...axis, ...CHECK_IN_SCALES[scale], points, label: t(`history.chart.${scale}`)},
-    legend: points.length > 0 && t(`report.legend.${scale}`),
+    legend: points.length > 0 && legendOf(scale, axis, wording),
   };
 };
 

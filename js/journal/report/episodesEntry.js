@@ -45,12 +45,17 @@ export function episodesEntry({type, courses, days}, axis, wording) {
       t('report.episodes.count', {episodes: courses.length, count: days}),
       t('report.episodes.ratings', {ratings: fromTo(ratings, String), average: format.number(ratings.average, 1)}),
     ],
-    detail: joinFilled([
-      t('report.episodes.each', {length: fromTo(lengths, minutes => durationInWords(minutes, wording))}),
-      format.days({from: courses[0].from, to: courses.at(-1).from}),
-      circumstances && t('report.symptom.circumstances', {circumstances}),
-      noted.length > NOTES_SHOWN && t('report.episodes.notes', {shown: NOTES_SHOWN, notes: noted.length}),
-    ]),
+    detail: joinFilled(
+      [
+        joinFilled([
+          t('report.episodes.each', {length: fromTo(lengths, minutes => durationInWords(minutes, wording))}),
+          format.days({from: courses[0].from, to: courses.at(-1).from}),
+        ]),
+        circumstances && t('report.symptom.circumstances', {circumstances}),
+        noted.length > NOTES_SHOWN && t('report.episodes.notes', {shown: NOTES_SHOWN, notes: noted.length}),
+      ],
+      '\n',
+    ),
     lines: noted.slice(-NOTES_SHOWN).map(({at, intensity, note}) => ({
       label: format.day(dayOf(at)),
       value: intensityInWords(intensity, wording),

@@ -1,4 +1,5 @@
 import {today} from '../../utilities/days';
+import {unique} from '../../utilities/lists';
 import {currentMedications} from '../doses/current';
 import {PROFILE_ID} from '../kinds/profile';
 import {lastDayOfCourse} from '../kinds/therapyCourse';
@@ -28,10 +29,8 @@ export const PARTS = Object.keys(READS);
 
 /** What the journal holds of a range, by part. A part that is not asked for is not read, so it cannot leak. */
 export async function readSummary(journal, range, parts) {
-  const [profile, ...found] = await Promise.all([
-    journal.get('profile', PROFILE_ID),
-    ...parts.map(part => READS[part](journal, range)),
-  ]);
-  const byPart = Object.fromEntries(parts.map((part, index) => [part, found[index]]));
+  const reads = unique(parts.map(part => READS[part]));
+  const [profile, ...found] = await Promise.all([journal.get('profile', PROFILE_ID), ...reads.map(read => read(journal, range))]);
+  const byPart = Object.fromEntries(parts.map(part => [part, found[reads.indexOf(READS[part])]]));
   return {name: profile?.name ?? '', range, madeOn: today(), parts: byPart};
 }

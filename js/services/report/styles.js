@@ -39,15 +39,15 @@ dt, .value:not(:empty) { padding-right: 7pt; }
 dd i { display: block; }
 .series dt { font-size: 8.5pt; }
 
-.map { flex: none; display: flex; justify-content: center; gap: 3pt; width: 72pt; }
+.map { flex: none; display: flex; justify-content: center; gap: 6pt; width: 72pt; }
 .figure { position: relative; align-self: flex-start; flex: 0 1 39pt; }
 .figure svg { display: block; width: 100%; }
 .sides { position: absolute; bottom: 0; display: flex; justify-content: space-between; width: 100%; padding: 0 1pt; font-size: 7.5pt; }
-.body, .details { fill: none; stroke: #555; stroke-width: 4; stroke-linejoin: round; }
-.details { stroke-width: 3; }
+.body, .details { fill: none; stroke: #777; stroke-width: 3; stroke-linejoin: round; }
+.details { stroke-width: 2; }
 .whole { fill: #7fb0b0; }
 .lit { fill: #0a4747; stroke: #0a4747; stroke-width: 6; stroke-linejoin: round; }
-.lit.small { stroke-width: 16; }
+.lit.small { stroke-width: 12; }
 
 .chart { flex: none; display: block; font-size: 7px; }
 .together > .chart { margin-top: 3pt; }
