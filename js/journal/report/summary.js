@@ -30,7 +30,10 @@ export const PARTS = Object.keys(READS);
 /** What the journal holds of a range, by part. A part that is not asked for is not read, so it cannot leak. */
 export async function readSummary(journal, range, parts) {
   const reads = unique(parts.map(part => READS[part]));
-  const [profile, ...found] = await Promise.all([journal.get('profile', PROFILE_ID), ...reads.map(read => read(journal, range))]);
+  const [profile, ...found] = await Promise.all([
+    journal.get('profile', PROFILE_ID),
+    ...reads.map(read => read(journal, range)),
+  ]);
   const byPart = Object.fromEntries(parts.map(part => [part, found[reads.indexOf(READS[part])]]));
   return {name: profile?.name ?? '', range, madeOn: today(), parts: byPart};
 }
