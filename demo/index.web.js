@@ -11,6 +11,7 @@ import {locales} from '../src/components/Locale/index.web';
 import {pictures} from '../src/components/Pictures/index.web';
 import {printer} from '../src/components/Printer/index.web';
 import {randomBytes} from '../src/components/Random/index.web';
+import {sharing} from '../src/components/Sharing/index.web';
 import {createStandInDevice} from '../src/components/standIns';
 import {runInBrowser} from '../web/runInBrowser';
 import {drawLetter} from './letter';
@@ -36,7 +37,7 @@ async function fillJournal(device, language) {
 
 initSqlite().then(async sqlite => {
   // What a browser can really do needs no stand-in.
-  const device = {...createStandInDevice({sqlite, locales, randomBytes}), camera, pictures, printer};
+  const device = {...createStandInDevice({sqlite, locales, randomBytes}), camera, pictures, printer, sharing};
   await fillJournal(device, await skipFirstLaunch(device));
   // For trying refusals, by hand or from a browser test: standIns.biometrics.outcome = 'failed'
   window.standIns = device;

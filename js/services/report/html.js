@@ -4,7 +4,7 @@ import {markup} from './markup';
 import {printStyles} from './styles';
 
 const STRIP = {width: 120, height: 38};
-const CHART = {inset: 22, height: 70};
+const CHART = {inset: 22, height: 56};
 
 const paragraph = (text, style) => Boolean(text) && markup`<p class="${style}">${text}</p>`;
 
