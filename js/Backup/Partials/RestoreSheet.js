@@ -38,9 +38,10 @@ function Question({checked, onConfirm, onCancel}) {
           testID="restore.missing"
         />
       )}
-      <Holdings {...checked} />
       <Button label={t('restore.confirm')} onPress={onConfirm} testID="restore.confirm" />
       <Button look="secondary" label={t('common.cancel')} onPress={onCancel} testID="restore.cancel" />
+      <Text bold>{t('restore.inFile')}</Text>
+      <Holdings {...checked} />
     </>
   );
 }

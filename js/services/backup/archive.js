@@ -5,6 +5,7 @@ import {refusal} from '../../journal/exchange/format';
 import {readExport} from '../../journal/exchange/readExport';
 import {exportPieces} from '../../journal/exchange/writeExport';
 import {createPacer} from '../../utilities/pacing';
+import {createQueue} from '../../utilities/queue';
 import {isZip, listZip, unpack} from './zipReader';
 
 const JOURNAL = 'journal.json';
@@ -13,7 +14,7 @@ const MB = 1e6;
 const LIMITS = {whole: 16000 * MB, journal: 200 * MB, picture: 50 * MB};
 const SLICE_BYTES = 256 * 1024;
 
-/** Writes an export through `append(bytes)`, holding one picture at a time. Add the journal first, and then `end`. */
+/** Writes an export through `append(bytes)`, entry by entry. Add the journal first, and then `end`. */
 export function createArchive(append) {
   let packed = [];
   const zip = new Zip((error, chunk) => {
@@ -21,6 +22,7 @@ export function createArchive(append) {
     packed.push(chunk);
   });
   const pace = createPacer();
+  const enqueue = createQueue();
 
   async function flush() {
     const bytes = concatBytes(...packed);
@@ -28,16 +30,17 @@ export function createArchive(append) {
     await append(bytes);
   }
 
-  async function add(path, level, pieces, toBytes) {
-    const entry = new ZipDeflate(path, {level});
-    zip.add(entry);
-    for (const piece of pieces) {
-      entry.push(toBytes(piece));
-      await pace();
-    }
-    entry.push(new Uint8Array(0), true);
-    await flush();
-  }
+  const add = (path, level, pieces, toBytes) =>
+    enqueue(async () => {
+      const entry = new ZipDeflate(path, {level});
+      zip.add(entry);
+      for (const piece of pieces) {
+        entry.push(toBytes(piece));
+        await pace();
+      }
+      entry.push(new Uint8Array(0), true);
+      await flush();
+    });
 
   return {
     addJournal: contents => add(JOURNAL, 1, exportPieces(contents), strToU8),
@@ -92,7 +95,9 @@ async function openZip(source) {
   for (const {size, packedSize} of pictures) checkSize('picture', Math.max(size, packedSize));
   return {
     bytes: await unpack(source, journal),
-    pictures: new Map(pictures.map(entry => [entry.path.slice(folder.length), () => unpack(source, entry)])),
+    pictures: new Map(
+      pictures.map(entry => [entry.path.slice(folder.length), options => unpack(source, entry, options)]),
+    ),
   };
 }
 

@@ -2,7 +2,9 @@ import {readContents} from '../../journal/exchange/contents';
 import {pictureNamesIn} from '../../journal/exchange/format';
 import {today} from '../../utilities/days';
 import {now} from '../../utilities/moments';
+import {stretch} from '../../utilities/pacing';
 import {createArchive} from './archive';
+import {inLanes} from './inLanes';
 
 const AFTER_READING = 0.1;
 const AFTER_JOURNAL = 0.3;
@@ -18,10 +20,9 @@ export async function exportJournal({device, journal, settings}, onProgress) {
   const file = await device.sharing.createFile(`journal-${today()}.zip`);
   const archive = createArchive(file.append);
   await archive.addJournal(contents);
-  for (const [index, name] of names.entries()) {
-    onProgress(AFTER_JOURNAL + ((1 - AFTER_JOURNAL) * index) / names.length);
-    await archive.addPicture(name, await device.files.read(name));
-  }
+  await inLanes(names, stretch(onProgress, AFTER_JOURNAL, 1), async name =>
+    archive.addPicture(name, await device.files.read(name)),
+  );
   await archive.end();
   onProgress(1);
 

@@ -2,20 +2,14 @@ import {pictureNamesIn} from '../../journal/exchange/format';
 import {mergeInto} from '../../journal/exchange/merge';
 import {stretch} from '../../utilities/pacing';
 import {openArchive} from './archive';
-
-async function eachWithProgress(names, onProgress, work) {
-  for (const [index, name] of names.entries()) {
-    await work(name);
-    onProgress((index + 1) / names.length);
-  }
-}
+import {inLanes} from './inLanes';
 
 /** Reads all of a chosen file, and touches nothing. Rejects with a Refusal if any of it cannot be used. */
 export async function checkFile(source, onProgress) {
   const {contents, pictures} = await openArchive(source, stretch(onProgress, 0, 0.5));
   const wanted = [...pictureNamesIn(contents)];
   const names = wanted.filter(name => pictures.has(name));
-  await eachWithProgress(names, stretch(onProgress, 0.5, 1), name => pictures.get(name)());
+  await inLanes(names, stretch(onProgress, 0.5, 1), name => pictures.get(name)());
   return {contents, pictures, names, missingPictures: wanted.length - names.length};
 }
 
@@ -29,8 +23,8 @@ export async function restoreFile(services, {contents, pictures, names}, onProgr
   const stored = new Set(await files.list());
   const fresh = names.filter(name => !stored.has(name));
   try {
-    await eachWithProgress(fresh, stretch(onProgress, 0, 0.4), async name =>
-      files.write(name, await pictures.get(name)()),
+    await inLanes(fresh, stretch(onProgress, 0, 0.4), async name =>
+      files.write(name, await pictures.get(name)({isChecked: true})),
     );
     const outcome = await mergeInto(services.journal, contents, {onProgress: stretch(onProgress, 0.4, 1)});
     await services.pictures.release(outcome.formerPictures);

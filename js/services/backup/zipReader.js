@@ -11,7 +11,8 @@ const LONGEST_COMMENT = 0xffff;
 const LARGEST_DIRECTORY = 32e6;
 const IN_ZIP64 = 0xffffffff;
 const [STORED, DEFLATED] = [0, 8];
-const SLICE_BYTES = 64 * 1024;
+const SLICE_BYTES = 128 * 1024;
+const USUAL_HEADER = 512;
 
 const viewOf = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 const u16 = (view, at) => view.getUint16(at, true);
@@ -87,26 +88,53 @@ export async function listZip(source) {
   return orDamaged(() => parseDirectory(directory));
 }
 
-/** An entry's bytes. It stops as soon as they outgrow the size that the directory states. */
-export async function unpack(source, {offset, packedSize, size, method, isEncrypted, checksum}) {
-  if (isEncrypted || ![STORED, DEFLATED].includes(method)) throw refusal('otherZip');
-  const header = viewOf(await readRange(source, offset, 30));
-  const packed = await readRange(source, offset + 30 + u16(header, 26) + u16(header, 28), packedSize);
+async function readPacked(source, {offset, packedSize}) {
+  // The length of the entry's header stands in the header. Reading a little too much saves a second call.
+  const start = await readRange(
+    source,
+    offset,
+    Math.min(USUAL_HEADER + packedSize, Math.max(source.size - offset, 30)),
+  );
+  const headerSize = 30 + u16(viewOf(start), 26) + u16(viewOf(start), 28);
+  if (headerSize + packedSize <= start.length) return start.subarray(headerSize, headerSize + packedSize);
+  return readRange(source, offset + headerSize, packedSize);
+}
 
+/** Stops as soon as the bytes outgrow the size that the directory states. */
+async function inflate(packed, size) {
   const bytes = new Uint8Array(size);
-  // fflate works out a CRC only in this class.
-  const counted = new ZipPassThrough('');
-  counted.ondata = chunk => chunk;
-  function take(chunk, isLast) {
-    bytes.set(chunk, counted.size);
-    counted.push(chunk, isLast);
-  }
-  const unpacker = method === DEFLATED ? new Inflate(take) : {push: take};
+  let filled = 0;
+  const inflater = new Inflate(chunk => {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  });
   const pace = createPacer();
-  for (let at = 0; at === 0 || at < packedSize; at += SLICE_BYTES) {
-    orDamaged(() => unpacker.push(packed.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= packedSize));
+  for (let at = 0; at < packed.length; at += SLICE_BYTES) {
+    orDamaged(() => inflater.push(packed.subarray(at, at + SLICE_BYTES), at + SLICE_BYTES >= packed.length));
     await pace();
   }
-  if (counted.size !== size || (counted.crc | 0) !== checksum) throw refusal('damaged');
+  return bytes.subarray(0, filled);
+}
+
+// fflate works out a CRC only in this class.
+async function checksumOf(bytes) {
+  const counter = new ZipPassThrough('');
+  counter.ondata = () => {};
+  const pace = createPacer();
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    counter.push(bytes.subarray(at, at + SLICE_BYTES));
+    await pace();
+  }
+  counter.push(new Uint8Array(0), true);
+  return counter.crc | 0;
+}
+
+/** An entry's bytes. With `isChecked`, for one that was read before, its checksum is not worked out again. */
+export async function unpack(source, entry, {isChecked = false} = {}) {
+  const {size, method, isEncrypted, checksum} = entry;
+  if (isEncrypted || ![STORED, DEFLATED].includes(method)) throw refusal('otherZip');
+  const packed = await readPacked(source, entry);
+  const bytes = method === DEFLATED ? await inflate(packed, size) : packed;
+  if (bytes.length !== size || (!isChecked && (await checksumOf(bytes)) !== checksum)) throw refusal('damaged');
   return bytes;
 }
