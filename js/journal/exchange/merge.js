@@ -110,7 +110,7 @@ async function settle({writer, written}) {
  * with `as: 'sync'`, deletions count. Resolves to the numbers `{added, changed, orphans}`, and to `formerPictures`,
  * the names that the changed records held before.
  */
-export const mergeInto = (journal, contents, {as = 'restore', onProgress = () => {}} = {}) =>
+export const mergeInto = (journal, contents, {as = 'restore', onProgress = () => {}, beforeCommit} = {}) =>
   journal.transaction(async writer => {
     const total = countRecords(contents);
     const pace = createPacer();
@@ -136,6 +136,7 @@ export const mergeInto = (journal, contents, {as = 'restore', onProgress = () =>
       await mergeDeletions(merge, kind, deletions.get(kind) ?? [], own);
     }
     const written = await settle(merge);
+    await beforeCommit?.();
     const added = written.filter(({isNew}) => isNew).length;
     return {added, changed: written.length - added, orphans: merge.orphans, formerPictures: merge.formerPictures};
   });

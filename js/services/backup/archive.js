@@ -64,7 +64,7 @@ function parseJournal(bytes) {
   let text;
   try {
     // Unlike fflate's own UTF-8 decoder, this refuses another encoding, and does not garble its umlauts.
-    text = decodeURIComponent(escape(strFromU8(bytes, true)));
+    text = strFromU8(bytes, true).replace(/[\x80-\xff]+/g, run => decodeURIComponent(escape(run)));
   } catch {
     throw refusal('notUtf8');
   }

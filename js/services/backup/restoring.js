@@ -14,23 +14,29 @@ export async function checkFile(source, onProgress) {
 }
 
 /**
- * Merges what `checkFile` gave. Pictures go first, so that no record ever lacks its own. Until the one transaction
- * commits they belong to nothing, and if the app is killed before that, the next launch clears them away.
+ * Merges what `checkFile` gave. The transaction commits only once the pictures are written, so no record ever lacks
+ * its own. Until then they belong to nothing, and if the app is killed, the next launch clears them away.
  */
 export async function restoreFile(services, {contents, pictures, names}, onProgress) {
   const {files} = services.device;
   await services.pictures.tidy();
   const stored = new Set(await files.list());
   const fresh = names.filter(name => !stored.has(name));
-  try {
-    await inLanes(fresh, stretch(onProgress, 0, 0.4), async name =>
-      files.write(name, await pictures.get(name)({isChecked: true})),
-    );
-    const outcome = await mergeInto(services.journal, contents, {onProgress: stretch(onProgress, 0.4, 1)});
-    await services.pictures.release(outcome.formerPictures);
-    return outcome;
-  } finally {
-    // Those of records that lost the merge or, after a failure, all of them.
-    await services.pictures.release(fresh);
-  }
+  const done = {records: 0, pictures: fresh.length > 0 ? 0 : 1};
+  const progressOf = part => fraction => {
+    done[part] = fraction;
+    onProgress((done.records * (1 + done.pictures)) / 2);
+  };
+
+  const writing = inLanes(fresh, progressOf('pictures'), async name =>
+    files.write(name, await pictures.get(name)({isChecked: true})),
+  );
+  const merging = mergeInto(services.journal, contents, {
+    onProgress: progressOf('records'),
+    beforeCommit: () => writing,
+  });
+  const [merged] = await Promise.allSettled([merging, writing]);
+  // Only those that nothing holds go: the pictures of versions that lost or, after a failure, all the fresh ones.
+  await services.pictures.release([...fresh, ...(merged.value?.formerPictures ?? [])]);
+  return merging;
 }
