@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Button, Labelled, Sheet, Text, TextBox, useServices, useWording} from '../../controls';
+import {Button, Labelled, Sheet, Text, TextBox, useJournal, useServices, useWording} from '../../controls';
 import {problem} from '../../journal/problems';
 import {CODE_LENGTH, readCode} from '../../services/sync/recoveryCode';
 
@@ -40,6 +40,7 @@ export function SetupSheet({place, onDone, onClose}) {
   const {t} = useWording();
   const {sync} = useServices();
   const [isJoining, setJoining] = useState(false);
+  const earlierCode = useJournal(['syncCode'], sync.code);
 
   async function start() {
     await sync.turnOn({place});
@@ -53,7 +54,7 @@ export function SetupSheet({place, onDone, onClose}) {
       ) : (
         <>
           <Text>{t('sync.setupText')}</Text>
-          <Button label={t('sync.first')} onPress={start} testID="sync.first" />
+          <Button label={t(earlierCode ? 'sync.again' : 'sync.first')} onPress={start} testID="sync.first" />
           <Button look="secondary" label={t('sync.haveCode')} onPress={() => setJoining(true)} testID="sync.haveCode" />
         </>
       )}

@@ -20,6 +20,9 @@ test('the first phone shows a code, and the second takes it in any case and spac
   await expectStatus(/^Copy handed to your cloud: 6 Jan, 10:00\..* No copy from another phone/);
   await press('sync.showCode');
   expect(textsOf('sync.code')).toEqual([code]);
+  await press('sync.codeKept', 'sync.toggle', 'sync.toggle');
+  await press(await screen.findByText("Keep this phone's code"));
+  expect(textsOf('sync.code')).toEqual([code]);
   await screen.unmount();
 
   const second = await launch(deviceBeside(first.device));

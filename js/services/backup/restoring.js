@@ -19,13 +19,12 @@ export async function checkFile(source, onProgress) {
  */
 export async function restoreFile(services, {contents, pictures, names}, onProgress) {
   const {files} = services.device;
-  await services.pictures.tidy();
   const stored = new Set(await files.list());
   const fresh = names.filter(name => !stored.has(name));
-  const done = {records: 0, pictures: fresh.length > 0 ? 0 : 1};
+  const done = {records: 0, pictures: 0};
   const progressOf = part => fraction => {
     done[part] = fraction;
-    onProgress((done.records * (1 + done.pictures)) / 2);
+    onProgress(fresh.length > 0 ? (done.records + done.pictures) / 2 : done.records);
   };
 
   const writing = inLanes(fresh, progressOf('pictures'), async name =>
