@@ -6,7 +6,7 @@ const root = path.join(__dirname, '..');
 const ICONS = '@react-native-vector-icons/material-design-icons';
 
 module.exports = ({entry = './index.web.js', folder = 'dist'}, {mode}) => ({
-  name: `${path.basename(folder)}-${path.basename(path.dirname(entry))}-${mode}`,
+  name: `${path.normalize(entry).replace(/\W/g, '-')}-${mode}`,
   context: root,
   entry,
   output: {
