@@ -15,5 +15,4 @@ export function runInBrowser(device, {banner} = {}) {
     stopWaiting();
     setTimeout(preloadScreens, PRELOAD_AFTER_MS);
   });
-  return services;
 }

@@ -1,16 +1,34 @@
 import {useCallback, useEffect, useState} from 'react';
 
+const failureOf = work =>
+  work.then(
+    () => null,
+    failure => failure,
+  );
+
 /** Starts the services. `error` is set if the settings or the journal cannot be opened. */
 export function useStart(services) {
   const [outcome, setOutcome] = useState({settled: false});
-  const retry = useCallback(async () => {
-    const error = await services.start().then(
-      () => null,
-      failure => failure,
-    );
-    await services.lock.prepare(error);
-    setOutcome({settled: true, error});
-  }, [services]);
-  useEffect(() => void retry(), [retry]);
+  const settle = useCallback(
+    async error => {
+      await services.lock.prepare(error);
+      setOutcome({settled: true, error});
+    },
+    [services],
+  );
+  const retry = useCallback(async () => settle(await failureOf(services.start())), [services, settle]);
+
+  useEffect(() => {
+    async function begin() {
+      const starting = failureOf(services.start());
+      // Today is drawn while the journal opens. Its reads and writes wait their turn.
+      const drawsEarly = !(await failureOf(services.prepare())) && !services.settings.get().erasing;
+      if (drawsEarly) await settle(null);
+      const error = await starting;
+      if (error || !drawsEarly) await settle(error);
+    }
+    begin();
+  }, [services, settle]);
+
   return {...outcome, retry};
 }

@@ -47,13 +47,28 @@ export function createDatabase(storage) {
   let connection = null;
   const withConnection = job => enqueue(async () => job((connection ??= await connect(storage))));
 
+  let reads = null;
+
   return {
     open: () => withConnection(() => {}),
-    query: (sql, values) => withConnection(open => open.query(sql, values)),
-    transaction: work => withConnection(open => inTransaction(open, work)),
+    async query(sql, values) {
+      // Wrapped, so that the queue moves on: reads need not wait for each other's answers.
+      const {rows} = await withConnection(open => {
+        const answer = open.query(sql, values);
+        reads = Promise.allSettled([reads, answer]).then(() => null);
+        return {rows: answer};
+      });
+      return rows;
+    },
+    transaction: work =>
+      withConnection(async open => {
+        await reads;
+        return inTransaction(open, work);
+      }),
     /** Closes the file, and keeps it closed until `job` has finished. */
     whileClosed: job =>
       enqueue(async () => {
+        await reads;
         await connection?.close();
         connection = null;
         return job();

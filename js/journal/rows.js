@@ -8,8 +8,9 @@ const ROWS_A_STATEMENT = 500;
 
 export async function replaceRows(query, table, rows) {
   for (const chunk of chunked(rows, ROWS_A_STATEMENT)) {
-    const marks = `(${chunk[0].map(() => '?').join(',')})`;
-    await query(`INSERT OR REPLACE INTO ${table} VALUES ${chunk.map(() => marks).join(',')}`, chunk.flat());
+    // One bound text, since binding each value costs more than storing it.
+    const columns = chunk[0].map((_, index) => `value ->> ${index}`);
+    await query(`INSERT OR REPLACE INTO ${table} SELECT ${columns} FROM json_each(?)`, [JSON.stringify(chunk)]);
   }
 }
 

@@ -11,20 +11,33 @@ import {createReminders} from './reminders';
 import {createSettings} from './settings';
 import {createSync} from './sync/sync';
 
+/** Calls share one run of `job`. After a failure, the next call tries again. */
+function untilItSucceeds(job) {
+  let run = null;
+  return () =>
+    (run ??= job().catch(error => {
+      run = null;
+      throw error;
+    }));
+}
+
 /** Joins the journal and a device's capabilities. Nothing here needs a screen. */
 export function createServices(device) {
   const journal = createJournal(device);
   const settings = createSettings(device.settingsStore);
   const language = createLanguage({device, settings});
-  let started = null;
-
-  async function load() {
+  const prepare = untilItSucceeds(() => {
+    language.preload();
+    // The screen that reports unreadable settings needs a language too.
+    return settings.load().finally(language.apply);
+  });
+  const start = untilItSucceeds(async () => {
     const opening = journal.open();
-    // Awaited below: the screen that reports a journal which will not open needs its language first.
+    // Awaited below, unless the journal is to be deleted anyway.
     opening.catch(() => {});
-    await settings.load().finally(language.apply);
+    await prepare();
     await ((await services.eraser.resume()) ? journal.open() : opening);
-  }
+  });
 
   const services = {
     device,
@@ -34,12 +47,10 @@ export function createServices(device) {
     /** The app came to the front, or left it. */
     opened: createSignal(),
     left: createSignal(),
-    /** Resolves when settings, language and journal are ready. After a failure, the next call tries again. */
-    start: () =>
-      (started ??= load().catch(error => {
-        started = null;
-        throw error;
-      })),
+    /** Resolves when settings and language are ready, which is enough to draw a screen. */
+    prepare,
+    /** Resolves when the journal is open too. */
+    start,
   };
   services.pictures = createPictures(services);
   services.reminders = createReminders(services);

@@ -11,19 +11,26 @@ export function createLanguage({device, settings}) {
   i18n.init({resources: {}, fallbackLng: false, initAsync: false, interpolation: {escapeValue: false}});
   let wording;
 
+  const deviceLanguage = () =>
+    device
+      .locales()
+      .map(languageOf)
+      .find(code => code in LANGUAGES) ?? 'en';
+  /** Fetches the likeliest language while the settings are being read. */
+  const preload = () => void TRANSLATIONS[deviceLanguage()]().catch(() => {});
+
   /** Loads the chosen language, or else the device's. */
   async function apply() {
-    const locales = device.locales();
-    const language = settings.get().language ?? locales.map(languageOf).find(code => code in LANGUAGES) ?? 'en';
+    const language = settings.get().language ?? deviceLanguage();
     if (language === wording?.language) return;
     const {files} = await TRANSLATIONS[language]();
     for (const file of files) i18n.addResourceBundle(language, 'translation', file, true);
-    const locale = locales.find(tag => languageOf(tag) === language) ?? language;
+    const locale = device.locales().find(tag => languageOf(tag) === language) ?? language;
     wording = {t: i18n.getFixedT(language), format: createFormat(locale), language};
     await i18n.changeLanguage(language);
   }
   settings.subscribe(apply);
 
   /** `wording()` gives `{t, format, language}`, once `apply` has finished. */
-  return {i18n, apply, wording: () => wording};
+  return {i18n, preload, apply, wording: () => wording};
 }
