@@ -1,7 +1,10 @@
 import {useState} from 'react';
 
-/** `[value, setValue]`, in whole percent, so that thousands of reports make at most a hundred renders. */
+// Each drawing holds up the work that it reports on.
+const STEPS = 10;
+
+/** `[value, setValue]`, from 0 to 1. */
 export function useProgress() {
   const [value, setValue] = useState(0);
-  return [value, fraction => setValue(Math.floor(fraction * 100) / 100)];
+  return [value, fraction => setValue(Math.floor(fraction * STEPS) / STEPS)];
 }
