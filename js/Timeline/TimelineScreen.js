@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {FlatList} from 'react-native';
 import {
   Banner,
   Button,
@@ -11,14 +10,11 @@ import {
   Screen,
   TextBox,
   useTheme,
-  useToday,
   useWording,
 } from '../controls';
-import {addDays} from '../utilities/days';
 import {joinFilled} from '../utilities/text';
 import {FilterSheet, NO_FILTER} from './Partials/FilterSheet';
-import {TimelineRow} from './Partials/TimelineRow';
-import {useTimeline} from './useTimeline';
+import {TimelineList} from './Partials/TimelineList';
 
 const filterInWords = ({types, from, to}, {t, format}) =>
   joinFilled([
@@ -31,18 +27,11 @@ export function TimelineScreen({navigation}) {
   const styles = useStyles();
   const {scale} = useTheme();
   const wording = useWording();
-  const {t, format} = wording;
-  const today = useToday();
+  const {t} = wording;
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
   const [isChoosing, setIsChoosing] = useState(false);
-  const {entries, readMore} = useTimeline({...filter, search});
   const filterText = filterInWords(filter, wording);
-  const nearDays = {[today]: t('tab.today'), [addDays(today, -1)]: t('common.yesterday')};
-  const headingAt = index => {
-    const {day} = entries[index];
-    return day === entries[index - 1]?.day ? null : joinFilled([nearDays[day], format.longDay(day)]);
-  };
 
   function apply(chosen) {
     setFilter(chosen);
@@ -99,21 +88,7 @@ export function TimelineScreen({navigation}) {
         </Column>
         {scale > 1.3 ? <IconButton {...filterButton} /> : <Button {...filterButton} />}
       </Row>
-      {entries && (
-        <FlatList
-          data={entries}
-          renderItem={({item, index}) => <TimelineRow entry={item} heading={headingAt(index)} />}
-          ListHeaderComponent={activeFilter}
-          ListEmptyComponent={empty}
-          onEndReached={readMore}
-          onEndReachedThreshold={1.5}
-          initialNumToRender={8}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          testID="timeline.list"
-        />
-      )}
+      <TimelineList filter={{...filter, search}} header={activeFilter} empty={empty} />
       {isChoosing && <FilterSheet filter={filter} onApply={apply} onClose={() => setIsChoosing(false)} />}
     </Screen>
   );

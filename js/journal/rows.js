@@ -4,13 +4,13 @@ import {dayOf, instantOf} from '../utilities/moments';
 import {fold, joinFilled} from '../utilities/text';
 import {KINDS} from './kinds';
 
-const ROWS_A_STATEMENT = 500;
+const ROWS_A_STATEMENT = 1000;
 
 export async function replaceRows(query, table, rows) {
   for (const chunk of chunked(rows, ROWS_A_STATEMENT)) {
     // One bound text, since binding each value costs more than storing it.
     const columns = chunk[0].map((_, index) => `value ->> ${index}`);
-    await query(`INSERT OR REPLACE INTO ${table} SELECT ${columns} FROM json_each(?)`, [JSON.stringify(chunk)]);
+    await query(`INSERT OR REPLACE INTO ${table} SELECT ${columns} FROM jsonb_each(?)`, [JSON.stringify(chunk)]);
   }
 }
 

@@ -1,13 +1,13 @@
-import {OPEN_END} from '../utilities/days';
+import {addDays, earlierDay, OPEN_END} from '../utilities/days';
 import {grouped, unique} from '../utilities/lists';
 import {KINDS, kindsWhere} from './kinds';
 import {searchCondition} from './search';
 
-const PAGE_ROWS = 25;
+const PAGE_ROWS = 10;
 const quoted = kinds => kinds.map(kind => `'${kind}'`).join(',');
 
-function conditionFor({types = [], from, search = '', labels}) {
-  const conditions = [{sql: 'day >= ?', values: [from || '0']}];
+function conditionFor({types = [], search = '', labels}) {
+  const conditions = [];
   if (types.length > 0) {
     conditions.push({sql: `kind IN (${quoted(kindsWhere(({timeline}) => types.includes(timeline?.type)))})`});
   }
@@ -44,20 +44,21 @@ function entriesOf(rows, find) {
 /**
  * A page of whole days, newest first, before the day `before`. Each entry is `{key, kind, day, record, parent, all}`,
  * where `all` holds the day's records of a kind that shows as one row. `next` is the following page's `before`.
+ * A page that is read again is given its `next` as `firstDay`, and then holds the same days.
  */
-export async function readTimeline(journal, filter, before = OPEN_END) {
+export async function readTimeline(journal, filter, before = OPEN_END, firstDay = null) {
   const {sql, values} = conditionFor(filter);
-  const select = (bound, boundValues, limit) =>
+  const lastDay = earlierDay(filter.to || OPEN_END, addDays(before, -1));
+  const rowsSince = (day, limit) =>
     journal.query(
-      `SELECT day, instant, kind, id, parent_id FROM timeline WHERE ${bound} AND ${sql}
+      `SELECT day, instant, kind, id, parent_id FROM timeline WHERE day BETWEEN ? AND ? AND ${sql}
        ORDER BY day DESC, instant DESC, kind DESC, id DESC LIMIT ${limit}`,
-      [...boundValues, ...values],
+      [day, lastDay, ...values],
     );
 
-  let rows = await (filter.to && filter.to < before
-    ? select('day <= ?', [filter.to], PAGE_ROWS)
-    : select('day < ?', [before], PAGE_ROWS));
-  const next = rows.length === PAGE_ROWS ? rows.at(-1).day : null;
-  if (next) rows = [...rows.filter(row => row.day !== next), ...(await select('day = ?', [next], -1))];
+  // '0' leaves out the rows that have no day.
+  const counted = firstDay ? [] : await rowsSince(filter.from || '0', PAGE_ROWS);
+  const next = firstDay ?? (counted.length === PAGE_ROWS ? counted.at(-1).day : null);
+  const rows = next ? await rowsSince(next, -1) : counted;
   return {entries: rows.length > 0 ? entriesOf(rows, await recordsOf(journal, rows)) : [], next};
 }

@@ -20,7 +20,7 @@ export const files = {
   read: async name => new Uint8Array(await (await blobOf(name)).arrayBuffer()),
 
   async write(name, bytes) {
-    await (await caches.open(STORE)).put(keyOf(name), new Response(bytes, {headers: {'Content-Type': 'image/jpeg'}}));
+    await (await caches.open(STORE)).put(keyOf(name), new Response(new Blob([bytes], {type: 'image/jpeg'})));
     forgetUrl(name);
   },
 
