@@ -1,6 +1,6 @@
 import {Board, useToday, useWording} from '../controls';
 import {ListScreen} from '../controls/ListScreen';
-import {useRecordCards} from '../controls/useRecordCards';
+import {useRecordCards} from '../controls/useRecordList';
 import {addDays} from '../utilities/days';
 
 export function AppointmentsScreen({navigation}) {

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Board, useJournal, useMinute, useWording} from '../controls';
-import {DatedCard} from '../controls/DatedCard';
+import {Board, RecordCard, useJournal, useMinute, useWording} from '../controls';
 import {nextAppointment} from '../journal/visits';
 
 export function NextAppointmentCard() {
@@ -10,7 +9,8 @@ export function NextAppointmentCard() {
   if (!next) return null;
   return (
     <Board title={t('appointment.next')}>
-      <DatedCard
+      <RecordCard
+        dated
         kind="appointment"
         {...next}
         onPress={() => navigation.navigate('AppointmentEditor', {id: next.record.id})}

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Board, useWording} from '../controls';
 import {Fields} from '../controls/form';
 import {checkedText} from '../controls/form/checkedText';
-import {useRecordCards} from '../controls/useRecordCards';
+import {useRecordCards} from '../controls/useRecordList';
 import {shortText} from '../journal/fields';
 import {PagesInput} from './PictureInput';
 

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {Board, Button, RecordCard, Screen, Text, useJournal, useWording} from '../controls';
 import {RecordChart} from '../controls/charts/RecordChart';
-import {LatestRecords} from '../controls/LatestRecords';
+import {useRecordList} from '../controls/useRecordList';
 import {StoredPicture} from '../Document/StoredPicture';
 import {kilograms, volumeOf} from '../journal/kinds/exerciseSession';
 import {joinFilled} from '../utilities/text';
@@ -27,9 +27,35 @@ function VolumeBoard({exerciseId}) {
   );
 }
 
+function SessionsBoard({exerciseId, onOpen}) {
+  const {t, format} = useWording();
+  const {entries, moreButton} = useRecordList('exerciseSession', {parentId: exerciseId, newestFirst: true});
+  return (
+    <Board title={t('exercise.sessions')}>
+      {entries?.length === 0 && (
+        <Text tone="muted" centered>
+          {t('exercise.noSessions')}
+        </Text>
+      )}
+      {entries?.map(({record}) => (
+        <RecordCard
+          key={record.id}
+          kind="exerciseSession"
+          record={record}
+          icon={null}
+          title={format.moment(record.date)}
+          onPress={() => onOpen(record.id)}
+          testID="session.row"
+        />
+      ))}
+      {moreButton}
+    </Board>
+  );
+}
+
 export function ExerciseScreen({route, navigation}) {
   const {id} = route.params;
-  const {t, format} = useWording();
+  const {t} = useWording();
   const exercise = useJournal(['exercise', id], journal => journal.get('exercise', id));
   const isDeleted = useIsFocused() && exercise === null;
   useEffect(() => {
@@ -56,25 +82,7 @@ export function ExerciseScreen({route, navigation}) {
         />
       </Board>
       {category === 'strength' && <VolumeBoard exerciseId={id} />}
-      <Board title={t('exercise.sessions')}>
-        <LatestRecords
-          kind="exerciseSession"
-          filter={{parentId: id}}
-          empty={t('exercise.noSessions')}
-          testID="sessions">
-          {session => (
-            <RecordCard
-              key={session.id}
-              kind="exerciseSession"
-              record={session}
-              icon={null}
-              title={format.moment(session.date)}
-              onPress={() => openSession(session.id)}
-              testID="session.row"
-            />
-          )}
-        </LatestRecords>
-      </Board>
+      <SessionsBoard exerciseId={id} onOpen={openSession} />
     </Screen>
   );
 }

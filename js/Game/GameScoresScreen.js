@@ -1,12 +1,13 @@
-import {Board, Button, Column, IconButton, Row, Screen, useRemove, useWording} from '../controls';
+import {Board, Button, Column, IconButton, Row, Screen, Text, useRemove, useWording} from '../controls';
 import {RecordChart} from '../controls/charts/RecordChart';
-import {LatestRecords} from '../controls/LatestRecords';
+import {useRecordList} from '../controls/useRecordList';
 import {ScoreCard} from './Partials/ScoreCard';
 
 export function GameScoresScreen({route, navigation}) {
   const {code} = route.params;
   const {t, format} = useWording();
   const remove = useRemove();
+  const {entries, moreButton} = useRecordList('gameResult', {topic: code, newestFirst: true});
   const play = (
     <Button icon="play" label={t('game.play')} onPress={() => navigation.popTo('Game', {code})} testID="scores.play" />
   );
@@ -23,22 +24,26 @@ export function GameScoresScreen({route, navigation}) {
         />
       </Board>
       <Board title={t('game.rounds')}>
-        <LatestRecords kind="gameResult" filter={{topic: code}} empty={t('game.noRounds')} testID="scores">
-          {result => (
-            <Row key={result.id}>
-              <Column grow>
-                <ScoreCard result={result} />
-              </Column>
-              <IconButton
-                look="plain"
-                icon="delete-outline"
-                label={t('game.deleteRound', {when: format.moment(result.playedAt)})}
-                onPress={() => remove('gameResult', result)}
-                testID="scores.delete"
-              />
-            </Row>
-          )}
-        </LatestRecords>
+        {entries?.length === 0 && (
+          <Text tone="muted" centered>
+            {t('game.noRounds')}
+          </Text>
+        )}
+        {entries?.map(({record: result}) => (
+          <Row key={result.id}>
+            <Column grow>
+              <ScoreCard result={result} />
+            </Column>
+            <IconButton
+              look="plain"
+              icon="delete-outline"
+              label={t('game.deleteRound', {when: format.moment(result.playedAt)})}
+              onPress={() => remove('gameResult', result)}
+              testID="scores.delete"
+            />
+          </Row>
+        ))}
+        {moreButton}
       </Board>
     </Screen>
   );

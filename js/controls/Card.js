@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {summaryOf} from '../journal/entries';
 import {KINDS} from '../journal/kinds';
 import {Icon} from './Icon';
 import {Row} from './Row';
@@ -47,8 +48,8 @@ export function Card({icon, picture, title, detail, text, extra, onPress, childr
 
 /** A record as its kind's description sums it up. `dated` is for a card with no day's heading above it. */
 export function RecordCard({kind, record, parent, all, dated, ...card}) {
-  const {summary, timeline} = KINDS[kind];
-  return <Card icon={timeline?.icon} {...summary({record, parent, all, dated}, useWording())} {...card} />;
+  const words = summaryOf(kind, {record, parent, all}, useWording(), {dated});
+  return <Card icon={KINDS[kind].timeline?.icon} {...words} {...card} />;
 }
 
 const useStyles = makeStyles(({colors, radius, size, space}) => ({

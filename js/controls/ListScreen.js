@@ -4,7 +4,7 @@ import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';
 import {useWording} from './services';
-import {useRecordCards} from './useRecordCards';
+import {useRecordCards} from './useRecordList';
 
 /**
  * A kind's records, with a pinned button that opens its `editor` on a new one.

@@ -16,11 +16,20 @@ export function MessageBar() {
   if (!message) return null;
 
   const tone = message.failed ? 'error' : 'accent';
+  // A word such as "Saved" leaves the title in view.
+  const isBrief = !message.failed && !message.undo;
   const undo = () => message.undo().then(() => feedback.say(t('common.undone')));
   return (
-    <Row wrap style={[styles.bar, message.failed && styles.failed]}>
+    <Row wrap style={[styles.bar, message.failed && styles.failed, isBrief && styles.brief]}>
       {scale < 1.5 && <Icon name={message.failed ? 'alert-outline' : 'check-bold'} tone={tone} />}
-      <Text key={message.shownAt} role="alert" size="small" bold tone={tone} style={styles.text} testID="message.text">
+      <Text
+        key={message.shownAt}
+        role="alert"
+        size="small"
+        bold
+        tone={tone}
+        style={isBrief ? styles.briefText : styles.text}
+        testID="message.text">
         {message.text}
       </Text>
       {message.undo && (
@@ -62,6 +71,8 @@ const useStyles = makeStyles(({colors, radius, scale, size, space}) => ({
     backgroundColor: colors.selected,
     alignContent: 'center',
   },
+  brief: {left: 'auto', top: space.m, minHeight: 44, maxWidth: '100%', paddingRight: space.l, flexWrap: 'nowrap'},
+  briefText: {flexShrink: 1},
   failed: {borderColor: colors.error, backgroundColor: colors.page},
   text: {flexGrow: 1, flexShrink: 1, flexBasis: 90 * scale},
   undo: {flexGrow: 0},

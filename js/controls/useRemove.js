@@ -1,3 +1,4 @@
+import {summaryOf} from '../journal/entries';
 import {childKindsOf, KINDS} from '../journal/kinds';
 import {joinFilled} from '../utilities/text';
 import {useAsk} from './confirm';
@@ -13,7 +14,7 @@ export function useRemove() {
   const {t} = wording;
 
   return async (kind, record, parent) => {
-    const {title, detail} = KINDS[kind].summary?.({record, parent, dated: true}, wording) ?? {};
+    const {title, detail} = summaryOf(kind, {record, parent}, wording, {dated: true});
     const goingToo = childKindsOf(kind).filter(childKind => !KINDS[childKind].parent.whenGone);
     const counts = await Promise.all(goingToo.map(childKind => journal.count(childKind, {parentId: record.id})));
     const alsoLines = goingToo.map(

@@ -5,7 +5,7 @@ import {dayOf, isInFuture} from '../utilities/moments';
 import {problem} from './problems';
 
 export const NAME_LIMIT = 120;
-export const TEXT_LIMIT = 20000;
+const TEXT_LIMIT = 20000;
 
 const upTo = (text, max) => text.max(max, problem('problem.tooLong', {max}));
 const REQUIRED = problem('problem.required');

@@ -1,5 +1,6 @@
 import {addDays, earlierDay, OPEN_END} from '../utilities/days';
-import {grouped, unique} from '../utilities/lists';
+import {grouped} from '../utilities/lists';
+import {withParents} from './entries';
 import {KINDS, kindsWhere} from './kinds';
 import {searchCondition} from './search';
 
@@ -17,26 +18,22 @@ function conditionFor({types = [], search = '', labels}) {
   return {sql: conditions.map(({sql}) => sql).join(' AND '), values: conditions.flatMap(({values = []}) => values)};
 }
 
-async function recordsOf(journal, rows) {
-  const wanted = rows.flatMap(({kind, id, parent_id: parentId}) => [
-    [kind, id],
-    ...(parentId ? KINDS[kind].parent.kinds.map(parentKind => [parentKind, parentId]) : []),
-  ]);
-  const found = await journal.query(
-    'SELECT kind, record.id, data FROM json_each(?) CROSS JOIN record ON kind = value ->> 0 AND record.id = value ->> 1',
-    [`[${unique(wanted.map(pair => JSON.stringify(pair)))}]`],
+async function entriesOf(journal, rows) {
+  const byKind = await Promise.all(
+    [...grouped(rows, row => row.kind)].map(async ([kind, own]) => {
+      const records = await journal.getMany(
+        kind,
+        own.map(row => row.id),
+      );
+      return (await withParents(journal, kind, records)).map(entry => [`${kind} ${entry.record.id}`, entry]);
+    }),
   );
-  const byKey = new Map(found.map(({kind, id, data}) => [`${kind} ${id}`, JSON.parse(data)]));
-  return (kind, id) => byKey.get(`${kind} ${id}`);
-}
-
-function entriesOf(rows, find) {
+  const found = new Map(byKind.flat());
+  const entryOf = ({kind, id}) => found.get(`${kind} ${id}`);
   const keyOf = ({kind, id, day}) => `${kind} ${KINDS[kind].timeline.oneRowADay ? day : id}`;
-  const stillThere = rows.filter(({kind, id}) => find(kind, id));
-  return [...grouped(stillThere, keyOf)].map(([key, members]) => {
+  return [...grouped(rows.filter(entryOf), keyOf)].map(([key, members]) => {
     const [{kind, day}] = members;
-    const parentOf = row => KINDS[kind].parent?.kinds.map(parentKind => find(parentKind, row.parent_id)).find(Boolean);
-    const all = members.map(row => ({record: find(kind, row.id), parent: parentOf(row) ?? null}));
+    const all = members.map(entryOf);
     return {key, kind, day, ...all[0], all};
   });
 }
@@ -51,7 +48,7 @@ export async function readTimeline(journal, filter, before = OPEN_END, firstDay 
   const lastDay = earlierDay(filter.to || OPEN_END, addDays(before, -1));
   const rowsSince = (day, limit) =>
     journal.query(
-      `SELECT day, instant, kind, id, parent_id FROM timeline WHERE day BETWEEN ? AND ? AND ${sql}
+      `SELECT day, instant, kind, id FROM timeline WHERE day BETWEEN ? AND ? AND ${sql}
        ORDER BY day DESC, instant DESC, kind DESC, id DESC LIMIT ${limit}`,
       [day, lastDay, ...values],
     );
@@ -60,5 +57,5 @@ export async function readTimeline(journal, filter, before = OPEN_END, firstDay 
   const counted = firstDay ? [] : await rowsSince(filter.from || '0', PAGE_ROWS);
   const next = firstDay ?? (counted.length === PAGE_ROWS ? counted.at(-1).day : null);
   const rows = next ? await rowsSince(next, -1) : counted;
-  return {entries: rows.length > 0 ? entriesOf(rows, await recordsOf(journal, rows)) : [], next};
+  return {entries: await entriesOf(journal, rows), next};
 }

@@ -1,19 +1,9 @@
-import {indexedBy, unique} from '../utilities/lists';
 import {dayOf, instantOf, MINUTE_MS, momentOf} from '../utilities/moments';
-import {KINDS} from './kinds';
+import {withParents} from './entries';
 import {parseRows} from './reading';
 
 // Whoever sits in the waiting room still wants the questions at hand.
 const WAITING_MS = 60 * MINUTE_MS;
-
-/** Each record as `{record, parent}`, which is what a kind's `summary` reads. */
-export async function withParents(journal, kind, records) {
-  const {kinds = [], field} = KINDS[kind].parent ?? {};
-  const ids = unique(records.map(record => record[field]).filter(Boolean));
-  const found = ids.length > 0 ? await Promise.all(kinds.map(parentKind => journal.getMany(parentKind, ids))) : [];
-  const parents = indexedBy(found.flat(), parent => parent.id);
-  return records.map(record => ({record, parent: parents.get(record[field]) ?? null}));
-}
 
 /** `{record, parent}`, or null. */
 export async function nextAppointment(journal) {

@@ -66,8 +66,6 @@ export function createLock({device: {biometrics}, settings, language}) {
       update({leftAt: null});
     },
 
-    /** Locks now, if the lock is on. */
-    engage,
     /** Resolves to true if the lock is off or the user unlocks. */
     unlock: async () => !isOn() || (await askOnce('lock.prompt.unlock')) !== 'failed',
 

@@ -6,8 +6,7 @@ const DAY_MS = 86400000;
 /** The last day of whatever is still going on. */
 export const OPEN_END = '9999-12-31';
 
-export const localDay = instant => dayjs(instant).format('YYYY-MM-DD');
-export const today = () => localDay(Date.now());
+export const today = () => dayjs().format('YYYY-MM-DD');
 export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 export const addMonths = (day, count) => dayjs(`${day}T12:00`).add(count, 'month').format('YYYY-MM-DD');
 export const daysBetween = (first, last) => (Date.parse(last) - Date.parse(first)) / DAY_MS;

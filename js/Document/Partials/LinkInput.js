@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {Button, ChoiceTiles, Column, Sheet, Text, useJournal, useWording} from '../../controls';
-import {DatedCard} from '../../controls/DatedCard';
-import {useRecordCards} from '../../controls/useRecordCards';
+import {Button, ChoiceTiles, Column, RecordCard, Sheet, Text, useJournal, useWording} from '../../controls';
+import {useRecordCards} from '../../controls/useRecordList';
 import {LINKED_KINDS} from '../../journal/kinds/document';
-import {withParents} from '../../journal/visits';
+import {withParents} from '../../journal/entries';
 
 function Candidates({kind, onChoose}) {
   const {t} = useWording();
@@ -47,7 +46,7 @@ export function LinkInput({value, onChange, testID}) {
   return (
     <>
       {linked ? (
-        <DatedCard {...linked} onPress={() => setChoosing(true)} testID={testID}>
+        <RecordCard dated {...linked} onPress={() => setChoosing(true)} testID={testID}>
           <Button
             compact
             look="secondary"
@@ -55,7 +54,7 @@ export function LinkInput({value, onChange, testID}) {
             onPress={() => onChange(null)}
             testID={`${testID}.remove`}
           />
-        </DatedCard>
+        </RecordCard>
       ) : (
         <Button
           look="secondary"

@@ -93,13 +93,13 @@ test('a session keeps its sets when its exercise changes category', async () => 
 });
 
 test('earlier sessions are shown on request, and deleting the exercise says that they go too', async () => {
-  const sessions = Array.from({length: 12}, (_, index) => ({date: `2026-12-${10 + index}T09:00:00+01:00`}));
+  const sessions = Array.from({length: 22}, (_, index) => ({date: `2026-12-${10 + index}T09:00:00+01:00`}));
   const {journal} = await openExercise({sessions});
-  expect(textsOf('session.row')).toHaveLength(10);
-  await press('sessions.earlier');
+  expect(textsOf('session.row')).toHaveLength(20);
+  await press('exerciseSession.more');
   expect(textsOf('session.row').at(-1)).toContain('10 Dec 2026');
   await press('exercise.edit', 'exercise.delete');
-  expect(textsOf('confirm.sheet')[0]).toContain('Its 12 sessions are deleted too.');
+  expect(textsOf('confirm.sheet')[0]).toContain('Its 22 sessions are deleted too.');
   await press('confirm.delete');
   expect(await screen.findByText('No exercises yet')).toBeOnTheScreen();
   expect(await journal.count('exerciseSession')).toBe(0);

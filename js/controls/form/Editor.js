@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {FormikProvider} from 'formik';
 import {useState} from 'react';
 import {draftKey} from '../../journal/drafts';
-import {KINDS} from '../../journal/kinds';
+import {withParents} from '../../journal/entries';
 import {Banner} from '../Banner';
 import {Board} from '../Board';
 import {Button} from '../Button';
@@ -85,9 +85,8 @@ export function Editor({id, draftName, fields = [], defaults = {}, ...props}) {
   const storageKey = draftKey(kind, id ?? draftName);
   const loaded = useJournal(['editor', storageKey], async journal => {
     const [stored, savedDraft] = await Promise.all([id ? journal.get(kind, id) : null, journal.getLocal(storageKey)]);
-    const link = KINDS[kind].parent;
-    const parent = stored?.[link?.field] ? await journal.get(link.kinds[0], stored[link.field]) : null;
-    return {stored, savedDraft, parent, storageKey};
+    const [entry] = stored ? await withParents(journal, kind, [stored]) : [];
+    return {stored, savedDraft, parent: entry?.parent, storageKey};
   });
   if (loaded?.storageKey !== storageKey) return <Screen title={title} />;
   return <LoadedEditor key={storageKey} fields={fields} defaults={defaults} {...props} {...loaded} />;

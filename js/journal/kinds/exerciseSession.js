@@ -17,7 +17,7 @@ export const volumeOf = sets => Math.round(sum(sets.map(({reps, weightKg}) => re
 
 export const kilograms = (weight, {t, format}) => t('session.kilograms', {weight: format.number(weight)});
 
-export function setsInWords(sets, wording) {
+function setsInWords(sets, wording) {
   const volume = volumeOf(sets);
   return joinFilled([
     wording.t('session.setCount', {count: sets.length}),

@@ -50,12 +50,12 @@ export const symptom = {
     ...entry.circumstances.map(code => `circumstance.${code}`),
   ],
   timeline: {type: 'symptoms'},
-  summary: ({record: entry, dated}, wording) => ({
+  summary: ({record: entry}, wording) => ({
     title: typeInWords(entry.type, wording),
     detail: joinFilled([
       capitalized(regionsInWords(entry.regions, wording)),
       intensityInWords(entry.intensity, wording),
-      spanInWords(entry, wording, dated ? null : dayOf(entry.startedAt)),
+      spanInWords(entry, wording, dayOf(entry.startedAt)),
       ...entry.circumstances.map(code => wording.t(`codes.circumstance.${code}`)),
     ]),
     text: entry.note,

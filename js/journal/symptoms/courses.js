@@ -14,7 +14,7 @@ const startOf = ({startedAt, intensity, regions, isNewOrWorse, note}) => ({
  * A symptom with its `observations`: its start, then its updates (which have an `id`). It is known to have been there
  * from `from` to `to`: an ongoing one counts up to its last update, and no further.
  */
-export function courseOf(symptom, updates) {
+function courseOf(symptom, updates) {
   const observations = [startOf(symptom), ...updates];
   const last = observations.at(-1);
   return {

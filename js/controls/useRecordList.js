@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {withParents} from '../journal/entries';
+import {Button} from './Button';
+import {RecordCard} from './Card';
+import {useJournal, useWording} from './services';
+
+const STEP = 20;
+
+/**
+ * The `entries` (`{record, parent}`) that `journal.list` finds by `filter`, some at a time, and undefined until they
+ * are read. `moreButton` is there while there are more.
+ */
+export function useRecordList(kind, filter) {
+  const {t} = useWording();
+  const [limit, setLimit] = useState(STEP);
+  const found = useJournal(['recordList', kind, filter, limit], async journal =>
+    withParents(journal, kind, await journal.list(kind, {...filter, limit: limit + 1})),
+  );
+  const moreButton = found?.length > limit && (
+    <Button look="secondary" label={t('records.more')} onPress={() => setLimit(limit + STEP)} testID={`${kind}.more`} />
+  );
+  return {entries: found?.slice(0, limit), moreButton};
+}
+
+/** The same as dated `cards`, with their `count`. */
+export function useRecordCards(kind, filter, onPress) {
+  const {entries, moreButton} = useRecordList(kind, filter);
+  const cards = (
+    <>
+      {entries?.map(entry => (
+        <RecordCard
+          dated
+          key={entry.record.id}
+          kind={kind}
+          {...entry}
+          onPress={() => onPress(entry.record)}
+          testID={`${kind}.row`}
+        />
+      ))}
+      {moreButton}
+    </>
+  );
+  return {count: entries?.length, cards};
+}

@@ -1,0 +1,22 @@
+// An entry is `{record, parent}`, which is what a kind's `summary` reads.
+import {indexedBy, unique} from '../utilities/lists';
+import {dayOf} from '../utilities/moments';
+import {joinFilled} from '../utilities/text';
+import {KINDS} from './kinds';
+
+export async function withParents(journal, kind, records) {
+  const {kinds = [], field} = KINDS[kind].parent ?? {};
+  const ids = unique(records.map(record => record[field]).filter(Boolean));
+  const found = ids.length > 0 ? await Promise.all(kinds.map(parentKind => journal.getMany(parentKind, ids))) : [];
+  const parents = indexedBy(found.flat(), parent => parent.id);
+  return records.map(record => ({record, parent: parents.get(record[field]) ?? null}));
+}
+
+/** The entry's `{title, detail, text}`. With `dated`, the detail begins with the day, if the timeline lists it by one. */
+export function summaryOf(kind, entry, wording, {dated} = {}) {
+  const {summary, timeline, when} = KINDS[kind];
+  const words = summary?.(entry, wording) ?? {};
+  if (!dated || !timeline) return words;
+  const day = wording.format.day(dayOf(when?.(entry.record) ?? entry.record.createdAt));
+  return {...words, detail: joinFilled([day, words.detail])};
+}
