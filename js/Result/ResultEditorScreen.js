@@ -3,7 +3,7 @@ import {Editor, Fields, useFormValue} from '../controls/form';
 import {attachmentFields, AttachmentsBoard, saveWithAttachment} from '../Document/attachments';
 import {futureProblem} from '../journal/fields';
 import {today} from '../utilities/days';
-import {defaultTitle, resultFields} from './resultFields';
+import {defaultTitle, heldFields, resultFields} from './resultFields';
 
 function ResultBoard() {
   const {t} = useWording();
@@ -25,7 +25,10 @@ export function ResultEditorScreen({route}) {
       defaults={{date: today()}}
       fields={[...resultFields(t), ...attachmentFields(t)]}
       // A title that nobody typed stays empty here, and so follows a corrected vaccine or kind.
-      toValues={stored => (stored && stored.title === defaultTitle(stored, t) ? {title: ''} : {})}
+      toValues={stored => ({
+        held: heldFields(stored),
+        ...(stored && stored.title === defaultTitle(stored, t) && {title: ''}),
+      })}
       toRecord={(values, read) => ({record: {...read, title: read.title.trim() || defaultTitle(read, t)}})}
       check={({date}) => ({date: futureProblem(date)})}
       save={(writer, result) => saveWithAttachment(writer, 'result', result, result.title)}>

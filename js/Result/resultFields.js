@@ -14,7 +14,11 @@ const labNumber = {
       : FIELD_TYPES.number.fromTyped(typed, wording),
 };
 
-const only = kind => values => values.kind === kind;
+const OWN_FIELDS = {vaccine: 'vaccination', batch: 'vaccination', labValue: 'lab', unit: 'lab', referenceRange: 'lab'};
+
+/** The fields in which a stored result has a value. They stay in view whatever its kind, so none is lost unseen. */
+export const heldFields = stored => Object.keys(OWN_FIELDS).filter(name => (stored?.[name] ?? '') !== '');
+const shown = name => values => values.kind === OWN_FIELDS[name] || values.held.includes(name);
 
 /** The fields of all kinds of result, labelled for the `kind` that is chosen. */
 export const resultFields = (t, kind) => [
@@ -26,11 +30,11 @@ export const resultFields = (t, kind) => [
     tileWidth: 125,
   },
   {name: 'date', type: 'day', label: t('common.date')},
-  {name: 'vaccine', label: t('result.vaccine'), when: only('vaccination')},
+  {name: 'vaccine', label: t('result.vaccine'), when: shown('vaccine')},
   {
     name: 'batch',
     label: t('result.batch'),
-    when: only('vaccination'),
+    when: shown('batch'),
     autoCapitalize: 'characters',
     autoCorrect: false,
   },
@@ -38,9 +42,9 @@ export const resultFields = (t, kind) => [
     name: 'title',
     ...(kind === 'lab' ? {label: t('result.labName'), hint: t('result.labNameHint')} : {label: t('result.title')}),
   },
-  {name: 'labValue', type: labNumber, label: t('result.labValue'), when: only('lab')},
-  {name: 'unit', label: t('result.unit'), when: only('lab'), autoCapitalize: 'none', autoCorrect: false},
-  {name: 'referenceRange', label: t('result.referenceRange'), when: only('lab'), autoCapitalize: 'none'},
+  {name: 'labValue', type: labNumber, label: t('result.labValue'), when: shown('labValue')},
+  {name: 'unit', label: t('result.unit'), when: shown('unit'), autoCapitalize: 'none', autoCorrect: false},
+  {name: 'referenceRange', label: t('result.referenceRange'), when: shown('referenceRange'), autoCapitalize: 'none'},
   {name: 'description', type: 'longText', label: t('result.description')},
 ];
 

@@ -38,6 +38,13 @@ function Question({checked, onConfirm, onCancel}) {
           testID="restore.missing"
         />
       )}
+      {checked.unknownLists.length > 0 && (
+        <Banner
+          tone="advice"
+          text={t('restore.unknownLists', {names: checked.unknownLists.join(', ')})}
+          testID="restore.unknown"
+        />
+      )}
       <Button label={t('restore.confirm')} onPress={onConfirm} testID="restore.confirm" />
       <Button look="secondary" label={t('common.cancel')} onPress={onCancel} testID="restore.cancel" />
       <Text bold>{t('restore.inFile')}</Text>

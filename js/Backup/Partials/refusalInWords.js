@@ -5,7 +5,7 @@ const LONGEST_QUOTE = 60;
 const shortened = text => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
 
 // Each part is named as the app calls it and as the file does, so that it can be found in either.
-function placeInWords({key, kind, number, id, field, value}, t) {
+function placeInWords({key, kind, number, id, field, value, allowed}, t) {
   const fieldName = field?.findLast(step => typeof step === 'string');
   const isQuotable = value === null || typeof value !== 'object';
   return [
@@ -16,6 +16,7 @@ function placeInWords({key, kind, number, id, field, value}, t) {
     fieldName &&
       isQuotable &&
       t('refusal.value', {value: value === undefined ? t('refusal.noValue') : shortened(JSON.stringify(value))}),
+    allowed && t('refusal.allowed', {values: allowed.join(', ')}),
   ];
 }
 

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Board, Button, Labelled, Text, TextBox, useServices, useWording} from '../../controls';
+import {Board, Button, Labelled, Text, TextBox, useFeedback, useServices, useWording} from '../../controls';
 import {problem} from '../../journal/problems';
 import {fold} from '../../utilities/text';
 
@@ -8,6 +8,7 @@ const WORD = 'DELETE';
 
 function Confirmation() {
   const {t} = useWording();
+  const feedback = useFeedback();
   const {eraser} = useServices();
   const [typed, setTyped] = useState('');
   const [hasTried, setHasTried] = useState(false);
@@ -32,7 +33,7 @@ function Confirmation() {
         icon="delete-forever-outline"
         label={t('deleteAll.confirm')}
         failure={t('deleteAll.notBegun')}
-        onPress={() => (isTyped ? eraser.begin() : setHasTried(true))}
+        onPress={() => (isTyped ? eraser.begin().then(feedback.dismiss) : setHasTried(true))}
         testID="deleteAll.confirm"
       />
     </>

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {launch, openApp, press, startServices, textsOf} from '../support';
+import {launch, openApp, press, setAppState, setNow, setTimeZone, startServices, textsOf} from '../support';
 import {addExample, addOneOfEach, everythingIn, exportOf, fileWith, jsonBytes} from './support';
 
 const textOf = async testID => (await screen.findByTestId(testID)) && textsOf(testID)[0];
@@ -70,4 +70,38 @@ test('a bad file and a failed write are both shown, and change nothing', async (
   await press('restore.confirm');
   expect(await textOf('restore.error')).toMatch(/^Not restored/);
   expect(await journal.count('document')).toBe(0);
+});
+
+test("another program's file: UTC goes on this clock, null is missing, and what is unknown is named", async () => {
+  setTimeZone('America/New_York');
+  const {device, journal} = await openSettings();
+  device.sharing.chosen = jsonBytes(
+    fileWith({results: [{id: 'r1', kind: 'xray', date: '2027-01-05', title: 'Chest'}]}),
+  );
+  await press('settings.restore');
+  expect(await textOf('restore.error')).toContain('Allowed: checkup, mri, lab, vaccination');
+
+  const appointments = [{id: 'a1', startsAt: '2027-01-06T01:00:00Z', type: '2027-01-06T01:00:00Z', questions: null}];
+  device.sharing.chosen = jsonBytes(fileWith({appointments, checkins: [{date: '2027-01-05', mood: 3}]}));
+  await press('restore.close', 'settings.restore');
+  expect(await textOf('restore.unknown')).toContain('checkins');
+  await press('restore.confirm');
+  await screen.findByTestId('restore.done');
+  expect(await journal.list('appointment')).toMatchObject([
+    {startsAt: '2027-01-05T20:00:00-05:00', type: '2027-01-06T01:00:00Z', questions: []},
+  ]);
+});
+
+test('three minutes in the share sheet lock the app, and unlocking leads back to Settings', async () => {
+  const {device} = await openApp({settings: {lockOn: true}});
+  await press('tab.more', 'more.settings', 'settings.export');
+  await screen.findByText(/Last export/);
+  device.biometrics.outcome = 'failed';
+  await setAppState('background');
+  setNow('2027-01-06T10:03:00+01:00');
+  await setAppState('active');
+  expect(screen.queryByTestId('settings.export')).toBeNull();
+  device.biometrics.outcome = 'passed';
+  await press('lock.retry');
+  expect(screen.getByText(/Last export/)).toBeOnTheScreen();
 });

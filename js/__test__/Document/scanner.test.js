@@ -105,8 +105,11 @@ test('the pages of a draft survive three minutes away, a closed app and the swee
   await press('document.pageFiles.take', 'camera.capture');
   await setAppState('background');
   setNow('2027-01-06T10:03:00+01:00');
+  first.device.biometrics.outcome = 'failed';
   await setAppState('active');
-  await press('picture.accept');
+  expect(screen.queryByTestId('picture.accept')).toBeNull();
+  first.device.biometrics.outcome = 'passed';
+  await press('lock.retry', 'picture.accept');
   const app = await relaunch(first);
   await press('tab.more', 'more.documents', 'document.add');
   expect(await savePages(app)).toEqual([101]);

@@ -73,6 +73,6 @@ describe("a file with only the specification's fields", () => {
 
   test('a dose written in UTC is not filled in a second time', async () => {
     const doses = [['2027-01-06T07:00:00Z', 'taken']];
-    expect(await restored({createdAt: '2027-01-06T06:00:00+01:00'}, doses)).toEqual(['2027-01-06T07:00 taken']);
+    expect(await restored({createdAt: '2027-01-06T06:00:00+01:00'}, doses)).toEqual(['2027-01-06T08:00 taken']);
   });
 });

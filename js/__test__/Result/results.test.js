@@ -97,3 +97,12 @@ test('a new result and its attached document are saved together or not at all', 
     {title: 'Head', linkedType: 'result', linkedId: id, pageFiles},
   ]);
 });
+
+test('a stored value stays in view and is kept, whatever the kind', async () => {
+  const weight = {kind: 'checkup', date: '2027-01-05', title: 'Weight', labValue: 71.5, unit: 'kg'};
+  const {journal} = await openApp({seed: app => app.journal.save('result', weight)});
+  await openFirst();
+  expect(screen.getByTestId('result.labValue')).toHaveDisplayValue('71.5');
+  await press('result.kind.mri', 'result.save');
+  expect(await journal.list('result')).toMatchObject([{...weight, kind: 'mri'}]);
+});

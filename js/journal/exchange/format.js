@@ -9,7 +9,7 @@ export const MOST_RECORDS = 1000000;
 export const LISTED_KINDS = kindsWhere(({list}) => list);
 
 /**
- * Why a file cannot be used. The message is a `problem`. `place` is `{key, kind, number, id, field, value}`, as far as
+ * Why a file cannot be used. The message is a `problem`. `place` is `{key, kind, number, id, field, value, allowed}`, as far as
  * they are known, where `key` is the name of the list in the file.
  */
 export class Refusal extends Error {

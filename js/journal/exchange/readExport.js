@@ -5,7 +5,7 @@ import {id, moment, oneOf} from '../fields';
 import {KINDS} from '../kinds';
 import {FORMAT, LISTED_KINDS, MOST_RECORDS, Refusal, refusal, VERSION} from './format';
 import {leadOver} from './precedence';
-import {respelled, valueAt, withValueAt} from './spelling';
+import {respelled, valueAt, withLocalMoments, withValueAt} from './spelling';
 
 const OLDEST = '1900-01-01T00:00:00+00:00';
 const RECORDS_A_STEP = 250;
@@ -36,8 +36,8 @@ function parse(schema, values, place) {
     if (meant !== value) mended = withValueAt(mended, issue.path, meant);
   }
   if (mended !== values) return parse(schema, mended, place);
-  const [{path, message}] = error.issues;
-  throw new Refusal(message, {...place, field: path, value: valueAt(values, path)});
+  const [{path, message, values: allowed}] = error.issues;
+  throw new Refusal(message, {...place, field: path, value: valueAt(values, path), allowed});
 }
 
 // A record may name a picture as it lies in the zip.
@@ -56,7 +56,7 @@ function readRecord(kind, written, place, restoredAt) {
   if (Array.isArray(values.pageFiles)) values.pageFiles = values.pageFiles.map(bareName);
   if (values.photoPath) values.photoPath = bareName(values.photoPath);
 
-  const record = parse(schema, values, place);
+  const record = parse(schema, withLocalMoments(values), place);
   record.id = naturalId?.(record) ?? written.id;
   if (!record.id) throw refusal('noId', {}, place);
   return record;
@@ -79,6 +79,16 @@ function readSingles({emergencyInfo, name, profile}, restoredAt) {
     profile: name || profile ? read('profile', 'name', {...profile, name}) : [],
   };
 }
+
+/** The names of the file's lists that hold something and are not read, such as a misspelt one. */
+export const unknownListsIn = file =>
+  Object.keys(file).filter(
+    key =>
+      Array.isArray(file[key]) &&
+      file[key].length > 0 &&
+      key !== 'deletions' &&
+      !LISTED_KINDS.some(kind => KINDS[kind].list === key),
+  );
 
 /**
  * Checks the whole of a parsed journal.json, and gives its contents with every default filled in.

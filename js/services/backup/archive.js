@@ -2,7 +2,7 @@
 import {concatBytes} from '@noble/hashes/utils.js';
 import {strFromU8, strToU8, Zip, ZipDeflate} from 'fflate';
 import {refusal} from '../../journal/exchange/format';
-import {readExport} from '../../journal/exchange/readExport';
+import {readExport, unknownListsIn} from '../../journal/exchange/readExport';
 import {exportPieces} from '../../journal/exchange/writeExport';
 import {createPacer} from '../../utilities/pacing';
 import {createQueue} from '../../utilities/queue';
@@ -112,5 +112,6 @@ async function openBareJournal(source) {
  */
 export async function openArchive(source, onProgress) {
   const {bytes, pictures} = await ((await isZip(source)) ? openZip(source) : openBareJournal(source));
-  return {contents: await readExport(parseJournal(bytes), onProgress), pictures};
+  const file = parseJournal(bytes);
+  return {contents: await readExport(file, onProgress), pictures, unknownLists: unknownListsIn(file)};
 }

@@ -6,11 +6,11 @@ import {inLanes} from './inLanes';
 
 /** Reads all of a chosen file, and touches nothing. Rejects with a Refusal if any of it cannot be used. */
 export async function checkFile(source, onProgress) {
-  const {contents, pictures} = await openArchive(source, stretch(onProgress, 0, 0.5));
+  const {contents, pictures, unknownLists} = await openArchive(source, stretch(onProgress, 0, 0.5));
   const wanted = [...pictureNamesIn(contents)];
   const names = wanted.filter(name => pictures.has(name));
   await inLanes(names, stretch(onProgress, 0.5, 1), name => pictures.get(name)());
-  return {contents, pictures, names, missingPictures: wanted.length - names.length};
+  return {contents, pictures, names, unknownLists, missingPictures: wanted.length - names.length};
 }
 
 /**
