@@ -14,10 +14,10 @@ const SCENES = {
       'symptom.group.leftLeg',
       'symptom.region.rightHand',
     ],
-    toTop: true,
+    scroll: -9999,
   },
   quick: {taps: ['ongoing.changed'], colorScheme: 'dark'},
-  timeline: {taps: ['tab.timeline']},
+  timeline: {taps: ['tab.timeline'], scroll: 470},
   history: {taps: ['tab.more', 'more.history', 'history.range.12m'], scroll: 200, colorScheme: 'dark'},
   doctor: {taps: ['tab.more', 'more.doctorMode']},
 };
@@ -25,7 +25,7 @@ const SCENES = {
 async function main() {
   const url = await serve(buildDemo());
   const browser = await chromium.launch({executablePath: findChromium()});
-  for (const [name, {taps, colorScheme, scroll = 0, toTop}] of Object.entries(SCENES)) {
+  for (const [name, {taps, colorScheme, scroll = 0}] of Object.entries(SCENES)) {
     const page = await browser.newPage({
       viewport: {width: 390, height: 844},
       deviceScaleFactor: 1.5,
@@ -36,7 +36,8 @@ async function main() {
     await app.startDemo(url);
     await app.tapAll(...taps);
     await page.waitForTimeout(1000);
-    await page.mouse.wheel(0, toTop ? -9999 : scroll);
+    await page.mouse.move(4, 400);
+    await page.mouse.wheel(0, scroll);
     await page.waitForTimeout(500);
     await page.screenshot({path: path.join(__dirname, `../docs/screenshots/${name}.png`)});
     await page.close();

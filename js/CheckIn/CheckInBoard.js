@@ -20,8 +20,9 @@ import {today} from '../utilities/days';
 import {FatigueSlider} from './Partials/FatigueSlider';
 import {MoodTiles} from './Partials/MoodTiles';
 
-// A check-in begun just before midnight keeps its date. One left lying overnight does not.
+// A check-in begun just before midnight keeps its date. Choices left lying overnight belong to no day, and go.
 const KEEPS_ITS_DATE_MS = 60 * 60 * 1000;
+const isCurrent = begun => begun !== null && (begun.date === today() || Date.now() - begun.at < KEEPS_ITS_DATE_MS);
 
 export function CheckInBoard() {
   const {t, format} = useWording();
@@ -32,23 +33,30 @@ export function CheckInBoard() {
   const day = useToday();
   const [begun, setBegun] = useState(null);
   const [isEmptySave, setIsEmptySave] = useState(false);
-  const dateNow = () => (Date.now() - begun?.at < KEEPS_ITS_DATE_MS ? begun.date : today());
-  const date = dateNow();
+  const date = isCurrent(begun) ? begun.date : day;
   const found = useJournal(['checkIn', date], reader => reader.get('checkIn', checkInId(date)));
   const stored = found?.date === date ? found : null;
   const {fatigue = null, mood = null} = {...stored, ...begun?.chosen};
   const isSaved = stored !== null && fatigue === stored.fatigue && mood === stored.mood;
-  // Once what was chosen has been stored and read back, the board follows the journal again.
-  if (isSaved && begun) setBegun(null);
+  // Once the check-in has been saved, here or in its editor, the board follows the journal again.
+  const isOvertaken =
+    begun?.storedAt !== undefined && found !== undefined && begun.storedAt !== (stored?.updatedAt ?? null);
+  if (begun && (isSaved || isOvertaken || !isCurrent(begun))) setBegun(null);
 
   function choose(chosen) {
+    const before = isCurrent(begun) ? begun : {date: today()};
+    const storedAt = found === undefined || before.date !== date ? undefined : (stored?.updatedAt ?? null);
     setIsEmptySave(false);
-    setBegun({date: dateNow(), at: Date.now(), chosen: {...begun?.chosen, ...chosen}});
+    setBegun({date: before.date, at: Date.now(), storedAt, chosen: {...before.chosen, ...chosen}});
   }
 
   async function save() {
-    if (!begun) return stored?.date === today() ? feedback.say(t('checkIn.saved')) : setIsEmptySave(true);
-    const {undo} = await saveWithUndo(journal, 'checkIn', {id: checkInId(dateNow()), date: dateNow(), ...begun.chosen});
+    if (!isCurrent(begun)) return stored?.date === today() ? feedback.say(t('checkIn.saved')) : setIsEmptySave(true);
+    const {undo} = await saveWithUndo(journal, 'checkIn', {
+      id: checkInId(begun.date),
+      date: begun.date,
+      ...begun.chosen,
+    });
     feedback.say(t('checkIn.saved'), {undo});
   }
 
@@ -74,7 +82,7 @@ export function CheckInBoard() {
           compact
           look="secondary"
           label={t('checkIn.otherDays')}
-          onPress={() => navigation.navigate('CheckIns')}
+          onPress={() => navigation.navigate('CheckIns', {begun})}
           style={{minHeight: 56, flexBasis: 150 * scale}}
           testID="checkIn.otherDays"
         />

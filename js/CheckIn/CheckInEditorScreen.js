@@ -9,13 +9,14 @@ const MOOD = {...FIELD_TYPES.choice, Input: MoodTiles};
 
 export function CheckInEditorScreen({route}) {
   const {t, format} = useWording();
-  const {date} = route.params;
+  const {date, chosen} = route.params;
   return (
     <Editor
       kind="checkIn"
       id={checkInId(date)}
       title={format.longDay(date)}
       defaults={{date}}
+      toValues={() => chosen}
       fields={[
         {name: 'fatigue', type: FATIGUE},
         {name: 'mood', type: MOOD, label: t('codes.scale.mood')},

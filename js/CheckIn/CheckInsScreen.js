@@ -30,13 +30,19 @@ function EarlierDayBoard({firstOffer, onOpen}) {
   );
 }
 
-export function CheckInsScreen({navigation}) {
+export function CheckInsScreen({route, navigation}) {
   const wording = useWording();
   const {t, format} = wording;
   const to = useToday();
   const week = {from: addDays(to, -6), to};
   const checkIns = useJournal(['checkIns', week], journal => journal.list('checkIn', week));
-  const open = date => navigation.navigate('CheckInEditor', {date});
+  // What was chosen on Today and not saved yet comes along.
+  const {begun} = route.params;
+  function open(date) {
+    const isBegun =
+      date === begun?.date && begun.storedAt === (checkIns.find(one => one.date === date)?.updatedAt ?? null);
+    navigation.navigate('CheckInEditor', {date, chosen: isBegun ? begun.chosen : undefined});
+  }
 
   function cardFor(date) {
     const checkIn = checkIns.find(one => one.date === date);

@@ -3,10 +3,12 @@ import {Board, Button, EmptyState, Screen, useJournal, useWording} from '../cont
 import {ratingsInWords} from '../journal/observations/symptoms';
 import {affectedDaysByRegion} from '../journal/symptoms/affectedDays';
 import {observationsIn, readCourses, spansOf} from '../journal/symptoms/courses';
+import {spanInWords} from '../journal/symptoms/wording';
+import {BodyThumbnail} from '../Symptom/BodyFigure';
 import {IntensityChart} from '../Symptom/IntensityChart';
 import {SymptomCard} from '../Symptom/SymptomCard';
 import {dayCount} from '../utilities/days';
-import {capitalized} from '../utilities/text';
+import {capitalized, joinFilled} from '../utilities/text';
 import {Observation} from './Partials/Observation';
 
 const ENTRIES_A_PAGE = 15;
@@ -55,12 +57,19 @@ export function RegionHistoryScreen({route, navigation}) {
         {courses
           .slice(-shown)
           .reverse()
-          .map(({symptom}) => (
+          .map(({symptom, observations}) => (
             <SymptomCard
               key={symptom.id}
               kind="symptom"
               record={symptom}
-              dated
+              picture={<BodyThumbnail regions={observations.findLast(isHere).regions} />}
+              detail={joinFilled(
+                [
+                  capitalized(spanInWords(symptom, wording, null)),
+                  ratingsInWords(observations.filter(isHere), wording),
+                ],
+                '\n',
+              )}
               onPress={() => navigation.navigate('SymptomEditor', {id: symptom.id, returns: true})}
               testID="history.entry"
             />

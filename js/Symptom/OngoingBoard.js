@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Board, Button, Card, Row, useToday, useWording} from '../controls';
 import {intensityInWords, regionsInWords, typeInWords} from '../journal/symptoms/wording';
-import {dayOf, now} from '../utilities/moments';
+import {dayOf, minutesBetween, now} from '../utilities/moments';
 import {capitalized, joinFilled} from '../utilities/text';
 import {BodyThumbnail} from './BodyFigure';
 import {AdviceLine} from './DoctorAdvice';
@@ -11,6 +11,7 @@ import {RatingSheet, useQuickSave} from './Partials/RatingSheet';
 
 // The day's doses come after these, and must not be buried.
 const SHOWN_AT_FIRST = 2;
+const CONFIRMED_MINUTES = 2;
 
 function OngoingCard({course}) {
   const wording = useWording();
@@ -19,6 +20,7 @@ function OngoingCard({course}) {
   const save = useQuickSave();
   const today = useToday();
   const [sheet, setSheet] = useState(null);
+  const [confirmedId, setConfirmedId] = useState(null);
   const close = () => setSheet(null);
 
   const {symptom, last, isNewOrWorse} = course;
@@ -30,16 +32,22 @@ function OngoingCard({course}) {
     at: dayOf(last.at) === today ? format.time(last.at) : format.day(dayOf(last.at)),
   });
   const updateNow = () => ({symptomId: symptom.id, at: now(), regions: last.regions});
-  const action = (code, onPress) => (
+  const action = (code, onPress, look) => (
     <Button
       compact
-      look="secondary"
+      look={look || 'secondary'}
       label={t(`symptom.${code}`)}
       aria-label={`${t(`symptom.${code}`)}: ${name}`}
       onPress={onPress}
       testID={`ongoing.${code}`}
     />
   );
+  // Whoever is not sure that the tap was taken will tap again, and that is no new rating.
+  const isConfirmed = () => last.id === confirmedId && minutesBetween(last.at, now()) < CONFIRMED_MINUTES;
+  async function confirmSame() {
+    if (!isConfirmed())
+      setConfirmedId((await save('symptomUpdate', {...updateNow(), intensity: last.intensity}, name)).id);
+  }
   function changePlaces(markedWorse) {
     close();
     navigation.navigate('SymptomUpdateEditor', {symptomId: symptom.id, isNewOrWorse: markedWorse});
@@ -55,7 +63,7 @@ function OngoingCard({course}) {
       onPress={() => navigation.navigate('SymptomEditor', {id: symptom.id, returns: true})}
       testID="ongoing.card">
       <Row wrap>
-        {action('same', () => save('symptomUpdate', {...updateNow(), intensity: last.intensity}, name))}
+        {action('same', confirmSame, isConfirmed() && 'primary')}
         {action('changed', () => setSheet('changed'))}
         {action('ended', () => setSheet('ended'))}
       </Row>

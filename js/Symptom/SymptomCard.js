@@ -6,7 +6,8 @@ import {AdviceLine} from './DoctorAdvice';
 export const SymptomCard = ({record, ...card}) => (
   <RecordCard
     record={record}
-    picture={<BodyThumbnail regions={record.regions} />}
+    icon="pulse"
+    picture={record.regions.length > 0 ? <BodyThumbnail regions={record.regions} /> : null}
     extra={record.isNewOrWorse && <AdviceLine />}
     {...card}
   />

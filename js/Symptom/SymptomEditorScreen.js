@@ -55,7 +55,7 @@ export function SymptomEditorScreen({route, navigation}) {
       toValues={symptomValues}
       toRecord={(values, fieldsRead) => symptomRecord(values, fieldsRead, ownTypes, wording)}
       check={check}
-      summary={<SummaryLine partsOf={summaryParts} />}
+      summary={<SummaryLine partsOf={summaryParts} isStartOnly={updates.length > 0} />}
       onSaved={returns ? undefined : () => openTab(navigation, 'Timeline')}>
       {updates.length > 0 && (
         <>

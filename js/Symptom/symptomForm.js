@@ -4,12 +4,16 @@ import {FIELD_TYPES, readMoment, typedMoment} from '../controls/form';
 import {problem} from '../journal/problems';
 import {endingAt, lastingFrom, lastingUntil, ONGOING} from '../journal/symptoms/timing';
 import {typeInWords} from '../journal/symptoms/wording';
-import {now} from '../utilities/moments';
+import {minutesBetween, now} from '../utilities/moments';
 import {fold} from '../utilities/text';
 
 export const PRESET_MINUTES = [5, 15, 30, 60, 120, 360, 1440];
 export const UNIT_MINUTES = {minutes: 1, hours: 60, days: 1440};
 const LONGEST_YEARS = 50;
+const STILL_NOW_MINUTES = 60;
+
+/** A draft's "now" turns into a plain start once it lies well behind. */
+export const isStillNow = ({isNow, moment}) => isNow && minutesBetween(moment, now()) < STILL_NOW_MINUTES;
 
 /** What is noted at the start and in each update, apart from the note. Their own boards edit them. */
 export const OBSERVATION_FIELDS = [
@@ -50,9 +54,9 @@ function readMinutes({choice, amount, unit}, wording) {
   return isPossible ? {value: minutes} : {problem: problem('symptom.problem.length', {years: LONGEST_YEARS})};
 }
 
-function timingFor({isNow}, startedAt, {choice, end}, endOrMinutes) {
+function timingFor(start, startedAt, {choice, end}, endOrMinutes) {
   if (choice === 'until') return endingAt(startedAt, endOrMinutes);
-  if (isNow) return lastingUntil(startedAt, endOrMinutes);
+  if (isStillNow(start)) return lastingUntil(startedAt, endOrMinutes);
   // An end that has not moved keeps the clock on which it was recorded.
   const unmoved = endingAt(startedAt, end.moment);
   return unmoved.durationMinutes === endOrMinutes ? unmoved : lastingFrom(startedAt, endOrMinutes);

@@ -47,7 +47,7 @@ function pairedParts(view, side) {
   if (isFront) {
     const Face = [
       `M${p(0, 44)}Q${p(14, 44)}${at('temple')}${along('temple', 'jaw')}Q${p(7, 89)}${p(0, 89)}Z`,
-      [0, 44, 46, 92],
+      [0, 44, 46, 90],
     ];
     return {Face, ...limbs, Chest: [upperTrunk, [0, 44, 104, 170]], Abdomen: [lowerTrunk, [0, 44, 170, 226]], ...legs};
   }
@@ -70,6 +70,8 @@ function middleParts(view) {
   const chin = view === 'front' ? `Q${b.point(7, 89)}0,89Q${a.point(7, 89)}` : 'Q0,76 ';
   const neck = {
     code: 'neck',
+    // Too small to aim at, so it has a tile. A tap that does land on it still means the neck.
+    spot: {x: -16, y: 88, width: 32, height: 16},
     path: `M${b.at('jaw')}${chin}${a.at('jaw')}${a.along('jaw', 'neckBase')}Q13,108 0,108Q-13,108 ${b.at('neckBase')}${b.along('neckBase', 'jaw')}Z`,
   };
   if (view === 'back')
@@ -148,14 +150,32 @@ export function viewsFor(regions) {
   return enough ? [enough] : VIEWS;
 }
 
+const MARKS_ON = {
+  Face: ['Eye', 'mouthThroat'],
+  Abdomen: ['bowel'],
+  pelvis: ['bladder'],
+  UpperBack: ['spine'],
+  LowerBack: ['spine'],
+};
+
+/** The small parts that are drawn on top of a region. */
+export function marksOn(code) {
+  const [, side, part] = /^(left|right|)(.*)/.exec(code);
+  return (MARKS_ON[part] ?? []).map(mark => (mark === 'Eye' ? side + mark : mark));
+}
+
 const NEAR_MISS = 28;
 
 /** The region whose touch area is nearest to a point of the figure, or null if none is near. */
 export function regionNear(view, x, y) {
-  const distance = ({area}) =>
-    Math.hypot(Math.max(area.x - x, 0, x - area.x - area.width), Math.max(area.y - y, 0, y - area.y - area.height));
+  function distance({spot, area = spot}) {
+    return Math.hypot(
+      Math.max(area.x - x, 0, x - area.x - area.width),
+      Math.max(area.y - y, 0, y - area.y - area.height),
+    );
+  }
   const [nearest] = figureShapes(view)
-    .regions.filter(({area}) => area)
+    .regions.filter(({area, spot}) => area ?? spot)
     .sort((one, other) => distance(one) - distance(other));
   return distance(nearest) <= NEAR_MISS ? nearest.code : null;
 }

@@ -25,6 +25,7 @@ export function MessageBar() {
       <Text
         key={message.shownAt}
         role="alert"
+        numberOfLines={message.failed ? undefined : 3}
         size="small"
         bold
         tone={tone}

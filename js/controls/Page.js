@@ -79,7 +79,13 @@ export function Page({
           />
         )}
         <View style={styles.titles}>
-          <Text role="heading" aria-level={1} size={onBack ? 'title' : 'heading'} tone="accent" style={styles.title}>
+          <Text
+            role="heading"
+            aria-level={1}
+            numberOfLines={3}
+            size={onBack ? 'title' : 'heading'}
+            tone="accent"
+            style={styles.title}>
             {title}
           </Text>
           {subtitle && (

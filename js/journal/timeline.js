@@ -18,6 +18,16 @@ function conditionFor({types = [], search = '', labels}) {
   return {sql: conditions.map(({sql}) => sql).join(' AND '), values: conditions.flatMap(({values = []}) => values)};
 }
 
+/** A symptom or course belongs to every range that it overlaps, so the last page ends with those that began earlier. */
+const rowsLastingInto = (journal, from, {sql, values}) =>
+  journal.query(
+    `SELECT day, instant, kind, id FROM timeline WHERE (kind, id) IN (
+       SELECT kind, id FROM record INDEXED BY record_by_last_day
+       WHERE kind IN (${quoted(kindsWhere(({timeline, lastDay}) => timeline && lastDay))}) AND last_day >= ? AND day < ?
+     ) AND ${sql} ORDER BY day DESC, instant DESC`,
+    [from, from, ...values],
+  );
+
 async function entriesOf(journal, rows) {
   const byKind = await Promise.all(
     [...grouped(rows, row => row.kind)].map(async ([kind, own]) => {
@@ -57,5 +67,6 @@ export async function readTimeline(journal, filter, before = OPEN_END, firstDay 
   const counted = firstDay ? [] : await rowsSince(filter.from || '0', PAGE_ROWS);
   const next = firstDay ?? (counted.length === PAGE_ROWS ? counted.at(-1).day : null);
   const rows = next ? await rowsSince(next, -1) : counted;
+  if (!next && filter.from) rows.push(...(await rowsLastingInto(journal, filter.from, {sql, values})));
   return {entries: await entriesOf(journal, rows), next};
 }

@@ -126,7 +126,14 @@ export function FatigueSlider({value, onChange, testID}) {
 
 const useStyles = makeStyles(({colors, scale, size, space}) => ({
   reading: {gap: 0},
-  track: {flexDirection: 'row', marginTop: space.s, marginHorizontal: -space.m, userSelect: 'none'},
+  // Without `touchAction`, a browser takes a drag to the right for its own back gesture.
+  track: {
+    flexDirection: 'row',
+    marginTop: space.s,
+    marginHorizontal: -space.m,
+    userSelect: 'none',
+    touchAction: 'pan-y',
+  },
   rail: {
     position: 'absolute',
     top: 15,

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {VIEWS} from '../../codes/figure';
+import {marksOn, VIEWS} from '../../codes/figure';
 import {inBodyOrder} from '../../codes/regions';
 import {Board, Button, Card, ChoiceTiles, makeStyles, Row, Text, useTheme, useWording} from '../../controls';
 import {affectedDaysByRegion} from '../../journal/symptoms/affectedDays';
@@ -68,7 +68,7 @@ export function AffectedMapBoard({courses, range}) {
       <BodyMap
         view={view}
         fills={fills}
-        onPress={open}
+        onPress={code => open([code, ...marksOn(code)].find(one => days[one]) ?? code)}
         controlOf={code => ({'aria-label': `${nameOf(code)}: ${daysOf(code)}`, testID: `history.region.${code}`})}
       />
       <Legend steps={steps} />

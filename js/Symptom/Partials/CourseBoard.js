@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
-import {Board, Button, Card, useWording} from '../../controls';
+import {Board, Button, Card, useAsk, useWording} from '../../controls';
 import {intensityInWords, regionsInWords} from '../../journal/symptoms/wording';
 import {capitalized, joinFilled} from '../../utilities/text';
 import {BodyThumbnail} from '../BodyFigure';
@@ -29,13 +29,17 @@ function ObservationCard({observation, onPress}) {
 
 /** How a saved symptom went on, newest first. */
 export function CourseBoard({course}) {
-  const {t} = useWording();
+  const {t, format} = useWording();
+  const ask = useAsk();
   const navigation = useNavigation();
   const {values, setFieldValue, submitForm} = useFormikContext();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const {symptom, observations, isOngoing} = course;
   const openUpdate = id => navigation.navigate('SymptomUpdateEditor', {id, symptomId: symptom.id});
   async function reopen() {
+    const text = t('symptom.reopenText', {end: format.moment(symptom.endedAt)});
+    if (!(await ask({title: t('symptom.reopenTitle'), text, answers: [{value: 'reopen', label: t('symptom.reopen')}]})))
+      return;
     await setFieldValue('duration', {...values.duration, choice: 'ongoing'});
     await submitForm();
   }

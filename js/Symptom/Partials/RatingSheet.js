@@ -1,9 +1,12 @@
 import {useState} from 'react';
-import {Sheet, Text, Toggle, useFeedback, useServices, useWording} from '../../controls';
+import {useWindowDimensions} from 'react-native';
+import {Sheet, Text, Toggle, useFeedback, useServices, useTheme, useWording} from '../../controls';
 import {intensityInWords} from '../../journal/symptoms/wording';
 import {saveWithUndo} from '../../journal/undo';
 import {DoctorAdvice} from '../DoctorAdvice';
 import {IntensityTiles} from './IntensityTiles';
+
+const ROOMY_HEIGHT = 640;
 
 /** Gives `save(kind, values, name)`, which saves a rating at once and offers to undo it. */
 export function useQuickSave() {
@@ -11,8 +14,9 @@ export function useQuickSave() {
   const feedback = useFeedback();
   const wording = useWording();
   return async (kind, values, name) => {
-    const {undo} = await saveWithUndo(journal, kind, values);
+    const {record, undo} = await saveWithUndo(journal, kind, values);
     feedback.say(wording.t('symptom.savedRating', {name, rating: intensityInWords(values.intensity, wording)}), {undo});
+    return record;
   };
 }
 
@@ -24,6 +28,8 @@ export function RatingSheet({title, detail, kind, valuesNow, footer, onClose}) {
   // One id for the sheet: two tiles touched at once still make one record.
   const [id] = useState(journal.newId);
   const [isNewOrWorse, setIsNewOrWorse] = useState(false);
+  // While the sheet can grow upwards, advice above the switch moves neither the switch nor the tiles.
+  const hasRoomAbove = useWindowDimensions().height / useTheme().scale >= ROOMY_HEIGHT;
   async function rate(intensity) {
     await save(kind, {...valuesNow(), id, intensity, isNewOrWorse}, title);
     onClose();
@@ -31,14 +37,14 @@ export function RatingSheet({title, detail, kind, valuesNow, footer, onClose}) {
   return (
     <Sheet title={title} onClose={onClose} testID="quick.sheet">
       <Text>{detail}</Text>
-      {/* The sheet grows upwards, so advice above the switch moves neither the switch nor the tiles. */}
-      {isNewOrWorse && <DoctorAdvice />}
+      {isNewOrWorse && hasRoomAbove && <DoctorAdvice />}
       <Toggle
         label={t('symptom.newOrWorse')}
         value={isNewOrWorse}
         onChange={setIsNewOrWorse}
         testID="quick.newOrWorse"
       />
+      {isNewOrWorse && !hasRoomAbove && <DoctorAdvice />}
       <Text bold centered>
         {t('symptom.tapSaves')}
       </Text>

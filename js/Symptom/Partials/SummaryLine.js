@@ -10,7 +10,7 @@ import {capitalized, joinFilled} from '../../utilities/text';
 const NAMED_PLACES = 4;
 
 /** The entry so far, in a sentence beside Save. `partsOf(values)` gives its `type` and its `time` in words. */
-export function SummaryLine({partsOf}) {
+export function SummaryLine({partsOf, isStartOnly}) {
   const wording = useWording();
   const {values} = useFormikContext();
   const {type, time} = partsOf(values);
@@ -24,7 +24,7 @@ export function SummaryLine({partsOf}) {
   ]);
   return (
     <Text size="pinned" centered testID="symptom.summary">
-      {capitalized(sentence)}
+      {isStartOnly ? wording.t('symptom.began', {sentence}) : capitalized(sentence)}
     </Text>
   );
 }

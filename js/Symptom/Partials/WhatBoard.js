@@ -5,6 +5,8 @@ import {useFormValue} from '../../controls/form';
 import {typeInWords} from '../../journal/symptoms/wording';
 import {unique} from '../../utilities/lists';
 
+const SHORT_NAME = 16;
+
 /** The form's `type` is a tile's value, or `{typed}` for the user's own words. */
 export function WhatBoard({ownTypes}) {
   const wording = useWording();
@@ -18,6 +20,7 @@ export function WhatBoard({ownTypes}) {
     ...(typeof firstType === 'string' && !isListedType(firstType) ? [firstType] : []),
   ]);
 
+  const ownColumns = ownTiles.some(name => name.length > SHORT_NAME) ? 1 : Math.min(2, ownTiles.length);
   const tile = type => (
     <Tile
       key={type}
@@ -39,8 +42,8 @@ export function WhatBoard({ownTypes}) {
           testID="symptom.type.more"
         />
         {showsFurther && FURTHER_SYMPTOM_TYPES.map(tile)}
-        {ownTiles.map(tile)}
       </TileGrid>
+      {ownTiles.length > 0 && <TileGrid columns={ownColumns}>{ownTiles.map(tile)}</TileGrid>}
       <Tile
         label={t('symptom.ownWords')}
 

@@ -1,7 +1,8 @@
 import {Board, ChoiceTiles, ClockInput, Labelled, MomentInput, Problem, useToday, useWording} from '../../controls';
 import {typedMoment, useFormValue} from '../../controls/form';
 import {addDays, today} from '../../utilities/days';
-import {addMinutes, clockOf, dayOf, minutesBetween, momentAt, now} from '../../utilities/moments';
+import {addMinutes, clockOf, dayOf, momentAt, now} from '../../utilities/moments';
+import {isStillNow} from '../symptomForm';
 
 const TIMES_OF_DAY = {
   night: '03:00',
@@ -11,7 +12,6 @@ const TIMES_OF_DAY = {
   evening: '19:00',
   late: '22:00',
 };
-const STILL_NOW_MINUTES = 60;
 
 const FIRST_OFFERS = {
   now,
@@ -20,8 +20,9 @@ const FIRST_OFFERS = {
 };
 
 /** The tile that a start belongs to by now: a draft may have been begun days ago. */
-function tileOf({isNow, isPicked, day, moment}, currentDay) {
-  if (isNow && minutesBetween(moment, now()) < STILL_NOW_MINUTES) return 'now';
+function tileOf(start, currentDay) {
+  const {isPicked, day} = start;
+  if (isStillNow(start)) return 'now';
   if (isPicked) return 'other';
   return {[currentDay]: 'earlier', [addDays(currentDay, -1)]: 'yesterday'}[day] ?? 'other';
 }

@@ -50,7 +50,7 @@ export function Swipeable({onSwipe, children}) {
 }
 
 const useStyles = makeStyles(({colors, radius, size, space}) => ({
-  frame: {userSelect: 'none'},
+  frame: {userSelect: 'none', touchAction: 'pan-y'},
   behind: {
     flexDirection: 'row',
     alignItems: 'center',

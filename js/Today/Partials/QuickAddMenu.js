@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
 import {IconButton, isRepeatedTouch, makeStyles, Button, useCoversScreen, useWording} from '../../controls';
@@ -15,13 +15,17 @@ const ITEMS = [
 function AboveTheButton({layouts: {windowLayout, triggerLayout}, onClose, children}) {
   const styles = useStyles();
   const {t} = useWording();
+  const dialog = useRef(null);
+  useEffect(() => void dialog.current.focus(), []);
   const corner = {
     paddingRight: windowLayout.width - triggerLayout.x - triggerLayout.width,
     paddingBottom: Math.max(0, windowLayout.height - triggerLayout.y - triggerLayout.height),
   };
   return (
     <View
+      ref={dialog}
       role="dialog"
+      tabIndex={-1}
       aria-modal
       aria-label={t('today.quickAdd')}
       onKeyDown={event => event.key === 'Escape' && onClose()}
@@ -94,7 +98,14 @@ export function QuickAddMenu({onChoose}) {
 const Anchor = ({children}) => children;
 
 const useStyles = makeStyles(({colors, space}) => ({
-  window: {alignItems: 'flex-end', justifyContent: 'flex-end', gap: space.l, paddingTop: 64, paddingLeft: space.l},
+  window: {
+    outlineWidth: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: space.l,
+    paddingTop: 64,
+    paddingLeft: space.l,
+  },
   backdrop: {backgroundColor: colors.backdrop},
   list: {flexGrow: 0, minWidth: 230, maxWidth: '100%'},
   items: {gap: space.m},

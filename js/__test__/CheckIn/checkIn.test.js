@@ -85,3 +85,20 @@ test('the last seven days show their gaps, and any earlier day can be filled in 
     {date: '2026-11-02', fatigue: null, mood: 5, note: 'At the sea'},
   ]);
 });
+
+test("choices left unsaved overnight do not become the next day's", async () => {
+  const {journal} = await openApp();
+  await press('checkIn.fatigue.8');
+  setNow('2027-01-07T07:00:00+01:00');
+  await setAppState('active');
+  await press('checkIn.mood.4', 'checkIn.save');
+  expect(await journal.list('checkIn')).toMatchObject([{date: '2027-01-07', fatigue: null, mood: 4}]);
+});
+
+test("unsaved choices come along to the day's editor, and Today then shows what was saved there", async () => {
+  const {journal} = await openApp();
+  await press('checkIn.fatigue.3', 'checkIn.mood.2', 'checkIn.otherDays', 'checkIns.day', 'checkInEditor.fatigue.7');
+  await press('checkInEditor.save', 'screen.back');
+  expect(await journal.list('checkIn')).toMatchObject([{fatigue: 7, mood: 2}]);
+  expect([...textsOf('checkIn.fatigue.value'), ...textsOf('checkIn.save')]).toEqual(['7 of 10', 'Saved']);
+});

@@ -61,3 +61,10 @@ test('days are counted once where symptoms overlap, and only up to the last upda
     'Pain | 2 entries, on 6 of 28 days. 2 ratings from 2 to 5; average 3.5. Ongoing, not updated since 14 Dec 2026.',
   ]);
 });
+
+test('a tap on a shaded spot opens that spot, also where it is drawn on another region', async () => {
+  const urge = {type: 'bladder', regions: ['bladder'], intensity: 4, startedAt: '2027-01-05T08:00:00+01:00'};
+  await openApp({seed: ({journal}) => journal.save('symptom', urge)});
+  await press('tab.more', 'more.history', 'history.region.pelvis');
+  expect(textsOf('history.entry')).toEqual(['Bladder | Ongoing since 5 Jan, 08:00\nRated once: 4.']);
+});

@@ -171,3 +171,20 @@ test('a half-written symptom survives a closed app with the time at which it was
   });
   expect(textsOf('today.logSymptom')).toEqual(['Log symptom']);
 });
+
+test('own words that are empty or too long get a message at their field', async () => {
+  await openApp();
+  await press(...BEGIN, 'symptom.type.own', 'symptom.save');
+  expect(textsOf('symptom.type.problem')).toEqual(['Please fill this in.']);
+  await type('symptom.type.input', 'x'.repeat(121));
+  expect(textsOf('symptom.type.problem')[0]).toContain('120 characters');
+});
+
+test('in a draft from yesterday, a duration counts from the start that is shown', async () => {
+  const app = await openApp();
+  await press(...BEGIN);
+  setNow('2027-01-07T09:00:00+01:00');
+  await relaunch(app);
+  await press('today.logSymptom', 'symptom.duration.120');
+  expect(textsOf('symptom.times')).toEqual(['6 Jan, 10:00 to 12:00 (2 h)']);
+});

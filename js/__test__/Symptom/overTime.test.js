@@ -125,6 +125,7 @@ test('an update can be corrected and deleted, and an ended symptom reopened', as
     'tab.timeline',
     'timeline.row',
     'course.reopen',
+    'confirm.reopen',
     'tab.today',
   );
   expect(textsOf('ongoing.card')[0]).toContain('Since 4 Jan, 08:00 | Last: 6 of 10');
@@ -132,7 +133,7 @@ test('an update can be corrected and deleted, and an ended symptom reopened', as
 
 test('deleting a symptom says that its updates go too', async () => {
   const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
-  await press('ongoing.same', 'ongoing.same', 'ongoing.card', 'symptom.delete');
+  await press('ongoing.same', 'ongoing.changed', 'quick.intensity.1', 'ongoing.card', 'symptom.delete');
   expect(screen.getByText(/Its 2 updates are deleted with it/)).toBeOnTheScreen();
   await press('confirm.delete');
   expect([await journal.count('symptom'), await journal.count('symptomUpdate')]).toEqual([0, 0]);
@@ -188,4 +189,24 @@ test('of many ongoing symptoms, Today shows two until asked for more', async () 
   expect(textsOf('ongoing.card')).toHaveLength(2);
   await press('ongoing.showAll');
   expect(textsOf('ongoing.card')).toHaveLength(4);
+});
+
+test('Same, tapped again within moments, is still one update', async () => {
+  const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
+  await press('ongoing.same', 'ongoing.same');
+  expect(await journal.count('symptomUpdate')).toBe(1);
+  setNow('2027-01-06T10:05:00+01:00');
+  await press('ongoing.same');
+  expect(await journal.count('symptomUpdate')).toBe(2);
+});
+
+test("an update's old draft keeps its places, and neither backdates a new rating nor drops its mark", async () => {
+  const app = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
+  await press('ongoing.changed', 'quick.places', 'symptom.region.leftThigh');
+  setNow('2027-01-09T09:00:00+01:00');
+  await relaunch(app);
+  await press('ongoing.changed', 'quick.newOrWorse', 'quick.places', 'symptom.intensity.9', 'symptom.save');
+  expect(await app.journal.list('symptomUpdate')).toMatchObject([
+    {at: '2027-01-09T09:00:00+01:00', isNewOrWorse: true, regions: ['leftThigh', 'leftLowerLeg']},
+  ]);
 });

@@ -68,3 +68,19 @@ test('paging gives every entry once, newest first', async () => {
   }
   expect(read).toEqual(moments.reverse());
 });
+
+test('a symptom that began earlier and lasts into the dates is found, also by its marks', async () => {
+  const app = await openApp({seed});
+  await app.journal.save('symptom', {
+    type: 'pain',
+    intensity: 2,
+    startedAt: '2026-12-20T08:00:00+01:00',
+    isNewOrWorse: true,
+  });
+  await press('tab.timeline', 'timeline.filter');
+  await type('timeline.from', '2027-01-05');
+  await press('timeline.apply');
+  expect(days()).toEqual([5, 20]);
+  await type('timeline.search', 'worse ongoing');
+  expect(days()).toEqual([20]);
+});

@@ -8,7 +8,7 @@ import {makeStyles, useTheme} from '../theme/theme';
 import {ChartValues, RangeAxis} from './ChartText';
 
 const INSET = 8;
-const CROWDED_POINTS = 60;
+const CROWDED_POINTS = 100;
 
 /**
  * Values over the days of `range`, on a fixed scale from `min` to `max`; `plot` describes `points` and `joinDays`.
@@ -43,17 +43,16 @@ export function TimeChart({label, points, range, min = 0, max, joinDays, describ
             height={height + 2 * INSET}
             viewBox={`${-INSET} ${-INSET} ${width + 2 * INSET} ${height + 2 * INSET}`}>
             <Path d={ticks.map(({value}) => `M0,${heightOf(value)}h${width}`).join('')} stroke={colors.rule} />
-            {line !== '' && (
-              <Path
-                d={line}
-                fill="none"
-                stroke={colors.outline}
-                strokeWidth={isCrowded ? 1 : 2}
-                strokeLinejoin="round"
-              />
+            {line !== '' && !isCrowded && (
+              <Path d={line} fill="none" stroke={colors.outline} strokeWidth={2} strokeLinejoin="round" />
             )}
             {dots !== '' && (
-              <Path d={dots} stroke={colors.accent} strokeWidth={isCrowded ? 3 : 8} strokeLinecap="round" />
+              <Path
+                d={dots}
+                stroke={colors.accent}
+                strokeWidth={points.length > CROWDED_POINTS / 2 ? 4 : 8}
+                strokeLinecap="round"
+              />
             )}
           </Svg>
         </Row>

@@ -12,7 +12,8 @@ const differences = (values, base) =>
   );
 
 /** The state of an editor's form: what is typed, the record that it stands for, and what is wrong with it. */
-export function useRecordForm({kind, stored, savedDraft, defaults, fields, toValues, toRecord, check, onValid}) {
+export function useRecordForm(editor) {
+  const {kind, stored, savedDraft, draftsOnlyChanges, defaults, fields, toValues, toRecord, check, onValid} = editor;
   const {journal} = useServices();
   const wording = useWording();
   const [{id, base, fixed}] = useState(() => ({
@@ -28,8 +29,8 @@ export function useRecordForm({kind, stored, savedDraft, defaults, fields, toVal
     const record = {...fixed, ...(own.record ?? typed.record), id};
     const parsed = KINDS[kind].schema.safeParse({createdAt: now(), updatedAt: now(), ...stored, ...record});
     const invalid = parsed.success ? check?.(parsed.data) : problemsByField(parsed.error);
-    const problems = Object.entries({...invalid, ...typed.problems, ...own.problems}).filter(([, message]) => message);
-    return {record, problems: Object.fromEntries(problems)};
+    const problems = [invalid, typed.problems, own.problems].flatMap(found => Object.entries(found ?? {}));
+    return {record, problems: Object.fromEntries(problems.filter(([, message]) => message))};
   }
 
   const formik = useFormik({
@@ -40,6 +41,7 @@ export function useRecordForm({kind, stored, savedDraft, defaults, fields, toVal
 
   // A stored record's draft holds only what was changed, so it cannot undo what has happened to the record since.
   const changed = differences(formik.values, base);
-  const draft = Object.keys(changed).length === 0 ? null : {id, values: stored ? changed : formik.values};
+  const draft =
+    Object.keys(changed).length === 0 ? null : {id, values: stored || draftsOnlyChanges ? changed : formik.values};
   return {formik, draft};
 }

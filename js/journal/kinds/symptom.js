@@ -20,7 +20,10 @@ export const observationFields = {
   isNewOrWorse: flag,
   note: freeText,
 };
-export const regionCodes = ({regions}) => regions.map(region => `region.${region}`);
+export const observationCodes = ({regions, isNewOrWorse}) => [
+  ...regions.map(region => `region.${region}`),
+  ...(isNewOrWorse ? ['mark.newOrWorse'] : []),
+];
 
 // The duration decides when it ended. `endedAt` adds only the offset of the clock at that time.
 function withEnd(symptom) {
@@ -46,7 +49,8 @@ export const symptom = {
   words: ({type, note}) => [!isListedType(type) && type, note],
   codes: entry => [
     ...(isListedType(entry.type) ? [`symptomType.${entry.type}`] : []),
-    ...regionCodes(entry),
+    ...observationCodes(entry),
+    ...(entry.endedAt ? [] : ['mark.ongoing']),
     ...entry.circumstances.map(code => `circumstance.${code}`),
   ],
   timeline: {type: 'symptoms'},

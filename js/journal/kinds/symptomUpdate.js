@@ -1,7 +1,7 @@
 import {capitalized, joinFilled} from '../../utilities/text';
 import {id, moment, record} from '../fields';
 import {intensityInWords, regionsInWords, typeInWords} from '../symptoms/wording';
-import {observationFields, regionCodes} from './symptom';
+import {observationCodes, observationFields} from './symptom';
 
 export const symptomUpdate = {
   list: 'symptomUpdates',
@@ -9,7 +9,7 @@ export const symptomUpdate = {
   when: ({at}) => at,
   parent: {kinds: ['symptom'], field: 'symptomId'},
   words: ({note}) => [note],
-  codes: regionCodes,
+  codes: observationCodes,
   timeline: {type: 'symptoms'},
   summary: ({record: update, parent}, wording) => ({
     title: wording.t('symptom.updateOf', {type: typeInWords(parent?.type ?? '', wording)}),

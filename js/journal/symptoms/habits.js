@@ -47,7 +47,8 @@ export async function readFrequent(journal, ongoing) {
 /** The type, places and timing of an episode like `last` that is logged at `now`. Never its rating. */
 export function repeatOf(last, now) {
   const {type, regions, durationMinutes, endedAt} = last;
-  const keepsDuration = durationMinutes < DAY_IN_MINUTES && durationMinutes <= minutesBetween(endedAt, now);
+  const keepsDuration =
+    durationMinutes > 0 && durationMinutes < DAY_IN_MINUTES && durationMinutes <= minutesBetween(endedAt, now);
   return {type, regions, ...(keepsDuration ? lastingUntil(now, durationMinutes) : {startedAt: now, ...ONGOING})};
 }
 
