@@ -1,9 +1,11 @@
-import {Column, RecordCard, Text, useJournal, useToday, useWording} from '../controls';
+import {Card, Column, RecordCard, Text, useJournal, useToday, useWording} from '../controls';
 import {currentMedications} from '../journal/doses/current';
+import {currentCourseInWords} from '../journal/kinds/therapyCourse';
 
-/** Read-only cards of what is being taken today. It needs no navigation. */
+/** Read-only cards of what is being taken today. The lock screen shows them, so they need no navigation and hold no notes. */
 export function CurrentMedications() {
-  const {t} = useWording();
+  const wording = useWording();
+  const {t} = wording;
   const day = useToday();
   const current = useJournal(['currentMedications', day], journal => currentMedications(journal, day));
   if (!current) return null;
@@ -15,7 +17,7 @@ export function CurrentMedications() {
         <RecordCard key={record.id} kind="medication" record={record} icon="pill" testID="medication.current" />
       ))}
       {courses.map(record => (
-        <RecordCard key={record.id} kind="therapyCourse" record={record} testID="medication.current" />
+        <Card key={record.id} icon="iv-bag" {...currentCourseInWords(record, wording)} testID="medication.current" />
       ))}
     </Column>
   );

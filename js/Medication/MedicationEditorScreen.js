@@ -14,14 +14,19 @@ import {listedOrOwn} from './Partials/listedOrOwn';
 import {timesOfDay} from './Partials/timesOfDay';
 import {useStopOrDelete} from './Partials/useStopOrDelete';
 
-const whatFields = ({t}) => [
-  {name: 'name', label: t('medication.name'), autoCorrect: false},
+const whatFields = ({t}, isSaved) => [
+  {
+    name: 'name',
+    label: t('medication.name'),
+    hint: isSaved ? t('medication.renameHint') : undefined,
+    autoCorrect: false,
+  },
   {name: 'substance', label: t('medication.substance'), autoCorrect: false},
   doseTextField(t),
   {name: 'form', type: listedOrOwn('medicationForm', MEDICATION_FORMS, t), label: t('medication.form')},
 ];
 
-function whenFields(wording) {
+function whenFields(wording, isSaved) {
   const {t} = wording;
   return [
     {
@@ -46,7 +51,7 @@ function whenFields(wording) {
       name: 'intervalDays',
       type: 'wholeNumber',
       label: t('medication.intervalDays'),
-      hint: t('medication.intervalHint'),
+      hint: t(isSaved ? 'medication.changedIntervalHint' : 'medication.intervalHint'),
       when: ({scheduleType}) => scheduleType === 'interval',
     },
     {name: 'times', type: timesOfDay, label: t('medication.times')},
@@ -63,8 +68,8 @@ export function MedicationEditorScreen({route, navigation}) {
   const {remindByDefault, defaultDoseTime} = reminderSettings(useSettings());
   const stopOrDelete = useStopOrDelete();
   const id = route.params?.id;
-  const what = whatFields(wording);
-  const when = whenFields(wording);
+  const what = whatFields(wording, Boolean(id));
+  const when = whenFields(wording, Boolean(id));
   if (id) when.push({name: 'active', type: 'toggle', label: t('medication.active'), hint: t('medication.activeHint')});
   const fields = [...what, ...when];
 

@@ -1,5 +1,6 @@
 import {Board, Button, RecordCard, Screen, useJournal, useToday, useWording} from '../controls';
 import {readMedicationList} from '../journal/doses/current';
+import {DoseHistoryButton} from './Partials/DoseHistoryButton';
 import {AddMedicationButton, NoMedications} from './Partials/NoMedications';
 import {ReminderNotice} from './ReminderNotice';
 
@@ -42,15 +43,7 @@ export function MedicationsScreen({navigation}) {
       {current.medications.some(medication => medication.remindersOn) && <ReminderNotice />}
       {isEmpty && <NoMedications />}
       {board(t('medication.current'), current)}
-      {hasMedications && (
-        <Button
-          look="secondary"
-          icon="history"
-          label={t('dose.history')}
-          onPress={() => navigation.navigate('DoseHistory')}
-          testID="medication.history"
-        />
-      )}
+      {hasMedications && <DoseHistoryButton testID="medication.history" />}
       <Button
         look="secondary"
         icon="iv-bag"

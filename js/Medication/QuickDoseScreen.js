@@ -1,5 +1,6 @@
 import {Board, Button, Screen, Text, useJournal, useWording} from '../controls';
 import {DoseCard} from './DoseCard';
+import {DoseHistoryButton} from './Partials/DoseHistoryButton';
 import {NoMedications} from './Partials/NoMedications';
 import {useTodaysDoses} from './useTodaysDoses';
 
@@ -20,12 +21,18 @@ export function QuickDoseScreen({navigation}) {
     <Screen title={t('dose.today')} footer={footer}>
       {medicationCount === 0 && <NoMedications />}
       {medicationCount > 0 && doses && (
-        <Board>
-          {doses.length === 0 && <Text centered>{t('dose.noneToday')}</Text>}
-          {doses.map(dose => (
-            <DoseCard key={dose.id} dose={dose} day={day} />
-          ))}
-        </Board>
+        <>
+          <Board>
+            {doses.length === 0 && <Text centered>{t('dose.noneToday')}</Text>}
+            {doses.map(dose => (
+              <DoseCard key={dose.id} dose={dose} day={day} />
+            ))}
+          </Board>
+          <Text tone="muted" centered>
+            {t('dose.lateHint')}
+          </Text>
+          <DoseHistoryButton testID="dose.history" />
+        </>
       )}
     </Screen>
   );

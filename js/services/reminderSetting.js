@@ -1,19 +1,25 @@
 // Brings the phone's notifications in line with the journal.
 import {planReminders, wantsReminders} from '../journal/doses/reminderPlan';
 import {reminderText} from '../journal/doses/reminderText';
+import {isRunning} from '../journal/doses/schedule';
 import {isActedOn} from '../journal/doses/status';
 import {indexedBy, unique} from '../utilities/lists';
+import {dayOf} from '../utilities/moments';
 
 const idsOf = items => items.map(item => item.id);
 const isSame = (one, other) => ['scheduledAt', 'title', 'body'].every(field => one[field] === other?.[field]);
 
-/** A reminder that stayed on show after its dose was recorded could lead to a second dose. */
-async function withdrawAnswered(journal, scheduler, medications) {
+/** A reminder that stayed on show after its dose was recorded, reworded or ended could lead to a wrong dose. */
+async function withdrawOutdated(journal, scheduler, medications, textOf) {
   const delivered = await scheduler.delivered();
-  const answered = idsOf((await journal.getMany('doseEvent', idsOf(delivered))).filter(isActedOn));
-  const reminded = idsOf(medications.filter(wantsReminders));
-  const isOver = ({id, medicationId}) => answered.includes(id) || !reminded.includes(medicationId);
-  await scheduler.withdraw(idsOf(delivered.filter(isOver)));
+  const doses = indexedBy(await journal.getMany('doseEvent', idsOf(delivered)), dose => dose.id);
+  const reminded = indexedBy(medications.filter(wantsReminders), medication => medication.id);
+  function isOutdated({id, medicationId, slot, body}) {
+    const [dose, medication] = [doses.get(id), reminded.get(medicationId)];
+    if (!medication || !isRunning(medication, dayOf(slot))) return true;
+    return dose && (isActedOn(dose) || body !== textOf({...dose, medication}).body);
+  }
+  await scheduler.withdraw(idsOf(delivered.filter(isOutdated)));
 }
 
 /** Sets only what differs, or with `anew` everything, since the system may have lost alarms that it still lists. */
@@ -21,13 +27,14 @@ export async function setReminders({journal, scheduler, wording, fullNames, anew
   const {t} = wording;
   const medications = await journal.list('medication');
   const {doses, noticeAt} = await planReminders(journal, medications, scheduler.limits);
+  const textOf = dose => reminderText(dose, {medications, fullNames}, wording);
   const wanted = doses.map(dose => {
     const {id, medicationId, slot, scheduledAt} = dose;
-    return {id, medicationId, slot, scheduledAt, ...reminderText(dose, {medications, fullNames}, wording)};
+    return {id, medicationId, slot, scheduledAt, ...textOf(dose)};
   });
   const noticeText = {title: t('reminder.noticeTitle'), body: t('reminder.noticeBody')};
 
-  await withdrawAnswered(journal, scheduler, medications);
+  await withdrawOutdated(journal, scheduler, medications, textOf);
   const pending = await scheduler.pending();
   const pendingById = indexedBy(pending, reminder => reminder.id);
   const notice = pending.find(reminder => !reminder.medicationId);

@@ -2,7 +2,9 @@ import {useFormikContext} from 'formik';
 import {Text, useJournal, useMinute, useWording} from '../../controls';
 import {readFields} from '../../controls/form/fieldList';
 import {previewEdit, readNearbyDoses} from '../../journal/doses/editing';
+import {timesAndTextInWords} from '../../journal/doses/wording';
 import {dayOf} from '../../utilities/moments';
+import {joinFilled} from '../../utilities/text';
 
 /** Says, before it is saved, from when an edit holds and when the next dose is. */
 export function EditPreview({id, fields}) {
@@ -14,13 +16,15 @@ export function EditPreview({id, fields}) {
   );
   const preview = known && previewEdit(known.stored, readFields(fields, values, wording).record, known.doses);
   if (!preview) return null;
-  const {nextSlot, startsTomorrow} = preview;
+  const {nextSlot, waiting} = preview;
   const next = nextSlot
     ? t('medication.nextDose', {when: `${format.weekday(dayOf(nextSlot))} ${format.moment(nextSlot)}`})
     : t('medication.noNextDose');
+  const today =
+    waiting && t('medication.todayStays', {plan: timesAndTextInWords(waiting, wording), day: format.day(waiting.from)});
   return (
     <Text size="small" centered aria-live="polite" testID="medication.summary">
-      {startsTomorrow ? `${t('medication.startsTomorrow')} ${next}` : next}
+      {joinFilled([today, next], ' ')}
     </Text>
   );
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {readDoses} from '../../journal/doses/history';
 import {isActedOn} from '../../journal/doses/status';
-import {addDays, today} from '../../utilities/days';
+import {addDays, daysBetween, today} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
 import {setNow, setTimeZone} from '../support';
 import {enterMedication, phoneWith, secondPhone, syncPhones} from './support';
@@ -66,7 +66,7 @@ async function begin(firstZone, at, values) {
   return {...(await phoneWith(at, values)), firstDay: addDays(at.slice(0, 10), -1)};
 }
 
-test('no edit, flight or closed period rewrites or removes a past dose', () =>
+test('no edit, flight or closed period removes a past dose, or rewrites one that is no longer due', () =>
   fc.assert(
     fc.asyncProperty(zone, start, timing(), steps(timing(), timing(), pauseOrText), async (first, at, plan, story) => {
       const phone = await begin(first, at, plan);
@@ -77,7 +77,10 @@ test('no edit, flight or closed period rewrites or removes a past dose', () =>
         const past = await readDoses(phone.journal, sinceTheStart(phone));
         const current = new Map(past.map(dose => [dose.id, facts(dose)]));
         expect(current.size).toBe(past.length);
-        // Only recording may change a dose, and then only one that was open.
+        for (const dose of before.filter(({status}) => status === 'due' && step.edit?.doseText)) {
+          known.set(dose.id, facts({...dose, doseText: past.find(({id}) => id === dose.id).doseText}));
+        }
+        // Otherwise only recording may change a dose, and then only one that was open.
         const changed = [...known].filter(([id, was]) => String(was) !== String(current.get(id)));
         expect(changed.length).toBeLessThanOrEqual(step.record ? 1 : 0);
         for (const [id, was] of changed) expect([...current.get(id).slice(0, 3), false]).toEqual(was);
@@ -122,6 +125,39 @@ test('with pauses and changing days too, no day has more doses than are prescrib
       expect(byDay(await phone.doses(from, to)).filter(([, doses]) => doses.length > 2)).toEqual([]);
     }),
     RUNS,
+  );
+});
+
+test('while only the times move, every due dose has the newest text', () => {
+  const times = fc.record({times: fc.subarray(TIMES, {minLength: 2, maxLength: 2})});
+  const both = fc.tuple(times, fc.nat()).map(([plan, number]) => ({...plan, doseText: `${number} mg`}));
+  return fc.assert(
+    fc.asyncProperty(zone, start, times, steps(times, both, pauseOrText), async (first, at, plan, story) => {
+      const phone = await begin(first, at, plan);
+      await live(phone, story, async () => {
+        const due = (await phone.doses(addDays(today(), -1), addDays(today(), 1))).filter(
+          dose => dose.status === 'due',
+        );
+        expect(due.filter(dose => dose.doseText !== dose.medication.doseText)).toEqual([]);
+      });
+    }),
+    {...RUNS, numRuns: 15},
+  );
+});
+
+test('however an interval is changed, no two doses are closer than the shortest interval', () => {
+  const interval = fc.record({
+    intervalDays: fc.integer({min: 5, max: 12}),
+    times: fc.subarray(TIMES, {minLength: 1, maxLength: 1}),
+  });
+  return fc.assert(
+    fc.asyncProperty(zone, start, interval, steps(interval, interval, pauseOrText), async (first, at, plan, story) => {
+      const phone = await begin(first, at, {...plan, scheduleType: 'interval'});
+      await live(phone, story);
+      const days = (await phone.doses(phone.firstDay, addDays(today(), 30))).map(dose => dose.slot.slice(0, 10));
+      expect(days.slice(1).filter((day, index) => daysBetween(days[index], day) < 5)).toEqual([]);
+    }),
+    {...RUNS, numRuns: 20},
   );
 });
 

@@ -150,13 +150,35 @@ describe('editing', () => {
     expect(texts(await phone.doses('2027-01-11'))).toEqual(['missed 120 mg', 'due 120 mg']);
   });
 
-  test('a new dose text starts with the next dose, unless it belongs to times that start tomorrow', async () => {
+  test('a new dose text reaches the doses that are due, unless it waits with another number of doses', async () => {
     const phone = await phoneWith('2027-01-06T07:00', {times: ['08:00', '20:00'], doseText: '120 mg'});
     const texts = async () => (await phone.doses('2027-01-06', '2027-01-07')).map(dose => dose.doseText);
     await phone.edit('2027-01-06T10:00', {doseText: '100 mg'});
-    expect(await texts()).toEqual(['120 mg', '100 mg', '100 mg', '100 mg']);
+    expect(await texts()).toEqual(['100 mg', '100 mg', '100 mg', '100 mg']);
     await phone.edit('2027-01-06T11:00', {times: ['20:00'], doseText: '200 mg'});
-    expect(await texts()).toEqual(['120 mg', '100 mg', '200 mg']);
+    expect(await texts()).toEqual(['100 mg', '100 mg', '200 mg']);
+    await phone.edit('2027-01-07T07:00', {endDate: '2027-06-30'});
+    expect(await texts()).toEqual(['100 mg', '100 mg', '200 mg']);
+  });
+
+  test("it reaches last night's dose, but not a missed or a recorded one", async () => {
+    const phone = await phoneWith('2027-01-06T07:00', {times: ['08:00', '22:00', '23:00']});
+    await phone.record('2027-01-06T22:00', 'taken');
+    await phone.edit('2027-01-07T00:30', {doseText: '24 mg'});
+    await phone.open('2027-01-07T07:00');
+    const stored = await phone.journal.list('doseEvent');
+    expect(stored.map(dose => dose.doseText)).toEqual(['240 mg', '240 mg', '24 mg']);
+  });
+
+  test('an interval keeps its count through other edits, and a new start date begins it anew', async () => {
+    const phone = await phoneWith('2027-01-05T07:00');
+    const days = async () => (await phone.doses('2027-01-07', '2027-01-16')).map(dose => dose.slot.slice(8, 10));
+    await phone.edit('2027-01-06T10:00', {scheduleType: 'interval', intervalDays: 3});
+    expect(await days()).toEqual(['09', '12', '15']);
+    await phone.edit('2027-01-07T10:00', {times: ['09:00']});
+    expect(await days()).toEqual(['09', '12', '15']);
+    await phone.edit('2027-01-07T11:00', {startDate: '2027-01-08'});
+    expect(await days()).toEqual(['08', '11', '14']);
   });
 
   test('undo gives back what was recorded, with its time', async () => {

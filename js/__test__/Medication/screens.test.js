@@ -66,9 +66,11 @@ describe('the medication editor', () => {
     await openWithMedication('2027-01-06T10:00');
     await press('dose.taken', 'tab.medications', 'medication.row');
     await type('medication.times.0', '20:00');
-    expect(textsOf('medication.summary')[0]).toMatch(/starts tomorrow.*Thu 7 Jan, 20:00/);
+    expect(textsOf('medication.summary')[0]).toBe(
+      'Today stays at 08:00 (240 mg). The change holds from 7 Jan. Next dose: Thu 7 Jan, 20:00',
+    );
     await press('medication.save');
-    expect(textsOf('medication.row')[0]).toContain('this schedule starts on 7 Jan');
+    expect(textsOf('medication.row')[0]).toContain('Today: 08:00 (240 mg)\nFrom 7 Jan: Daily · 20:00 (240 mg)');
     await press('tab.today');
     expect(textsOf('dose.status')).toEqual(['Taken, recorded 10:00']);
   });

@@ -8,7 +8,7 @@ export const byName = (one, other) => one.name.localeCompare(other.name);
 const asItStood = (medication, day) =>
   day < today() ? {...medication, ...planAt(medication, lastSlotOf(day)), earlierPlans: []} : medication;
 
-/** What is being taken on a day. The latest disease-modifying course counts even when over, since it goes on working. */
+/** What is being taken on a day. The latest disease-modifying course may go on working, so it comes last even when over. */
 export async function currentMedications(journal, day) {
   const [all, running, [latest]] = await Promise.all([
     journal.list('medication'),
@@ -17,7 +17,7 @@ export async function currentMedications(journal, day) {
   ]);
   const medications = all
     .map(medication => asItStood(medication, day))
-    .filter(medication => medication.startDate <= day && isRunning(medication, day))
+    .filter(medication => planAt(medication, lastSlotOf(day)).startDate <= day && isRunning(medication, day))
     .sort(byName);
   const isListed = !latest || running.some(course => course.id === latest.id);
   return {medications, courses: isListed ? running : [...running, latest]};

@@ -1,21 +1,23 @@
-// An edit closes the plan that holds now and opens a new one, so it never reaches back.
-import {addDays, today} from '../../utilities/days';
+// An edit closes the plan that holds now and opens a new one. Only a new dose text and a new last day reach back.
+import {addDays, earlierDay, OPEN_END, today} from '../../utilities/days';
 import {dayOf, isInFuture, now} from '../../utilities/moments';
 import {medication as medicationKind, PLAN_FIELDS} from '../kinds/medication';
 import {fillInDoses, keepFilled} from './filling';
 import {readSchedule} from './history';
-import {dayOfComingPlan, planAt, slotAfter, timesOn} from './schedule';
-import {lastSlotOf, slotAt, slotOf} from './slots';
-import {isActedOn} from './status';
+import {dayOfLastDose, planAt, slotAfter, timesOn, waitingChange} from './schedule';
+import {lastSlotOf, slotAt, slotBefore, slotOf} from './slots';
+import {isActedOn, missedFrom} from './status';
 
-const TIMING_FIELDS = ['scheduleType', 'times', 'weekdays', 'intervalDays', 'startDate'];
+const DAY_FIELDS = ['scheduleType', 'weekdays', 'intervalDays'];
+const TIMING_FIELDS = [...DAY_FIELDS, 'times', 'startDate', 'countedFrom'];
 
-const agree = (one, other, fields) => fields.every(field => String(one[field]) === String(other[field]));
+const agree = (one, other, fields) => fields.every(field => String(one[field] ?? '') === String(other[field] ?? ''));
+const isAsOften = (one, other) => agree(one, other, DAY_FIELDS) && one.times.length === other.times.length;
 const closed = (plan, through) => ({...Object.fromEntries(PLAN_FIELDS.map(field => [field, plan[field]])), through});
 
 /** The doses around today that decide when an edit takes effect. */
 export async function readNearbyDoses(journal, medicationId) {
-  const doses = await readSchedule(journal, {from: today(), to: addDays(today(), 2)});
+  const doses = await readSchedule(journal, {from: addDays(today(), -2), to: addDays(today(), 2)});
   return doses.filter(dose => dose.slot && dose.medicationId === medicationId);
 }
 
@@ -34,21 +36,52 @@ function mustWait(edited, doses, present) {
   return hasBegun || (todays.length > 0 && timesOn(edited, day).some(time => slotAt(day, time) <= present));
 }
 
+/** `edited` after `earlierPlans`. A new interval counts from their last dose, unless the start date is new too. */
+function following(earlierPlans, stored, edited) {
+  const next = {...edited, earlierPlans};
+  if (edited.scheduleType !== 'interval' || edited.startDate !== stored.startDate) return {...next, countedFrom: null};
+  if (agree(stored, edited, ['scheduleType', 'intervalDays'])) return next;
+  return {...next, countedFrom: dayOfLastDose(next, earlierPlans.at(-1).through)};
+}
+
+/** Gives the text to every dose that is not yet twelve hours old. A recorded one has a text of its own. */
+function withTextForDueDoses(plans, doseText, doses) {
+  const [firstDue] = doses
+    .filter(dose => Date.now() < missedFrom(dose))
+    .map(dose => dose.slot)
+    .sort();
+  const reached = plans.filter(plan => firstDue && plan.through >= firstDue);
+  if (reached.length === 0) return plans;
+  const through = slotBefore(firstDue);
+  return [
+    ...plans.filter(plan => plan.through < through),
+    closed(planAt({earlierPlans: plans}, through), through),
+    ...reached.map(plan => ({...plan, doseText})),
+  ];
+}
+
+const endingBy = (plans, lastDay) =>
+  plans.map(plan => ({...plan, endDate: earlierDay(plan.endDate ?? OPEN_END, lastDay)}));
+
 /** The medication as an edit leaves it. `doses` are from `readNearbyDoses`. */
 function afterEdit(stored, changes, doses) {
-  const edited = medicationKind.schema.parse({...stored, ...changes, earlierPlans: stored.earlierPlans});
+  const {earlierPlans, countedFrom} = stored;
+  const edited = medicationKind.schema.parse({...stored, ...changes, earlierPlans, countedFrom});
   if (agree(stored, edited, PLAN_FIELDS)) return edited;
 
   const present = presentSlot(doses);
-  const inForce = stored.earlierPlans.find(plan => plan.through > present) ?? stored;
-  const earlierPlans = stored.earlierPlans.filter(plan => plan.through < present);
-  earlierPlans.push(closed(planAt(stored, present), present));
-  if (!agree(inForce, edited, TIMING_FIELDS) && mustWait(edited, doses, present)) {
-    // The old dose text stays with the old times. Only stopping and ending cannot wait.
-    const restOfToday = {...inForce, active: edited.active, endDate: edited.endDate};
-    earlierPlans.push(closed(restOfToday, lastSlotOf(dayOf(present))));
+  const inForce = earlierPlans.find(plan => plan.through > present) ?? stored;
+  let plans = [...earlierPlans.filter(plan => plan.through < present), closed(planAt(stored, present), present)];
+  if (edited.endDate && edited.endDate < dayOf(present)) plans = endingBy(plans, edited.endDate);
+  const atOnce = following(plans, stored, edited);
+  const waits = !agree(inForce, atOnce, TIMING_FIELDS) && mustWait(atOnce, doses, present);
+  if (waits) {
+    plans.push(closed({...inForce, active: edited.active, endDate: edited.endDate}, lastSlotOf(dayOf(present))));
   }
-  return {...edited, earlierPlans};
+  // From 120 mg twice to 240 mg once a day: the new text at the old times would be too much, so it waits with its own.
+  const hasNewText = edited.doseText !== inForce.doseText;
+  if (hasNewText && (!waits || isAsOften(inForce, edited))) plans = withTextForDueDoses(plans, edited.doseText, doses);
+  return following(plans, stored, edited);
 }
 
 /** What saving these fields would lead to, or null while they make no schedule. `stored` is empty for a new one. */
@@ -66,7 +99,7 @@ export function previewEdit(stored, changes, doses) {
   const answered = doses.filter(isActedOn).map(dose => dose.slot);
   let nextSlot = slotAfter(edited, presentSlot(doses));
   while (answered.includes(nextSlot)) nextSlot = slotAfter(edited, nextSlot);
-  return {nextSlot, startsTomorrow: edited.active && dayOfComingPlan(edited) !== null};
+  return {nextSlot, waiting: waitingChange(edited)};
 }
 
 /** Creates a medication, or changes the given fields of one. Every edit of a medication goes through here. */
@@ -75,6 +108,7 @@ export async function saveMedication(writer, changes) {
   if (!stored) return writer.save('medication', changes);
   await fillInDoses(writer);
   const saved = await writer.save('medication', afterEdit(stored, changes, await readNearbyDoses(writer, stored.id)));
-  await keepFilled(writer, saved);
+  if (saved.endDate === stored.endDate) await keepFilled(writer, saved);
+  await fillInDoses(writer);
   return saved;
 }

@@ -32,7 +32,11 @@ async function fillMedication(writer, medication, from) {
   const differs = dose => ['status', 'doseText'].some(field => dose[field] !== before.get(dose.id)?.[field]);
   const outdated = stored.filter(dose => !after.has(dose.id));
   await writer.drop('doseEvent', outdated);
-  await writer.put('doseEvent', doses.filter(dose => dose.origin === 'schedule' && differs(dose)).map(stamped));
+  const renewed = doses.filter(dose => dose.origin !== null && differs(dose));
+  await writer.put(
+    'doseEvent',
+    renewed.map(dose => (dose.origin === 'schedule' ? stamped(dose) : dose)),
+  );
 }
 
 /**
@@ -52,7 +56,7 @@ export async function fillInDoses(writer, since = today()) {
   if (JSON.stringify(renewed) !== JSON.stringify(marks)) await writer.setLocal(MARKS, renewed);
 }
 
-/** For an edit that leaves the past alone: spares the next run from going through it again. */
+/** For an edit that reaches back to yesterday at the most: spares the next run from going through it again. */
 export async function keepFilled(writer, {id, updatedAt}) {
   await writer.setLocal(MARKS, {...(await writer.getLocal(MARKS)), [id]: {day: today(), updatedAt}});
 }

@@ -1,13 +1,24 @@
 // Lays the stored doses over the schedule. Every screen, the reminders and the filling-in go by this one rule.
-import {eachDay} from '../../utilities/days';
+import {eachDay, OPEN_END} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
 import {dayOf, isInFuture} from '../../utilities/moments';
-import {placesOn} from './schedule';
+import {placesOn, planAt} from './schedule';
 import {doseId, momentOfSlot} from './slots';
 import {isActedOn, statusOf} from './status';
 
-/** Whether a dose stands whatever the schedule says: it was acted on, or it is history from another program's file. */
-const stands = dose => isActedOn(dose) || (dose.origin === null && !isInFuture(dose.scheduledAt));
+/**
+ * Whether a dose stands whatever the schedule says: it was acted on, or it is history from another program's file, up
+ * to the medication's last day.
+ */
+const stands = ({endDate}, dose) =>
+  isActedOn(dose) ||
+  (dose.origin === null && !isInFuture(dose.scheduledAt) && dayOf(dose.slot) <= (endDate ?? OPEN_END));
+
+/** A recorded dose keeps its text. One from another program's file has the plan's, while it is due or if it has none. */
+export function textOfStandingDose(medication, dose) {
+  const hasOwn = dose.origin !== null || (dose.doseText !== '' && statusOf(dose) !== 'due');
+  return hasOwn ? dose.doseText : planAt(medication, dose.slot).doseText;
+}
 
 const distance = (one, other) => Math.abs(Date.parse(`${one.slot}Z`) - Date.parse(`${other.slot}Z`));
 
@@ -47,7 +58,9 @@ export function matchDoses(medication, storedDoses, range) {
   const storedByDay = grouped(scheduled, dose => dayOf(dose.slot));
   return eachDay(range).flatMap(day => {
     const stored = storedByDay.get(day) ?? [];
-    const standing = stored.filter(stands);
+    const standing = stored
+      .filter(dose => stands(medication, dose))
+      .map(dose => ({...dose, doseText: textOfStandingDose(medication, dose)}));
     const storedAt = place => stored.find(dose => dose.slot === place.slot);
     const open = freePlaces(placesOn(medication, day), standing)
       .filter(place => place.isPlanned)

@@ -1,5 +1,5 @@
 import {now} from '../../utilities/moments';
-import {scheduledDose} from './matching';
+import {scheduledDose, textOfStandingDose} from './matching';
 import {planAt} from './schedule';
 import {isActedOn} from './status';
 
@@ -19,7 +19,7 @@ export const recordDose = (journal, {medicationId, slot}, status, actedAt = now(
     await writer.save('doseEvent', {
       ...planned,
       ...stored,
-      doseText: wasActedOn ? stored.doseText : planned.doseText,
+      doseText: wasActedOn ? textOfStandingDose(medication, stored) : planned.doseText,
       status,
       actedAt: status === 'due' ? null : actedAt,
       origin: 'user',

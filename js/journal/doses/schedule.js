@@ -1,7 +1,7 @@
 // A medication's own fields are its newest plan. `earlierPlans` are those before it, oldest first, each holding up to
 // and including the slot `through`.
-import {addDays, daysBetween, laterDay, weekdayOf} from '../../utilities/days';
-import {dayOf, now} from '../../utilities/moments';
+import {addDays, daysBetween, laterDay, today, weekdayOf} from '../../utilities/days';
+import {clockOf, dayOf, now} from '../../utilities/moments';
 import {lastSlotOf, slotAt, slotOf} from './slots';
 
 export const LONGEST_INTERVAL = 366;
@@ -9,7 +9,8 @@ export const LONGEST_INTERVAL = 366;
 const FALLS_ON = {
   daily: () => true,
   weekdays: ({weekdays}, day) => weekdays.includes(weekdayOf(day)),
-  interval: ({startDate, intervalDays}, day) => daysBetween(startDate, day) % intervalDays === 0,
+  interval: ({startDate, countedFrom, intervalDays}, day) =>
+    daysBetween(countedFrom ?? startDate, day) % intervalDays === 0,
 };
 
 export const timesOn = (plan, day) =>
@@ -50,8 +51,25 @@ export function slotAfter(medication, after) {
   return null;
 }
 
-/** The day from which a medication's newest plan holds, if that is still to come. */
-export function dayOfComingPlan({earlierPlans}) {
-  const through = earlierPlans.at(-1)?.through;
-  return through > slotOf(now()) && through === lastSlotOf(dayOf(through)) ? addDays(dayOf(through), 1) : null;
+/** The day of the last dose up to the slot `through`, or null. Doses from before the medication was entered count. */
+export function dayOfLastDose(medication, through) {
+  for (let day = dayOf(through); day >= medication.startDate; day = addDays(day, -1)) {
+    const isDose = ({slot}) => slot <= through && isRunning(planAt(medication, slot), day);
+    if (placesOn(medication, day).some(isDose)) return day;
+  }
+  return null;
+}
+
+/** While the newest plan waits: the `times` and `doseText` that hold today, and the day that it holds `from`. */
+export function waitingChange(medication) {
+  const last = medication.earlierPlans.at(-1);
+  if (!medication.active || !last || last.through <= slotOf(now())) return null;
+  if (last.through !== lastSlotOf(dayOf(last.through))) return null;
+  const places = placesOn(medication, today()).filter(place => place.isPlanned);
+  if (places.length === 0) return null;
+  return {
+    times: places.map(({slot}) => clockOf(slot)),
+    doseText: last.doseText,
+    from: laterDay(addDays(dayOf(last.through), 1), medication.startDate),
+  };
 }

@@ -11,6 +11,10 @@ export const formInWords = (form, {t}) => (MEDICATION_FORMS.includes(form) ? t(`
 export const routeInWords = (route, {t}) => (THERAPY_ROUTES.includes(route) ? t(`codes.therapyRoute.${route}`) : route);
 export const weekdayInWords = (weekday, {format}, length) => format.weekday(addDays(A_SUNDAY, weekday), length);
 
+/** '08:00, 20:00 (120 mg)' */
+export const timesAndTextInWords = ({times, doseText}, {format}) =>
+  joinFilled([times.map(format.clock).join(', '), doseText && `(${doseText})`], ' ');
+
 export function scheduleInWords({scheduleType, weekdays, intervalDays, times}, wording) {
   const {t, format} = wording;
   const days =

@@ -1,7 +1,7 @@
 import {unique} from '../../utilities/lists';
 import {joinFilled} from '../../utilities/text';
 import {doseId, slotField, slotOf} from '../doses/slots';
-import {DOSE_STATUSES, isActedOn, timeOfDose} from '../doses/status';
+import {DOSE_STATUSES, statusOf, timeOfDose} from '../doses/status';
 import {countsInWords} from '../doses/wording';
 import {id, moment, oneOf, optional, record, shortText} from '../fields';
 import {problem} from '../problems';
@@ -33,7 +33,7 @@ export const doseEvent = {
   when: timeOfDose,
   parent: {kinds: ['medication'], field: 'medicationId'},
   words: ({doseText}) => [doseText],
-  codes: dose => (isActedOn(dose) ? [`doseStatus.${dose.status}`] : []),
+  codes: dose => (statusOf(dose) === 'due' ? [] : [`doseStatus.${statusOf(dose)}`]),
   timeline: {type: 'doses', icon: 'pill', oneRowADay: true, pastOnly: true},
   summary({record: dose, parent, all}, wording) {
     if (!all)

@@ -2,9 +2,9 @@ import * as z from 'zod';
 import {MEDICATION_FORMS} from '../../codes/medicationForms';
 import {unique} from '../../utilities/lists';
 import {joinFilled} from '../../utilities/text';
-import {dayOfComingPlan, LONGEST_INTERVAL} from '../doses/schedule';
+import {LONGEST_INTERVAL, waitingChange} from '../doses/schedule';
 import {slotField} from '../doses/slots';
-import {datesInWords, formInWords, scheduleInWords} from '../doses/wording';
+import {datesInWords, formInWords, scheduleInWords, timesAndTextInWords} from '../doses/wording';
 import {clock, day, flag, id, name, oneOf, optional, record, shortText, wholeNumber} from '../fields';
 import {problem} from '../problems';
 
@@ -26,6 +26,8 @@ const planFields = {
     .nullish()
     .transform(weekdays => sorted(weekdays ?? [])),
   intervalDays: optional(wholeNumber(1, LONGEST_INTERVAL)),
+  // The day that a changed interval counts from, in place of the start date.
+  countedFrom: optional(day),
   startDate: day,
   endDate: optional(day),
   active: z.boolean().default(true),
@@ -64,15 +66,20 @@ export const medication = {
   words: entry => [entry.name, entry.substance],
   codes: ({form}) => (MEDICATION_FORMS.includes(form) ? [`medicationForm.${form}`] : []),
   summary({record: entry}, wording) {
-    const changesOn = entry.active && dayOfComingPlan(entry);
-    return {
-      title: entry.name,
-      detail: joinFilled([entry.substance, entry.doseText, formInWords(entry.form, wording)]),
-      text: joinFilled([
-        scheduleInWords(entry, wording),
-        datesInWords(entry, wording),
-        changesOn && wording.t('medication.changesOn', {day: wording.format.day(changesOn)}),
-      ]),
-    };
+    const {t, format} = wording;
+    const {name: title, substance, doseText} = entry;
+    const form = formInWords(entry.form, wording);
+    const schedule = scheduleInWords(entry, wording);
+    const dates = datesInWords(entry, wording);
+    const waiting = waitingChange(entry);
+    if (!waiting) return {title, detail: joinFilled([substance, doseText, form]), text: joinFilled([schedule, dates])};
+    const lines = [
+      t('medication.planToday', {plan: timesAndTextInWords(waiting, wording)}),
+      t('medication.planFrom', {
+        day: format.day(waiting.from),
+        plan: joinFilled([schedule, doseText && `(${doseText})`], ' '),
+      }),
+    ];
+    return {title, detail: joinFilled([substance, form, dates]), text: lines.join('\n')};
   },
 };

@@ -11,10 +11,27 @@ const LONGEST_COURSE = 36600;
 export const lastDayOfCourse = ({startDate, durationDays}) =>
   durationDays ? addDays(startDate, durationDays - 1) : OPEN_END;
 
+export const hasEnded = course => lastDayOfCourse(course) < today();
+
 function courseDatesInWords(course, {t, format}) {
   const {startDate: from, durationDays: count} = course;
   if (!count) return t(from > today() ? 'medication.from' : 'medication.since', {day: format.day(from)});
   return joinFilled([format.days({from, to: lastDayOfCourse(course)}), t('duration.days', {count})]);
+}
+
+const detailOf = (course, wording) =>
+  joinFilled([
+    wording.t(`codes.therapyKind.${course.kind}`),
+    course.doseText,
+    routeInWords(course.route, wording),
+    courseDatesInWords(course, wording),
+  ]);
+
+/** A course as it stands under "Current medications": without its notes, and saying so if it is over. */
+export function currentCourseInWords(course, wording) {
+  const {substance} = course;
+  const ended = () => wording.t('course.ended', {substance, day: wording.format.day(lastDayOfCourse(course))});
+  return {title: hasEnded(course) ? ended() : substance, detail: detailOf(course, wording)};
 }
 
 export const therapyCourse = {
@@ -48,12 +65,7 @@ export const therapyCourse = {
   timeline: {type: 'courses', icon: 'iv-bag'},
   summary: ({record: course}, wording) => ({
     title: course.substance,
-    detail: joinFilled([
-      wording.t(`codes.therapyKind.${course.kind}`),
-      course.doseText,
-      routeInWords(course.route, wording),
-      courseDatesInWords(course, wording),
-    ]),
+    detail: detailOf(course, wording),
     text: course.notes,
   }),
 };

@@ -2,7 +2,7 @@
 import {joinFilled} from '../../utilities/text';
 import {CHECK_IN_SCALES, checkInObservations, checkInPoints} from '../observations/checkIns';
 import {tallyInWords} from '../observations/doses';
-import {noteEntries, questionEntries, recordEntry, resultEntries} from './entries';
+import {courseEntries, medicationEntries, noteEntries, questionEntries, resultEntries} from './entries';
 import {monthsOf} from './strip';
 import {symptomEntries} from './symptomEntries';
 
@@ -38,17 +38,14 @@ const scaleSection = scale => (periods, wording, axis) => {
   };
 };
 
-const listed = (code, entriesOf) => (found, wording) => section(code, entriesOf(found, wording), wording);
-const recordEntries = (kind, records, wording) => records.map(record => recordEntry(kind, record, wording));
+const listed = (code, entriesOf) => (found, wording, axis, parts) =>
+  section(code, entriesOf(found, wording, parts), wording);
 
 const SECTIONS_OF = {
-  medications: listed('medications', ({courses, medications}, wording) => [
-    ...recordEntries('therapyCourse', courses, wording),
-    ...recordEntries('medication', medications, wording),
-  ]),
+  medications: listed('medications', medicationEntries),
   questions: listed('questions', questionEntries),
   symptoms: symptomSections,
-  courses: listed('courses', (courses, wording) => recordEntries('therapyCourse', courses, wording).reverse()),
+  courses: listed('courses', courseEntries),
   fatigue: scaleSection('fatigue'),
   mood: scaleSection('mood'),
   results: listed('results', resultEntries),
@@ -74,6 +71,6 @@ export function composeReport({name, range, madeOn, parts}, wording) {
     name,
     period: `${format.dayWithYear(range.from)} – ${format.dayWithYear(range.to)}`,
     notice: t('report.notice', {day: format.dayWithYear(madeOn), year: madeOn.slice(0, 4)}),
-    sections: Object.entries(parts).flatMap(([part, found]) => SECTIONS_OF[part](found, wording, axis)),
+    sections: Object.entries(parts).flatMap(([part, found]) => SECTIONS_OF[part](found, wording, axis, parts)),
   };
 }

@@ -2,12 +2,32 @@
 import {grouped, unique} from '../../utilities/lists';
 import {dayOf} from '../../utilities/moments';
 import {KINDS} from '../kinds';
+import {currentCourseInWords, hasEnded} from '../kinds/therapyCourse';
 import {hasLabValue, labSeries, labValueInWords} from '../observations/labs';
 
-export function recordEntry(kind, record, wording) {
+function recordEntry(kind, record, wording) {
   const {title, detail, text} = KINDS[kind].summary({record}, wording);
   return {title, facts: [detail], text};
 }
+
+/** A course's notes are shown only if notes are asked for, and once: under the recent courses, if it is one of them. */
+export function medicationEntries({medications, courses}, wording, parts) {
+  function entryOf(course) {
+    const {title, detail} = currentCourseInWords(course, wording);
+    const isRecent = parts.courses?.some(({id}) => id === course.id);
+    return {title, facts: [detail], text: parts.notes && !isRecent ? course.notes : ''};
+  }
+  return [
+    ...courses.filter(course => !hasEnded(course)).map(entryOf),
+    ...medications.map(medication => recordEntry('medication', medication, wording)),
+    ...courses.filter(hasEnded).map(entryOf),
+  ];
+}
+
+export const courseEntries = (courses, wording, parts) =>
+  courses
+    .map(course => ({...recordEntry('therapyCourse', course, wording), text: parts.notes ? course.notes : ''}))
+    .reverse();
 
 export const questionEntries = (questions, {t, format}) =>
   [

@@ -1,0 +1,48 @@
+import {enterMedication} from '../Medication/support';
+import {openApp, press} from '../support';
+import {openPreview, shown} from './support';
+
+async function seed(services) {
+  await enterMedication(services, '2027-01-06T10:00');
+  for (const [kind, substance, startDate] of [
+    ['disease-modifying', 'Alemtuzumab', '2015-03-01'],
+    ['corticosteroid', 'Prednisolone', '2027-01-04'],
+  ]) {
+    await services.journal.save('therapyCourse', {
+      kind,
+      substance,
+      startDate,
+      durationDays: 5,
+      notes: `Private ${kind}`,
+    });
+  }
+}
+
+const ENDED_LAST = /Tecfidera.*Alemtuzumab \(ended 5 Mar 2015\)(?!.*Prednisolone)/s;
+
+test('the emergency card lists an ended course last, says that it ended, and has no notes', async () => {
+  await openApp({seed});
+  await press('tab.more', 'more.info', 'info.emergency');
+  const cards = shown('medication.current').join('\n');
+  expect(cards).toMatch(ENDED_LAST);
+  expect(cards).not.toContain('Private');
+});
+
+test('so does doctor mode', async () => {
+  await openApp({seed});
+  await press('tab.more', 'more.doctorMode');
+  expect(shown('section.medications')[0]).toMatch(ENDED_LAST);
+  expect(shown('doctorMode.screen')[0]).not.toContain('Private');
+});
+
+test("the report has a course's notes only with Notes ticked, and then once", async () => {
+  await openApp({seed});
+  await openPreview();
+  expect(shown('section.medications')[0]).toMatch(ENDED_LAST);
+  expect(shown('report.preview')[0]).not.toContain('Private');
+  await press('screen.back', 'report.section.notes', 'report.showPreview');
+  expect(shown('report.preview')[0].match(/Private [a-z-]+/g)).toEqual([
+    'Private disease-modifying',
+    'Private corticosteroid',
+  ]);
+});
