@@ -3,6 +3,7 @@ import {Text, useJournal, useMinute, useWording} from '../../controls';
 import {readFields} from '../../controls/form/fieldList';
 import {previewEdit, readNearbyDoses} from '../../journal/doses/editing';
 import {timesAndTextInWords} from '../../journal/doses/wording';
+import {today} from '../../utilities/days';
 import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
 
@@ -20,11 +21,13 @@ export function EditPreview({id, fields}) {
   const next = nextSlot
     ? t('medication.nextDose', {when: `${format.weekday(dayOf(nextSlot))} ${format.moment(nextSlot)}`})
     : t('medication.noNextDose');
-  const today =
+  const stays =
     waiting && t('medication.todayStays', {plan: timesAndTextInWords(waiting, wording), day: format.day(waiting.from)});
+  // Today's times name today's next dose already, and at large text sizes the form needs the room.
+  const namesNext = waiting && nextSlot && dayOf(nextSlot) === today();
   return (
     <Text size="small" centered aria-live="polite" testID="medication.summary">
-      {joinFilled([today, next], ' ')}
+      {joinFilled([stays, !namesNext && next], ' ')}
     </Text>
   );
 }

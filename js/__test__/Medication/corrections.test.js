@@ -45,9 +45,7 @@ describe('a corrected dose text', () => {
     await openEditor();
     await type('medication.doseText', '240 mg');
     await press('medication.times.1.remove');
-    expect(textsOf('medication.summary')[0]).toContain(
-      'Today stays at 08:00, 20:00 (120 mg). The change holds from 7 Jan.',
-    );
+    expect(textsOf('medication.summary')[0]).toBe('Today stays at 08:00, 20:00 (120 mg). The change holds from 7 Jan.');
     await press('medication.save');
     const card = 'Tecfidera | Capsule · since 1 Jan | Today: 08:00, 20:00 (120 mg)\nFrom 7 Jan: Daily · 08:00 (240 mg)';
     expect(textsOf('medication.row')).toEqual([card]);
