@@ -4,7 +4,7 @@ import {withParents} from './entries';
 import {KINDS, kindsWhere} from './kinds';
 import {searchCondition} from './search';
 
-const PAGE_ROWS = 10;
+const PAGE_ROWS = 8;
 const quoted = kinds => kinds.map(kind => `'${kind}'`).join(',');
 
 function conditionFor({types = [], search = '', labels}) {

@@ -1,4 +1,3 @@
-import {useFormikContext} from 'formik';
 import {
   Board,
   ChoiceTiles,
@@ -13,7 +12,7 @@ import {
   Tile,
   useWording,
 } from '../../controls';
-import {useFormValue} from '../../controls/form';
+import {useFormValue, withFormValue} from '../../controls/form';
 import {durationInWords, spanInWords} from '../../journal/symptoms/wording';
 import {parseNumber, typedNumber} from '../../utilities/numbers';
 import {capitalized} from '../../utilities/text';
@@ -68,11 +67,10 @@ function AmountInput({duration, change, invalid}) {
   );
 }
 
-export function DurationBoard() {
+const BoundBoard = withFormValue('duration', function Duration({start, value: duration, onChange, problem}) {
   const wording = useWording();
   const {t} = wording;
-  const {value: duration, onChange, problem} = useFormValue('duration');
-  const {timing} = readTiming(useFormikContext().values, wording);
+  const {timing} = readTiming({start, duration}, wording);
   const change = changed => onChange({...duration, ...changed});
   const options = [
     ...PRESET_MINUTES.map(minutes => ({value: minutes, label: durationInWords(minutes, wording)})),
@@ -116,4 +114,6 @@ export function DurationBoard() {
       <Problem problem={problem} testID="symptom.duration.problem" />
     </Board>
   );
-}
+});
+
+export const DurationBoard = () => <BoundBoard start={useFormValue('start').value} />;

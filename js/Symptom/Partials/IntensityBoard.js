@@ -1,11 +1,10 @@
 import {Board, makeStyles, Problem, Row, Text, TextBox, useWording} from '../../controls';
-import {useFormValue} from '../../controls/form';
+import {withFormValue} from '../../controls/form';
 import {IntensityTiles} from './IntensityTiles';
 
-export function IntensityBoard() {
+export const IntensityBoard = withFormValue('intensity', function IntensityBoard({value, onChange, problem}) {
   const styles = useStyles();
   const {t} = useWording();
-  const {value, onChange, problem} = useFormValue('intensity');
   return (
     <Board title={t('symptom.howStrong')}>
       <IntensityTiles
@@ -30,7 +29,7 @@ export function IntensityBoard() {
       <Problem problem={problem} testID="symptom.intensity.problem" />
     </Board>
   );
-}
+});
 
 const useStyles = makeStyles(({colors, font}) => ({
   reading: {justifyContent: 'center'},

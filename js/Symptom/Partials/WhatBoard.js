@@ -1,17 +1,16 @@
 import {useState} from 'react';
 import {COMMON_SYMPTOM_TYPES, FURTHER_SYMPTOM_TYPES, isListedType} from '../../codes/symptomTypes';
 import {Board, Labelled, Problem, TextBox, Tile, TileGrid, useWording} from '../../controls';
-import {useFormValue} from '../../controls/form';
+import {withFormValue} from '../../controls/form';
 import {typeInWords} from '../../journal/symptoms/wording';
 import {unique} from '../../utilities/lists';
 
 const SHORT_NAME = 16;
 
 /** The form's `type` is a tile's value, or `{typed}` for the user's own words. */
-export function WhatBoard({ownTypes}) {
+export const WhatBoard = withFormValue('type', function WhatBoard({ownTypes, value, onChange, problem}) {
   const wording = useWording();
   const {t} = wording;
-  const {value, onChange, problem} = useFormValue('type');
   const [showsFurther, setShowsFurther] = useState(FURTHER_SYMPTOM_TYPES.includes(value));
   const [firstType] = useState(value);
   const isTyping = value?.typed !== undefined;
@@ -66,4 +65,4 @@ export function WhatBoard({ownTypes}) {
       <Problem problem={problem} testID="symptom.type.problem" />
     </Board>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {Board, ChoiceTiles, ClockInput, Labelled, MomentInput, Problem, useToday, useWording} from '../../controls';
-import {typedMoment, useFormValue} from '../../controls/form';
+import {typedMoment, withFormValue} from '../../controls/form';
 import {addDays, today} from '../../utilities/days';
 import {addMinutes, clockOf, dayOf, momentAt, now} from '../../utilities/moments';
 import {isStillNow} from '../symptomForm';
@@ -27,10 +27,9 @@ function tileOf(start, currentDay) {
   return {[currentDay]: 'earlier', [addDays(currentDay, -1)]: 'yesterday'}[day] ?? 'other';
 }
 
-export function WhenBoard() {
+export const WhenBoard = withFormValue('start', function WhenBoard({value: start, onChange, problem}) {
   const {t, format} = useWording();
   const currentDay = useToday();
-  const {value: start, onChange, problem} = useFormValue('start');
   const tile = tileOf(start, currentDay);
   const change = changed => onChange({...start, isNow: false, ...changed});
   function choose(chosen) {
@@ -87,4 +86,4 @@ export function WhenBoard() {
       <Problem problem={problem} testID="symptom.start.problem" />
     </Board>
   );
-}
+});

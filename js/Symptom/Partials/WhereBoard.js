@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {FIGURE, shows, SIDES, viewsFor} from '../../codes/figure';
 import {holdsGroup, inBodyOrder, PLACES, REGION_GROUPS, REGIONS} from '../../codes/regions';
 import {Board, ChoiceTiles, Text, Tile, TileGrid, useTheme, useWording} from '../../controls';
-import {useFormValue} from '../../controls/form';
+import {withFormValue} from '../../controls/form';
 import {regionsInWords} from '../../journal/symptoms/wording';
 import {toggled} from '../../utilities/lists';
 import {capitalized} from '../../utilities/text';
@@ -19,11 +19,10 @@ const isPaired = code => /^(left|right)/.test(code);
 const ALL = [...Object.keys(REGION_GROUPS), ...REGIONS];
 const LISTED = [...ALL.filter(isPaired), ...ALL.filter(code => !isPaired(code))];
 
-export function WhereBoard() {
+export const WhereBoard = withFormValue('regions', function WhereBoard({value: regions, onChange}) {
   const wording = useWording();
   const {t} = wording;
   const {boardWidth, colors, scale} = useTheme();
-  const {value: regions, onChange} = useFormValue('regions');
   const [mode, setMode] = useState(() => viewsFor(regions)[0]);
   const hasRoomBeside = scale <= 1.15 && boardWidth >= 2 * BESIDE_WIDTH + 112;
 
@@ -103,7 +102,7 @@ export function WhereBoard() {
       </Text>
     </Board>
   );
-}
+});
 
 const styles = StyleSheet.create({
   beside: {position: 'absolute', width: BESIDE_WIDTH, gap: 8},

@@ -1,15 +1,14 @@
-// The list's items are pages of whole days, and each reads its own entries while it is near the screen. So however far
+// The list is made of pages of whole days, and each reads its own entries while it is near the screen. So however far
 // one has scrolled, only a few pages are held in memory, and only those are read again after a change.
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {FlatList, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useJournal, useToday, useWording} from '../../controls';
 import {readTimeline} from '../../journal/timeline';
 import {addDays, OPEN_END} from '../../utilities/days';
 import {joinFilled} from '../../utilities/text';
 import {searchableLabels} from '../searchableLabels';
 import {TimelineRow} from './TimelineRow';
-
-const USUAL_HEIGHT = 1000;
+import {usePageWindow} from './usePageWindow';
 
 function Rows({entries}) {
   const {t, format} = useWording();
@@ -23,7 +22,7 @@ function Rows({entries}) {
 }
 
 /** The days before `before`. Once the following page is known to begin at `next`, this one always ends there. */
-function TimelinePage({filter, filterKey, before, next, heights, onNext, empty}) {
+function TimelinePage({filter, filterKey, before, next, height, onHeight, onNext, empty}) {
   const {t} = useWording();
   const isFirst = before === OPEN_END;
   const page = useJournal(['timeline', filterKey, before], async journal => {
@@ -36,10 +35,10 @@ function TimelinePage({filter, filterKey, before, next, heights, onNext, empty})
   const report = useEffectEvent(() => page?.filterKey === filterKey && page.next !== next && onNext(page.next));
   useEffect(() => void report(), [page]);
 
-  if (!page) return <View style={{height: heights.get(before) ?? USUAL_HEIGHT}} />;
+  if (!page) return <View style={{height}} />;
   if (isFirst && page.entries.length === 0) return page.filterKey === filterKey && empty;
   return (
-    <View onLayout={({nativeEvent}) => heights.set(before, nativeEvent.layout.height)}>
+    <View key="read" onLayout={({nativeEvent}) => onHeight(nativeEvent.layout.height)}>
       <Rows entries={page.entries} />
     </View>
   );
@@ -47,31 +46,37 @@ function TimelinePage({filter, filterKey, before, next, heights, onNext, empty})
 
 export function TimelineList({filter, header, empty}) {
   const filterKey = JSON.stringify(filter);
-  const heights = useRef(new Map()).current;
   const [found, setFound] = useState(null);
   const starts = found?.filterKey === filterKey ? found.starts : [OPEN_END];
   const continueAt = (index, next) =>
     setFound({filterKey, starts: [...starts.slice(0, index + 1), ...(next ? [next] : [])]});
+  const {first, end, above, below, heightOf, measure, onScroll} = usePageWindow(starts);
   const list = useRef(null);
-  useEffect(() => void list.current.scrollToOffset({offset: 0, animated: false}), [filterKey]);
+  // On leaving a filter only: on mounting, it would force a layout for nothing.
+  useEffect(() => () => list.current?.scrollTo({y: 0, animated: false}), [filterKey]);
+
+  const pageAt = (before, index) => (
+    <TimelinePage
+      key={before}
+      {...{filter, filterKey, before, empty}}
+      next={starts[index + 1] ?? null}
+      height={heightOf(before)}
+      onHeight={height => measure(before, height)}
+      onNext={next => continueAt(index, next)}
+    />
+  );
   return (
-    <FlatList
+    <ScrollView
       ref={list}
-      data={starts}
-      keyExtractor={before => before}
-      renderItem={({item: before, index}) => (
-        <TimelinePage
-          {...{filter, filterKey, before, heights, empty}}
-          next={starts[index + 1] ?? null}
-          onNext={next => continueAt(index, next)}
-        />
-      )}
-      ListHeaderComponent={header}
-      initialNumToRender={1}
-      windowSize={5}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      testID="timeline.list"
-    />
+      testID="timeline.list">
+      {header}
+      <View style={{paddingTop: above, paddingBottom: below}}>
+        {starts.slice(first, end).map((before, index) => pageAt(before, first + index))}
+      </View>
+    </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {createContext, useContext} from 'react';
+import {createContext, memo, useCallback, useContext} from 'react';
 import {Labelled} from '../inputs/Labelled';
 import {isShown} from './fieldList';
 import {typeOfField} from './fieldTypes';
@@ -12,8 +12,16 @@ export function useFormValue(name) {
   const failed = Object.keys(errors).find(path => path === name || path.startsWith(`${name}.`));
   return {
     value: values[name],
-    onChange: value => void setFieldValue(name, value),
+    onChange: useCallback(value => void setFieldValue(name, value), [setFieldValue, name]),
     problem: submitCount > 0 ? errors[failed] : undefined,
+  };
+}
+
+/** Hands a large part of an editor its `useFormValue` as props, and renders it again only when its props change. */
+export function withFormValue(name, Part) {
+  const Remembered = memo(Part);
+  return function BoundPart(props) {
+    return <Remembered {...props} {...useFormValue(name)} />;
   };
 }
 
