@@ -16,8 +16,8 @@ export function MessageBar() {
   if (!message) return null;
 
   const tone = message.failed ? 'error' : 'accent';
-  // A word such as "Saved" leaves the title in view.
-  const isBrief = !message.failed && !message.undo;
+  // A word such as "Saved" leaves the title in view, if there is room for both.
+  const isBrief = !message.failed && !message.undo && scale <= 1.3;
   const undo = () => message.undo().then(() => feedback.say(t('common.undone')));
   return (
     <Row wrap style={[styles.bar, message.failed && styles.failed, isBrief && styles.brief]}>
