@@ -1,4 +1,4 @@
-import {Board, Card, Screen, useWording} from '../controls';
+import {Board, Card, List, Screen, useWording} from '../controls';
 
 const SECTIONS = {
   forTheDoctor: [
@@ -25,15 +25,17 @@ export function MoreScreen({navigation}) {
     <Screen isTab title={t('tab.more')}>
       {Object.entries(SECTIONS).map(([section, items]) => (
         <Board key={section} title={t(`more.${section}`)}>
-          {items.map(({code, route, icon}) => (
-            <Card
-              key={code}
-              icon={icon}
-              title={t(`more.${code}`)}
-              onPress={() => navigation.navigate(route)}
-              testID={`more.${code}`}
-            />
-          ))}
+          <List>
+            {items.map(({code, route, icon}) => (
+              <Card
+                key={code}
+                icon={icon}
+                title={t(`more.${code}`)}
+                onPress={() => navigation.navigate(route)}
+                testID={`more.${code}`}
+              />
+            ))}
+          </List>
         </Board>
       ))}
     </Screen>

@@ -1,4 +1,4 @@
-import {Board, RecordCard, useWording} from '../controls';
+import {Board, List, RecordCard, useWording} from '../controls';
 import {ListScreen} from '../controls/ListScreen';
 import {useDoctors} from './useDoctors';
 
@@ -14,16 +14,18 @@ export function DoctorsScreen({navigation}) {
       isEmpty={doctors?.length === 0}>
       {doctors && (
         <Board>
-          {doctors.map(doctor => (
-            <RecordCard
-              key={doctor.id}
-              kind="doctor"
-              record={doctor}
-              icon="doctor"
-              onPress={() => navigation.navigate('DoctorEditor', {id: doctor.id})}
-              testID="doctor.row"
-            />
-          ))}
+          <List>
+            {doctors.map(doctor => (
+              <RecordCard
+                key={doctor.id}
+                kind="doctor"
+                record={doctor}
+                icon="doctor"
+                onPress={() => navigation.navigate('DoctorEditor', {id: doctor.id})}
+                testID="doctor.row"
+              />
+            ))}
+          </List>
         </Board>
       )}
     </ListScreen>

@@ -1,4 +1,4 @@
-import {Board, Card, Screen, useWording} from '../controls';
+import {Board, Card, List, Screen, useWording} from '../controls';
 import {MedicalNotice} from './MedicalNotice';
 import {useArticles} from './useArticles';
 
@@ -27,15 +27,17 @@ export function InfoScreen({navigation}) {
       {articles && (
         <>
           <Board title={t('info.articles')}>
-            {Object.entries(articles).map(([code, {title}]) => (
-              <Card
-                key={code}
-                icon={ARTICLE_ICONS[code]}
-                title={title}
-                onPress={() => navigation.navigate('Article', {code})}
-                testID={`info.article.${code}`}
-              />
-            ))}
+            <List>
+              {Object.entries(articles).map(([code, {title}]) => (
+                <Card
+                  key={code}
+                  icon={ARTICLE_ICONS[code]}
+                  title={title}
+                  onPress={() => navigation.navigate('Article', {code})}
+                  testID={`info.article.${code}`}
+                />
+              ))}
+            </List>
           </Board>
           <MedicalNotice />
         </>

@@ -3,9 +3,12 @@ import {Text} from './Text';
 import {makeStyles, useTheme} from './theme/theme';
 import {Touch} from './Touch';
 
-const INK = {primary: 'onFill', secondary: 'accent', danger: 'error'};
+const INK = {primary: 'onFill', secondary: 'onQuiet', danger: 'error'};
 
-/** A pill. `look` is 'primary', 'secondary' or 'danger'. A `compact` one sits beside others, as on a card. */
+/**
+ * A pill. `look` is 'primary' (one to a board at the most), 'secondary' or 'danger'.
+ * A `compact` one sits beside others, as in a row.
+ */
 export function Button({label, icon, look = 'primary', compact, style, ...touch}) {
   const styles = useStyles();
   const {scale} = useTheme();
@@ -45,8 +48,8 @@ const useStyles = makeStyles(({colors, radius, size, space}) => {
     round: {...shape, width: size.control, height: size.control},
     label: {flexShrink: 1},
     primary: {backgroundColor: colors.fill, borderColor: colors.fill},
-    secondary: {backgroundColor: colors.tile, borderColor: colors.outline},
-    danger: {backgroundColor: colors.tile, borderColor: colors.error},
+    secondary: {backgroundColor: colors.quiet, borderColor: colors.quiet},
+    danger: {backgroundColor: colors.quietError, borderWidth: 1, borderColor: colors.error},
     plain: {borderColor: 'transparent'},
   };
 });

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {summaryOf} from '../journal/entries';
 import {KINDS} from '../journal/kinds';
 import {Icon} from './Icon';
+import {ListRow} from './List';
 import {Row} from './Row';
 import {useWording} from './services';
 import {Text} from './Text';
@@ -33,7 +34,7 @@ export function Card({icon, picture, title, detail, text, extra, onPress, childr
     </Face>
   );
   return (
-    <View style={styles.card} testID={onPress ? undefined : testID}>
+    <ListRow testID={onPress ? undefined : testID}>
       {onPress ? (
         <Touch onPress={onPress} testID={testID} {...touch}>
           {face}
@@ -42,7 +43,7 @@ export function Card({icon, picture, title, detail, text, extra, onPress, childr
         face
       )}
       {children && <View style={styles.actions}>{children}</View>}
-    </View>
+    </ListRow>
   );
 }
 
@@ -52,8 +53,7 @@ export function RecordCard({kind, record, parent, all, dated, ...card}) {
   return <Card icon={KINDS[kind].timeline?.icon} {...words} {...card} />;
 }
 
-const useStyles = makeStyles(({colors, radius, size, space}) => ({
-  card: {borderRadius: radius.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.tile},
+const useStyles = makeStyles(({size, space}) => ({
   face: {
     minHeight: size.control,
     gap: space.l,

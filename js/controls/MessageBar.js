@@ -6,19 +6,23 @@ import {useWording} from './services';
 import {Text} from './Text';
 import {makeStyles, useTheme} from './theme/theme';
 
-/** Lies over the page's title, so that nothing below it moves. */
-export function MessageBar() {
+/** Lies over a title, so that nothing below it moves. `shows(message)` picks those that belong there. */
+export function MessageBar({shows}) {
   const styles = useStyles();
   const {scale} = useTheme();
   const {t} = useWording();
   const message = useMessage();
   const feedback = useFeedback();
-  if (!message) return null;
+  if (!message || !shows(message)) return null;
 
   const tone = message.failed ? 'error' : 'accent';
   // A word such as "Saved" leaves the title in view, if there is room for both.
   const isBrief = !message.failed && !message.undo && scale <= 1.3;
-  const undo = () => message.undo().then(() => feedback.say(t('common.undone')));
+  async function undo() {
+    await message.undo();
+    feedback.dismiss(message);
+    feedback.say(t('common.undone'));
+  }
   return (
     <Row wrap style={[styles.bar, message.failed && styles.failed, isBrief && styles.brief]}>
       {scale < 1.5 && <Icon name={message.failed ? 'alert-outline' : 'check-bold'} tone={tone} />}
@@ -34,21 +38,14 @@ export function MessageBar() {
         {message.text}
       </Text>
       {message.undo && (
-        <Button
-          compact
-          look="secondary"
-          label={t('common.undo')}
-          onPress={undo}
-          style={styles.undo}
-          testID="message.undo"
-        />
+        <Button compact label={t('common.undo')} onPress={undo} style={styles.undo} testID="message.undo" />
       )}
       {(message.failed || (message.undo && scale >= 1.5)) && (
         <IconButton
           look="plain"
           icon="close"
           label={t('common.close')}
-          onPress={feedback.dismiss}
+          onPress={() => feedback.dismiss(message)}
           style={styles.close}
         />
       )}

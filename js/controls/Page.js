@@ -57,6 +57,7 @@ export function Page({
   footer,
   scrolls = true,
   showsMessages = true,
+  isTab,
   children,
   testID,
 }) {
@@ -93,7 +94,7 @@ export function Page({
               {subtitle}
             </Text>
           )}
-          {showsMessages && <MessageBar />}
+          {showsMessages && <MessageBar shows={({isCarriedOver}) => isTab || !isCarriedOver} />}
         </View>
       </View>
       {scrolls ? <ScrollingBody>{children}</ScrollingBody> : <View style={styles.fixedBody}>{children}</View>}

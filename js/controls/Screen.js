@@ -4,7 +4,14 @@ import {Page} from './Page';
 /** A page of the stack. All but the bar's own screens (`isTab`) have a back button. */
 export function Screen({isTab, ...page}) {
   const navigation = useNavigation();
-  return <Page onBack={isTab ? undefined : () => navigation.goBack()} showsMessages={useIsFocused()} {...page} />;
+  return (
+    <Page
+      isTab={isTab}
+      onBack={isTab ? undefined : () => navigation.goBack()}
+      showsMessages={useIsFocused()}
+      {...page}
+    />
+  );
 }
 
 /** Shows one of the bar's screens. Today stays underneath, so the system's back button leads there. */

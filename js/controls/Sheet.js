@@ -1,9 +1,11 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {AccessibilityInfo, ScrollView, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useKeyboardHeight} from '../../src/components/Keyboard';
 import {IconButton} from './Button';
+import {useMessage} from './feedback';
+import {MessageBar} from './MessageBar';
 import {useCoversScreen} from './overlays';
 import {Row} from './Row';
 import {useWording} from './services';
@@ -16,6 +18,7 @@ function Panel({bottom, title, onClose, children, testID}) {
   const {t} = useWording();
   const panel = useRef(null);
   const heading = useRef(null);
+  const [earlierMessage] = useState(useMessage());
   useEffect(() => {
     // The first moves a browser's focus, the second a phone's screen reader.
     panel.current.focus();
@@ -32,16 +35,12 @@ function Panel({bottom, title, onClose, children, testID}) {
       style={[styles.panel, {paddingBottom: bottom}]}
       testID={testID}>
       <Row style={styles.header}>
-        <Text
-          ref={heading}
-          role="heading"
-          aria-level={2}
-          size="title"
-          tone="accent"
-          numberOfLines={3}
-          style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text ref={heading} role="heading" aria-level={2} size="title" tone="accent" numberOfLines={3}>
+            {title}
+          </Text>
+          <MessageBar shows={message => message.failed && message !== earlierMessage} />
+        </View>
         <IconButton look="plain" icon="close" label={t('common.close')} onPress={onClose} testID="sheet.close" />
       </Row>
       <ScrollView
@@ -95,8 +94,8 @@ const useStyles = makeStyles(({colors, radius, size, space}) => {
       borderColor: colors.outline,
       backgroundColor: colors.board,
     },
-    header: {paddingLeft: space.l + 2, paddingRight: space.s, paddingTop: space.s},
-    title: {flex: 1},
+    header: {zIndex: 1, paddingLeft: space.l + 2, paddingRight: space.s, paddingTop: space.s},
+    title: {flex: 1, minHeight: size.control, justifyContent: 'center'},
     content: {gap: space.l, padding: space.l + 2, paddingTop: space.s},
   };
 });

@@ -2,7 +2,7 @@ import {Text as NativeText} from 'react-native';
 import {makeStyles} from './theme/theme';
 import {TEXT_SIZES} from './theme/tokens';
 
-const TONES = ['text', 'muted', 'accent', 'advice', 'error', 'onFill', 'page'];
+const TONES = ['text', 'muted', 'accent', 'advice', 'error', 'onFill', 'onQuiet', 'page'];
 
 /** `size` is a name from TEXT_SIZES, and `tone` one from TONES. */
 export function Text({size = 'body', tone = 'text', bold, centered, style, ...rest}) {

@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
+import {failureInWords} from '../journal/problems';
 import {useFeedback} from './feedback';
 import {isRepeatedTouch} from './touchGuard';
 import {useWording} from './services';
@@ -19,7 +20,7 @@ export function Touch({onPress, repeatable, failure, role = 'button', style, dis
     const work = onPress();
     if (!work?.then) return;
     busy.current = true;
-    work.then(null, () => feedback.fail(failure ?? t('common.notSaved'))).then(() => (busy.current = false));
+    work.then(null, error => feedback.fail(failureInWords(error, t, failure))).then(() => (busy.current = false));
   }
 
   return (

@@ -8,32 +8,49 @@ const FRESH_MS = 1000;
 const FeedbackContext = createContext(null);
 const MessageContext = createContext(null);
 
-/** Holds the one message that the page's header shows. */
-export function FeedbackProvider({children}) {
+// An editor says "Saved" as it closes, and that belongs to the screen that follows.
+const isFresh = message => Date.now() - message.shownAt < FRESH_MS && !message.failed;
+
+function usePassingMessage() {
   const [message, setMessage] = useState(null);
+  useEffect(() => {
+    if (!message) return;
+    const lifetime = message.undo || message.failed ? SLOW_HAND_MS : PLAIN_MS;
+    const timer = setTimeout(() => setMessage(null), Math.min(lifetime, message.shownAt + lifetime - Date.now()));
+    return () => clearTimeout(timer);
+  }, [message]);
+  return [message, setMessage];
+}
+
+/** Holds the message that the page's header shows. An offer to undo outlasts other messages and other screens. */
+export function FeedbackProvider({children}) {
+  const [message, setMessage] = usePassingMessage();
+  const [offer, setOffer] = usePassingMessage();
   const feedback = useMemo(() => {
-    function show(shown) {
-      AccessibilityInfo.announceForAccessibility(shown.text);
-      setMessage({...shown, shownAt: Date.now()});
+    function show(said) {
+      AccessibilityInfo.announceForAccessibility(said.text);
+      const shown = {...said, shownAt: Date.now()};
+      setMessage(shown.undo ? null : shown);
+      if (shown.undo) setOffer(shown);
     }
     return {
       say: (text, {undo} = {}) => show({text, undo}),
       fail: text => show({text, failed: true}),
-      dismiss: () => setMessage(null),
-      // An editor says "Saved" as it closes, and that belongs to the screen that follows.
-      leaveScreen: () => setMessage(shown => (Date.now() - shown?.shownAt < FRESH_MS && !shown.failed ? shown : null)),
+      /** Takes away one message, or all. */
+      dismiss(shown) {
+        if (!shown?.undo) setMessage(null);
+        if (!shown || shown.undo) setOffer(null);
+      },
+      leaveScreen() {
+        setMessage(shown => (shown && isFresh(shown) ? shown : null));
+        setOffer(shown => (shown && !isFresh(shown) ? {...shown, isCarriedOver: true} : shown));
+      },
     };
-  }, []);
-
-  useEffect(() => {
-    if (!message) return;
-    const timer = setTimeout(feedback.dismiss, message.undo || message.failed ? SLOW_HAND_MS : PLAIN_MS);
-    return () => clearTimeout(timer);
-  }, [message, feedback]);
+  }, [setMessage, setOffer]);
 
   return (
     <FeedbackContext value={feedback}>
-      <MessageContext value={message}>{children}</MessageContext>
+      <MessageContext value={message ?? offer}>{children}</MessageContext>
     </FeedbackContext>
   );
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {withParents} from '../journal/entries';
 import {Button} from './Button';
 import {RecordCard} from './Card';
+import {List} from './List';
 import {useJournal, useWording} from './services';
 
 const STEP = 20;
@@ -27,16 +28,20 @@ export function useRecordCards(kind, filter, onPress) {
   const {entries, moreButton} = useRecordList(kind, filter);
   const cards = (
     <>
-      {entries?.map(entry => (
-        <RecordCard
-          dated
-          key={entry.record.id}
-          kind={kind}
-          {...entry}
-          onPress={() => onPress(entry.record)}
-          testID={`${kind}.row`}
-        />
-      ))}
+      {entries?.length > 0 && (
+        <List>
+          {entries.map(entry => (
+            <RecordCard
+              dated
+              key={entry.record.id}
+              kind={kind}
+              {...entry}
+              onPress={() => onPress(entry.record)}
+              testID={`${kind}.row`}
+            />
+          ))}
+        </List>
+      )}
       {moreButton}
     </>
   );

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Board, Button, useJournal, useWording} from '../../controls';
+import {Board, Button, List, useJournal, useWording} from '../../controls';
 import {ScoreCard} from './ScoreCard';
 
 export function RecentScores({code}) {
@@ -11,9 +11,11 @@ export function RecentScores({code}) {
   if (!results?.length) return null;
   return (
     <Board title={t('game.yourScores')}>
-      {results.map(result => (
-        <ScoreCard key={result.id} result={result} />
-      ))}
+      <List>
+        {results.map(result => (
+          <ScoreCard key={result.id} result={result} />
+        ))}
+      </List>
       <Button
         look="secondary"
         icon="chart-line"

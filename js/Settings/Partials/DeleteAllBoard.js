@@ -33,7 +33,7 @@ function Confirmation() {
         icon="delete-forever-outline"
         label={t('deleteAll.confirm')}
         failure={t('deleteAll.notBegun')}
-        onPress={() => (isTyped ? eraser.begin().then(feedback.dismiss) : setHasTried(true))}
+        onPress={() => (isTyped ? eraser.begin().then(() => feedback.dismiss()) : setHasTried(true))}
         testID="deleteAll.confirm"
       />
     </>

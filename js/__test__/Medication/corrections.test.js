@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {mergeInto} from '../../journal/exchange/merge';
+import {mergeInto} from '../../journal/merging/merge';
 import {readExport} from '../../journal/exchange/readExport';
 import {openApp, press, quickAdd, setAppState, setNow, textsOf, type} from '../support';
 import {briefly, DAILY, enterMedication, phoneWith} from './support';

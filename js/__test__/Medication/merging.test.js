@@ -1,4 +1,4 @@
-import {mergeInto} from '../../journal/exchange/merge';
+import {mergeInto} from '../../journal/merging/merge';
 import {readExport} from '../../journal/exchange/readExport';
 import {setNow, startServices} from '../support';
 import {readSchedule} from '../../journal/doses/history';

@@ -120,7 +120,7 @@ describe('doses', () => {
       if (sql.startsWith('INSERT')) throw new Error('database or disk is full');
     };
     await press('dose.taken');
-    expect(screen.getByText('Not saved. Please try again.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Not saved. This device’s storage is full/)).toBeOnTheScreen();
     device.storage.beforeStatement = () => {};
     await press('dose.taken');
     expect(textsOf('dose.status')).toEqual(['Taken, recorded 10:00']);

@@ -2,7 +2,7 @@ import {saveMedication} from '../../journal/doses/editing';
 import {readSchedule} from '../../journal/doses/history';
 import {recordDose} from '../../journal/doses/recording';
 import {readContents} from '../../journal/exchange/contents';
-import {mergeInto} from '../../journal/exchange/merge';
+import {mergeInto} from '../../journal/merging/merge';
 import {setNow, startServices} from '../support';
 
 export const DAILY = {

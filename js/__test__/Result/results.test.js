@@ -87,7 +87,7 @@ test('a new result and its attached document are saved together or not at all', 
     if (sql.includes('INTO record') && ++writes === 2) throw new Error('database or disk is full');
   };
   await press('result.save');
-  expect(screen.getByText('Not saved. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Not saved. This device’s storage is full/)).toBeOnTheScreen();
   expect(await journal.count('result')).toBe(0);
 
   await press('result.save');

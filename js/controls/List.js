@@ -1,0 +1,30 @@
+import {createContext, useContext} from 'react';
+import {View} from 'react-native';
+import {makeStyles} from './theme/theme';
+
+const InListContext = createContext(false);
+
+/** One card of rows with hairlines between them. Its rows are `Card`s and `ListRow`s, at any depth. */
+export function List({children, style, ...rest}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, styles.clipped, style]} {...rest}>
+      <View style={styles.firstLineHidden}>
+        <InListContext value>{children}</InListContext>
+      </View>
+    </View>
+  );
+}
+
+/** A row of the `List` that it is in, or else a card by itself. */
+export function ListRow({style, ...rest}) {
+  const styles = useStyles();
+  return <View style={[useContext(InListContext) ? styles.row : styles.card, style]} {...rest} />;
+}
+
+const useStyles = makeStyles(({colors, radius}) => ({
+  card: {borderRadius: radius.card, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.tile},
+  clipped: {overflow: 'hidden'},
+  firstLineHidden: {marginTop: -1},
+  row: {borderTopWidth: 1, borderColor: colors.rule},
+}));
