@@ -1,6 +1,6 @@
 import initSqlite from '@sqlite.org/sqlite-wasm';
 import {useWording} from '../js/controls';
-import {mergeInto} from '../js/journal/exchange/merge';
+import {mergeInto} from '../js/journal/merging/merge';
 import {readExport} from '../js/journal/exchange/readExport';
 import {createJournal} from '../js/journal/journal';
 import {createLanguage} from '../js/services/language';

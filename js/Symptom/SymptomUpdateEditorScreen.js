@@ -33,7 +33,6 @@ export function SymptomUpdateEditorScreen({route}) {
       kind="symptomUpdate"
       id={id}
       draftName={symptomId}
-      draftsOnlyChanges
       title={t('symptom.updateOf', {type: typeInWords(symptom.type, wording)})}
       defaults={{symptomId, at: now(), regions: last.regions, isNewOrWorse}}
       fields={[...OBSERVATION_FIELDS, ...moreFields]}

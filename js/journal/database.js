@@ -14,7 +14,7 @@ async function inTransaction(connection, work) {
   }
 }
 
-async function migrate(connection) {
+async function migrate(connection, onProgress) {
   const [{user_version: version}] = await connection.query('PRAGMA user_version');
   if (version > MIGRATIONS.length) {
     throw Object.assign(new Error('A newer version wrote this journal'), {code: 'newerVersion'});
@@ -22,18 +22,18 @@ async function migrate(connection) {
   if (version === MIGRATIONS.length) return;
   await inTransaction(connection, async () => {
     for (const step of MIGRATIONS.slice(version).flat()) {
-      await (typeof step === 'string' ? connection.query(step) : step(connection));
+      await (typeof step === 'string' ? connection.query(step) : step(connection, {isNew: version === 0, onProgress}));
     }
     await connection.query(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }
 
-async function connect(storage) {
+async function connect(storage, onMigrating) {
   const connection = await storage.open();
   try {
     // Otherwise deleted rows stay readable in the file.
     await connection.query('PRAGMA secure_delete = ON');
-    await migrate(connection);
+    await migrate(connection, onMigrating);
     return connection;
   } catch (error) {
     await connection.close();
@@ -42,10 +42,10 @@ async function connect(storage) {
 }
 
 /** One connection, opened on first use, and one queue: no statement can stray into another's transaction. */
-export function createDatabase(storage) {
+export function createDatabase(storage, onMigrating) {
   const enqueue = createQueue();
   let connection = null;
-  const withConnection = job => enqueue(async () => job((connection ??= await connect(storage))));
+  const withConnection = job => enqueue(async () => job((connection ??= await connect(storage, onMigrating))));
 
   let reads = null;
 

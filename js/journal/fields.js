@@ -12,7 +12,11 @@ const REQUIRED = problem('problem.required');
 
 export const id = z.string().regex(/^[\w:.+-]{1,200}$/);
 /** A picture in the journal's folder. With no slash and no leading dot, it cannot lead anywhere else. */
-export const fileName = z.string().regex(/^\w[\w.-]{0,99}$/, problem('problem.fileName'));
+export const fileName = z
+  .string()
+  // An export's record may name it as it lies in the zip.
+  .overwrite(path => path.replace(/^files\//, ''))
+  .regex(/^\w[\w.-]{0,99}$/, problem('problem.fileName'));
 export const name = upTo(z.string(REQUIRED).trim().min(1, REQUIRED), NAME_LIMIT);
 /** Null stands for a field that is missing or empty. */
 export const optional = field => field.nullable().default(null);
@@ -37,8 +41,13 @@ export const moment = inOurTime(
   problem('problem.moment'),
 );
 
+const stampRange = problem('problem.moment');
+/** An instant in milliseconds. */
+export const stamp = z.int(stampRange).min(Date.UTC(1899, 0), stampRange).max(Date.UTC(2199, 11), stampRange);
+
 /** The schema of a kind of record: its own fields, beside those that every record has. */
-export const record = fields => z.object({id, ...fields, createdAt: moment, updatedAt: moment});
+export const record = fields =>
+  z.object({id, ...fields, createdAt: moment, updatedAt: moment, stamps: z.record(z.string(), stamp).optional()});
 
 /** For an editor's `check`. Schemas leave the future alone, since another phone's clock may be ahead of this one. */
 export const futureProblem = when =>

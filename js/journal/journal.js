@@ -6,7 +6,8 @@ import {createWriter} from './writing';
 
 /** The repository: every record is read and written through it. */
 export function createJournal({storage, randomBytes}) {
-  const database = createDatabase(storage);
+  const migrating = createSignal();
+  const database = createDatabase(storage, migrating.emit);
   const changes = createSignal();
   // Left alone, the library would draw on Math.random.
   const newId = () => uuid.v4({random: Array.from(randomBytes(16))});
@@ -31,5 +32,7 @@ export function createJournal({storage, randomBytes}) {
     setLocal: (key, value) => transaction(writer => writer.setLocal(key, value)),
     /** Listeners get `{kinds, droppedFiles}` after each committed change. */
     subscribe: changes.subscribe,
+    /** Listeners get a number from 0 to 1 while an older database is being migrated. */
+    onMigrating: migrating.subscribe,
   };
 }

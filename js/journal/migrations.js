@@ -22,4 +22,16 @@ export const MIGRATIONS = [
     ) STRICT, WITHOUT ROWID`,
     'CREATE TABLE local_value (key TEXT PRIMARY KEY, data TEXT NOT NULL) STRICT',
   ],
+  [
+    `CREATE TABLE undone (
+      kind TEXT NOT NULL, id TEXT NOT NULL, stamp INTEGER NOT NULL, PRIMARY KEY (kind, id, stamp)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE TABLE unsent (
+      position INTEGER PRIMARY KEY AUTOINCREMENT, kind TEXT NOT NULL, id TEXT NOT NULL, UNIQUE (kind, id)
+    ) STRICT`,
+    'CREATE TABLE overruled (kind TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, day TEXT NOT NULL) STRICT',
+    'CREATE INDEX overruled_by_record ON overruled (kind, id)',
+    async (connection, {isNew, onProgress}) =>
+      isNew || (await import('./format1/database')).upgradeDatabase(connection, onProgress),
+  ],
 ];

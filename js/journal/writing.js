@@ -1,83 +1,115 @@
-import {instantOf, momentOf, now} from '../utilities/moments';
+import {instantOf, momentOf} from '../utilities/moments';
 import {draftKey} from './drafts';
 import {childKindsOf, KINDS} from './kinds';
+import {readMarkers, writeMarkers} from './markers';
+import {editedVersion, firstVersion, withValues} from './merging/edits';
+import {stampAfter, stampsOf} from './merging/parts';
+import {problem} from './problems';
 import {createReader} from './reading';
 import {deleteRows, replaceRows, writeRecords} from './rows';
+import {markUnsent} from './unsent';
 
-/** Now, or just after the given stamps if the clock has gone back. */
-export const stampAfter = (...stamps) =>
-  momentOf(Math.max(Date.now(), ...stamps.filter(Boolean).map(stamp => instantOf(stamp) + 1)));
-
-const withoutUndefined = values =>
-  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+const filesOf = (kind, record) => (record && KINDS[kind].files?.(record)) ?? [];
 
 /** The repository inside a transaction. What it touches is noted in `change`. */
 export function createWriter(query, newId, change) {
   const reader = createReader(query);
+  /** The user's writes, as `{kind, id, stamp}`, and the versions that they replaced, as `{kind, record}`. */
+  const log = {writes: [], replaced: []};
+  const editing = new Map();
 
-  /** Stores whole records, with their stamps as they are. */
-  async function put(kind, records) {
-    const valid = records.map(record => KINDS[kind].schema.parse(record));
-    if (valid.length === 0) return valid;
-    await writeRecords(query, kind, valid);
-    await deleteRows(
-      query,
-      'deletion',
-      kind,
-      valid.map(record => record.id),
-    );
+  async function nextWriteTo(kind, id) {
+    const stored = await reader.get(kind, id);
+    const {deletedAt, undone} = (await readMarkers(query, kind, [id]))(id);
+    const stamp = stampAfter([...stampsOf(stored), ...undone, ...(deletedAt ? [instantOf(deletedAt)] : [])]);
+    return {stored, deletedAt, stamp};
+  }
+
+  async function noteWrite(kind, id, stamp) {
+    log.writes.push({kind, id, stamp});
+    await markUnsent(query, kind, [id]);
+  }
+
+  /** Stores records that have passed their schema, as they are, in the place of their `earlier` versions. */
+  async function store(kind, records, earlier = []) {
+    if (records.length === 0) return;
+    await writeRecords(query, kind, records);
+    const kept = new Set(records.flatMap(record => filesOf(kind, record)));
+    for (const record of earlier) {
+      log.replaced.push({kind, record});
+      change.droppedFiles.push(...filesOf(kind, record).filter(file => !kept.has(file)));
+    }
     change.kinds.add(kind);
-    return valid;
   }
 
   /** Creates a record, or changes the given fields of the one that has this id or natural key. */
   async function save(kind, values) {
     const id = values.id ?? KINDS[kind].naturalId?.(values) ?? newId();
-    const stored = await reader.get(kind, id);
-    const [deletion] = stored
-      ? []
-      : await query('SELECT deleted_at FROM deletion WHERE kind = ? AND id = ?', [kind, id]);
-    const updatedAt = stampAfter(stored?.updatedAt, deletion?.deleted_at);
-    const [saved] = await put(kind, [{createdAt: now(), ...stored, ...withoutUndefined(values), id, updatedAt}]);
-    change.droppedFiles.push(...filesOf(kind, stored).filter(file => !filesOf(kind, saved).includes(file)));
+    const {stored, deletedAt, stamp} = await nextWriteTo(kind, id);
+    const {seen = stored} = editing.get(`${kind} ${id}`) ?? {};
+    if (seen && !stored) throw new Error(problem('editor.deletedMeanwhile'));
+    const wanted = withValues(kind, seen, {...values, id});
+    const version = stored
+      ? editedVersion(kind, stored, seen, wanted, stamp)
+      : firstVersion(kind, wanted, stamp, deletedAt);
+    if (version === stored) return stored;
+    const saved = (await underParents(kind, [version]))(version);
+    if (!saved) throw new Error(problem('editor.deletedMeanwhile'));
+    await store(kind, [saved], stored ? [stored] : []);
+    await noteWrite(kind, id, stamp);
     return saved;
   }
 
-  /** Takes records out and leaves no marker, so no other device hears of it. */
+  /** A function that gives each of `records` as its parent leaves it: the same, unlinked, or null. */
+  async function underParents(kind, records) {
+    const {kinds, field, whenGone} = KINDS[kind].parent ?? {};
+    const ids = records.map(record => record[field]).filter(Boolean);
+    if (ids.length === 0) return record => record;
+    const rows = await query(
+      'SELECT id FROM record WHERE kind IN (SELECT value FROM json_each(?)) AND id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(kinds), JSON.stringify(ids)],
+    );
+    const present = new Set(rows.map(({id}) => id));
+    // Unlinking leaves the stamps alone. So it beats no edit, and the link returns with its parent.
+    return record =>
+      record[field] === null || present.has(record[field]) ? record : whenGone ? {...record, ...whenGone} : null;
+  }
+
+  /** Takes records out, and deletes or unlinks their children. Those get no marker: they return with their parent. */
   async function drop(kind, records) {
     if (records.length === 0) return;
     const ids = records.map(record => record.id);
-    await deleteRows(query, 'record', kind, ids);
-    await deleteRows(query, 'timeline', kind, ids);
+    for (const table of ['record', 'timeline', 'overruled']) await deleteRows(query, table, kind, ids);
     const drafts = JSON.stringify(ids.map(id => draftKey(kind, id)));
     await query('DELETE FROM local_value WHERE key IN (SELECT value FROM json_each(?))', [drafts]);
+    for (const record of records) {
+      log.replaced.push({kind, record});
+      change.droppedFiles.push(...filesOf(kind, record));
+    }
     change.kinds.add(kind);
-    change.droppedFiles.push(...records.flatMap(record => filesOf(kind, record)));
-  }
-
-  async function removeRecords(kind, records) {
-    if (records.length === 0) return;
-    await drop(kind, records);
     for (const childKind of childKindsOf(kind)) {
-      const children = await reader.list(childKind, {parentIds: records.map(record => record.id)});
-      const {whenGone} = KINDS[childKind].parent;
-      if (whenGone) for (const {id} of children) await save(childKind, {id, ...whenGone});
-      else await removeRecords(childKind, children);
+      const children = await reader.list(childKind, {parentIds: ids});
+      const left = children.map(await underParents(childKind, children)).filter(Boolean);
+      await (left.length > 0 ? store(childKind, left, children) : drop(childKind, children));
     }
   }
 
   return {
     ...reader,
-    put,
+    log,
     save,
+    store,
     drop,
+    underParents,
+    /** From here on, saving this record writes only what differs from `seen`: the version, or null, that an editor showed. */
+    editFrom: (kind, id, seen) => void editing.set(`${kind} ${id}`, {seen}),
     /** Deletes a record, and deletes or unlinks those that belong to it. */
     async remove(kind, id) {
-      const record = await reader.get(kind, id);
-      if (!record) return;
-      // Its children get no marker: if a later edit on another phone brings it back, they must come back with it.
-      await replaceRows(query, 'deletion', [[kind, id, stampAfter(record.updatedAt)]]);
-      await removeRecords(kind, [record]);
+      const {stored, stamp} = await nextWriteTo(kind, id);
+      if (!stored) return;
+      await writeMarkers(query, kind, [{id, deletedAt: momentOf(stamp), undone: []}]);
+      await drop(kind, [stored]);
+      await noteWrite(kind, id, stamp);
     },
     /** Null removes the value. */
     async setLocal(key, value) {
@@ -86,5 +118,3 @@ export function createWriter(query, newId, change) {
     },
   };
 }
-
-const filesOf = (kind, record) => (record && KINDS[kind].files?.(record)) ?? [];

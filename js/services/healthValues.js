@@ -1,8 +1,6 @@
 import {HEALTH_KINDS, healthSample} from '../journal/kinds/healthSample';
-import {stampAfter} from '../journal/writing';
 import {addDays, laterDay, today} from '../utilities/days';
 import {indexedBy} from '../utilities/lists';
-import {now} from '../utilities/moments';
 
 // A watch may hand its values to the phone days late.
 const DAYS_READ_AGAIN = 14;
@@ -19,12 +17,9 @@ async function rangeToRead(kind, {store, journal}) {
 async function writeChanged(writer, samples) {
   const ids = samples.map(({id}) => id);
   const stored = indexedBy(await writer.getMany('healthSample', ids), ({id}) => id);
-  const changed = samples.flatMap(sample => {
-    const before = stored.get(sample.id);
-    if (before?.value === sample.value) return [];
-    return {createdAt: now(), ...before, ...sample, updatedAt: stampAfter(before?.updatedAt)};
-  });
-  await writer.put('healthSample', changed);
+  for (const sample of samples) {
+    if (stored.get(sample.id)?.value !== sample.value) await writer.save('healthSample', sample);
+  }
 }
 
 async function copyKind(kind, {store, journal, isOn}) {

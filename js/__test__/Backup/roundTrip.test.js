@@ -59,7 +59,7 @@ test('any zip reader finds journal.json and the pages, large ones too', async ()
   expect(Buffer.compare(entries[`files/${pageFiles[0]}`], page)).toBe(0);
   expect(JSON.parse(strFromU8(entries['journal.json']))).toMatchObject({
     format: 'ms-journal',
-    version: 1,
+    version: 2,
     name: 'Kim',
     emergencyInfo: {allergies: 'Penicillin'},
     documents: [{title: 'Letter', pageFiles}],

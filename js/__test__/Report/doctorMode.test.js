@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Dimensions} from 'react-native';
 import {sampleJournal} from '../../../demo/sample/index.mjs';
-import {mergeInto} from '../../journal/exchange/merge';
+import {mergeInto} from '../../journal/merging/merge';
 import {readExport} from '../../journal/exchange/readExport';
 import {openApp, press, relaunch, settle} from '../support';
 import {shown} from './support';

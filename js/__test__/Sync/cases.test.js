@@ -114,7 +114,7 @@ test('what was deleted stays deleted 90 days later, and an empty folder deletes 
 test("a newer version's copy is reported, and this phone's own still goes out", async () => {
   const [one, other] = await twoPhones();
   const vault = openVault(other.device, await readPairing(other.journal));
-  const newer = zipSync({'journal.json': strToU8('{"format": "ms-journal", "version": 2}')});
+  const newer = zipSync({'journal.json': strToU8('{"format": "ms-journal", "version":3}')});
   await vault.write('copy', vault.newLabel(), newer);
   await addExample(one, 'note');
   expect(await one.sync.now()).toMatchObject({state: 'idle', hasNewerCopy: true});

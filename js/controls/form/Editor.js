@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider} from 'formik';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {draftKey} from '../../journal/drafts';
 import {withParents} from '../../journal/entries';
-import {Banner} from '../Banner';
 import {Board} from '../Board';
 import {Button} from '../Button';
 import {useFeedback} from '../feedback';
@@ -12,6 +11,7 @@ import {Screen} from '../Screen';
 import {useJournal, useServices, useWording} from '../services';
 import {makeStyles} from '../theme/theme';
 import {useRemove} from '../useRemove';
+import {datingOf, DraftNotice} from './DraftNotice';
 import {Fields, TestPrefixContext} from './Fields';
 import {useDraft} from './useDraft';
 import {useRecordForm} from './useRecordForm';
@@ -19,6 +19,7 @@ import {useRecordForm} from './useRecordForm';
 function LoadedEditor(props) {
   const {kind, title, fields, stored, parent, storageKey, savedDraft, summary, children, testID = kind} = props;
   const {save = (writer, record) => writer.save(kind, record), deletable = true, onSaved, onDelete, onDiscard} = props;
+  const {addAnother, onAnother, footer = saveButton => saveButton, dating = datingOf(fields, props.defaults)} = props;
   const styles = useStyles();
   const {t} = useWording();
   const {journal} = useServices();
@@ -26,17 +27,25 @@ function LoadedEditor(props) {
   const feedback = useFeedback();
   const remove = useRemove();
   const [isResumed] = useState(savedDraft !== null);
-  const {formik, draft} = useRecordForm({...props, onValid: commit});
+  const wantsAnother = useRef(false);
+  const {formik, draft, begunOn} = useRecordForm({...props, onValid: commit});
   const finished = useDraft(storageKey, draft, onDiscard);
 
-  async function commit(record) {
+  async function commit(record, seen, values) {
     const saved = await journal.transaction(async writer => {
       await writer.setLocal(storageKey, null);
+      writer.editFrom(kind, record.id, seen);
       return save(writer, record);
     });
     finished.current = true;
     feedback.say(t('common.saved'));
-    await (onSaved ? onSaved(saved) : navigation.goBack());
+    if (wantsAnother.current) onAnother(addAnother.keep(values, saved));
+    else await (onSaved ? onSaved(saved) : navigation.goBack());
+  }
+
+  function submit(thenAnother) {
+    wantsAnother.current = thenAnother;
+    return formik.submitForm();
   }
 
   async function removeAndClose() {
@@ -45,22 +54,31 @@ function LoadedEditor(props) {
     navigation.goBack();
   }
 
-  const footer = (
+  const pinned = (
     <>
       {summary}
-      <Button label={t('common.save')} onPress={formik.submitForm} testID={`${testID}.save`} />
+      {footer(<Button label={t('common.save')} onPress={() => submit(false)} testID={`${testID}.save`} />)}
     </>
   );
   return (
     <FormikProvider value={formik}>
       <TestPrefixContext value={testID}>
         <AttemptContext value={formik.isSubmitting ? 0 : formik.submitCount}>
-          <Screen title={title} footer={footer}>
-            {isResumed && <Banner text={t('editor.resumed')} />}
+          <Screen title={title} footer={pinned}>
+            <DraftNotice isResumed={isResumed} begunOn={begunOn} dating={stored ? null : dating} />
             {children ?? (
               <Board>
                 <Fields fields={fields} />
               </Board>
+            )}
+            {addAnother && !stored && (
+              <Button
+                look="secondary"
+                icon="plus"
+                label={addAnother.label}
+                onPress={() => submit(true)}
+                testID={`${testID}.saveAndAdd`}
+              />
             )}
             {stored && deletable && (
               <Button
@@ -83,13 +101,26 @@ function LoadedEditor(props) {
 export function Editor({id, draftName, fields = [], defaults = {}, ...props}) {
   const {kind, title} = props;
   const storageKey = draftKey(kind, id ?? draftName);
-  const loaded = useJournal(['editor', storageKey], async journal => {
+  const [{turn, carriedOver}, setTurn] = useState({turn: 0});
+  const key = `${storageKey} ${turn}`;
+  const loaded = useJournal(['editor', key], async journal => {
     const [stored, savedDraft] = await Promise.all([id ? journal.get(kind, id) : null, journal.getLocal(storageKey)]);
     const [entry] = stored ? await withParents(journal, kind, [stored]) : [];
-    return {stored, savedDraft, parent: entry?.parent, storageKey};
+    return {stored, savedDraft, parent: entry?.parent, loadedFor: key};
   });
-  if (loaded?.storageKey !== storageKey) return <Screen title={title} />;
-  return <LoadedEditor key={storageKey} fields={fields} defaults={defaults} {...props} {...loaded} />;
+  if (loaded?.loadedFor !== key) return <Screen title={title} />;
+  return (
+    <LoadedEditor
+      key={key}
+      storageKey={storageKey}
+      fields={fields}
+      defaults={defaults}
+      carriedOver={carriedOver}
+      onAnother={kept => setTurn({turn: turn + 1, carriedOver: kept})}
+      {...props}
+      {...loaded}
+    />
+  );
 }
 
 const useStyles = makeStyles(({size, space}) => ({

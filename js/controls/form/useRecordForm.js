@@ -2,32 +2,33 @@ import {useFormik} from 'formik';
 import {useState} from 'react';
 import {KINDS} from '../../journal/kinds';
 import {problemsByField} from '../../journal/problems';
+import {today} from '../../utilities/days';
 import {now} from '../../utilities/moments';
 import {useServices, useWording} from '../services';
 import {readFields, typedValues} from './fieldList';
 
-const differences = (values, base) =>
-  Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(base[name])),
-  );
+const those = (values, test) => Object.fromEntries(Object.entries(values).filter(([name, value]) => test(name, value)));
 
 /** The state of an editor's form: what is typed, the record that it stands for, and what is wrong with it. */
 export function useRecordForm(editor) {
-  const {kind, stored, savedDraft, draftsOnlyChanges, defaults, fields, toValues, toRecord, check, onValid} = editor;
+  const {kind, stored, savedDraft, carriedOver, defaults, fields, toValues, toRecord, check, onValid} = editor;
   const {journal} = useServices();
   const wording = useWording();
-  const [{id, base, fixed}] = useState(() => ({
+  const [{id, base, fixed, seen, begunOn}] = useState(() => ({
     // Chosen before the first try, so that no retry can write a second record.
     id: stored?.id ?? savedDraft?.id ?? KINDS[kind].naturalId?.(defaults) ?? journal.newId(),
-    base: {...typedValues(fields, stored ?? defaults, wording), ...toValues?.(stored)},
+    base: {...typedValues(fields, stored ?? defaults, wording), ...toValues?.(stored), ...carriedOver},
     fixed: stored ? {} : defaults,
+    // The record as the user saw it. A draft's fields were seen when it was begun.
+    seen: stored && {...stored, ...savedDraft?.seen},
+    begunOn: savedDraft ? (savedDraft.begunOn ?? null) : today(),
   }));
 
   function read(values) {
     const typed = readFields(fields, values, wording);
     const own = toRecord?.(values, typed.record) ?? {};
     const record = {...fixed, ...(own.record ?? typed.record), id};
-    const parsed = KINDS[kind].schema.safeParse({createdAt: now(), updatedAt: now(), ...stored, ...record});
+    const parsed = KINDS[kind].schema.safeParse({createdAt: now(), updatedAt: now(), ...seen, ...record});
     const invalid = parsed.success ? check?.(parsed.data) : problemsByField(parsed.error);
     const problems = [invalid, typed.problems, own.problems].flatMap(found => Object.entries(found ?? {}));
     return {record, problems: Object.fromEntries(problems.filter(([, message]) => message))};
@@ -36,12 +37,11 @@ export function useRecordForm(editor) {
   const formik = useFormik({
     initialValues: {...base, ...savedDraft?.values},
     validate: values => read(values).problems,
-    onSubmit: values => onValid(read(values).record),
+    onSubmit: values => onValid(read(values).record, seen, values),
   });
 
   // A stored record's draft holds only what was changed, so it cannot undo what has happened to the record since.
-  const changed = differences(formik.values, base);
-  const draft =
-    Object.keys(changed).length === 0 ? null : {id, values: stored || draftsOnlyChanges ? changed : formik.values};
-  return {formik, draft};
+  const changed = those(formik.values, (name, value) => JSON.stringify(value) !== JSON.stringify(base[name]));
+  const kept = seen ? {values: changed, seen: those(seen, name => name in changed)} : {values: formik.values};
+  return {formik, begunOn, draft: Object.keys(changed).length === 0 ? null : {id, begunOn, ...kept}};
 }

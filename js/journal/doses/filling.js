@@ -2,6 +2,7 @@
 import {addDays, earlierDay, laterDay, today} from '../../utilities/days';
 import {indexedBy} from '../../utilities/lists';
 import {dayOf, isInFuture, momentOf, offsetOf} from '../../utilities/moments';
+import {KINDS} from '../kinds';
 import {matchDoses} from './matching';
 import {missedFrom} from './status';
 
@@ -33,9 +34,9 @@ async function fillMedication(writer, medication, from) {
   const outdated = stored.filter(dose => !after.has(dose.id));
   await writer.drop('doseEvent', outdated);
   const renewed = doses.filter(dose => dose.origin !== null && differs(dose));
-  await writer.put(
+  await writer.store(
     'doseEvent',
-    renewed.map(dose => (dose.origin === 'schedule' ? stamped(dose) : dose)),
+    renewed.map(dose => KINDS.doseEvent.schema.parse(dose.origin === 'schedule' ? stamped(dose) : dose)),
   );
 }
 

@@ -1,5 +1,6 @@
 import {createPacer} from '../../utilities/pacing';
 import {KINDS, kindsWhere} from '../kinds';
+import {STANDING_DELETIONS} from '../markers';
 import {pictureNamesIn} from './format';
 
 async function readRecords(reader, kinds) {
@@ -12,16 +13,18 @@ async function readRecords(reader, kinds) {
   return records;
 }
 
-export const readDeletions = reader =>
-  reader.query('SELECT kind, id, deleted_at AS deletedAt FROM deletion ORDER BY kind, id');
-
-/** The whole journal at one instant, as `{records, deletions}`. The kinds in `without` come empty. */
+/** The whole journal at one instant, as `{records, deletions, undone}`. The kinds in `without` come empty. */
 export const readContents = (journal, without = []) =>
   journal.transaction(async reader => {
     const isWanted = kind => !without.includes(kind);
     const records = await readRecords(reader, Object.keys(KINDS).filter(isWanted));
     for (const kind of without) records[kind] = [];
-    return {records, deletions: (await readDeletions(reader)).filter(({kind}) => isWanted(kind))};
+    const markers = async sql => (await reader.query(sql)).filter(({kind}) => isWanted(kind));
+    return {
+      records,
+      deletions: await markers(STANDING_DELETIONS),
+      undone: await markers('SELECT kind, id, stamp FROM undone'),
+    };
   });
 
 export async function readPictureNames(journal) {

@@ -3,7 +3,7 @@ import {KINDS, kindsWhere} from '../kinds';
 import {problem} from '../problems';
 
 export const FORMAT = 'ms-journal';
-export const VERSION = 1;
+export const VERSION = 2;
 export const MOST_RECORDS = 1000000;
 
 export const LISTED_KINDS = kindsWhere(({list}) => list);
@@ -21,7 +21,7 @@ export class Refusal extends Error {
 
 export const refusal = (cause, values, place) => new Refusal(problem(`refusal.${cause}`, values), place);
 
-/** Contents are `{records, deletions}`, with a list of records for every kind. */
+/** Contents are `{records, deletions, undone}`, with a list of records for every kind. */
 export const countRecords = ({records}) => Object.values(records).reduce((sum, list) => sum + list.length, 0);
 
 export const pictureNamesIn = ({records}) =>

@@ -1,22 +1,33 @@
 import * as z from 'zod';
-import {now} from '../../utilities/moments';
+import {instantOf, now} from '../../utilities/moments';
 import {createPacer} from '../../utilities/pacing';
-import {id, moment, oneOf} from '../fields';
+import {id, moment, oneOf, stamp} from '../fields';
+import {FORMAT_1_SCHEMAS, upgradeRecords} from '../format1';
 import {KINDS} from '../kinds';
+import {withUnknownFields} from '../merging/versions';
 import {FORMAT, LISTED_KINDS, MOST_RECORDS, Refusal, refusal, VERSION} from './format';
-import {leadOver} from './precedence';
 import {respelled, valueAt, withLocalMoments, withValueAt} from './spelling';
 
 const OLDEST = '1900-01-01T00:00:00+00:00';
 const RECORDS_A_STEP = 250;
+const DEEPEST = 20;
 
-const deletion = z.object({kind: oneOf(Object.keys(KINDS)), id, deletedAt: moment});
+const marker = fields => z.object({kind: oneOf(Object.keys(KINDS)), id, ...fields});
+const MARKERS = {deletions: marker({deletedAt: moment}), undone: marker({stamp})};
+
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value);
+const isDeeperThan = (levels, value) =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some(held => isDeeperThan(levels - 1, held)));
 
 function checkHeading(file) {
   if (!isObject(file) || file.format !== FORMAT) throw refusal('notAnExport');
   if (!Number.isInteger(file.version) || file.version < 1) throw refusal('noVersion');
   if (file.version > VERSION) throw refusal('newerVersion');
+  // No app wrote other lists into format 1, so there the user is only told of them.
+  const unknown = file.version > 1 ? unknownListsIn(file) : [];
+  if (unknown.length > 0) throw refusal('unknownLists', {names: unknown.join(', ').slice(0, 100)});
 }
 
 function listIn(file, kind) {
@@ -40,11 +51,8 @@ function parse(schema, values, place) {
   throw new Refusal(message, {...place, field: path, value: valueAt(values, path), allowed});
 }
 
-// A record may name a picture as it lies in the zip.
-const bareName = path => (typeof path === 'string' ? path.replace(/^files\//, '') : path);
-
-function readRecord(kind, written, place, restoredAt) {
-  if (!isObject(written)) throw refusal('notARecord', {}, place);
+function readRecord(kind, written, place, {restoredAt, schemas}) {
+  if (!isObject(written) || isDeeperThan(DEEPEST, written)) throw refusal('notARecord', {}, place);
   const {schema, naturalId} = KINDS[kind];
   const values = {
     ...written,
@@ -53,42 +61,35 @@ function readRecord(kind, written, place, restoredAt) {
     createdAt: written.createdAt ?? restoredAt,
     updatedAt: written.updatedAt ?? OLDEST,
   };
-  if (Array.isArray(values.pageFiles)) values.pageFiles = values.pageFiles.map(bareName);
-  if (values.photoPath) values.photoPath = bareName(values.photoPath);
-
-  const record = parse(schema, withLocalMoments(values), place);
+  const record = parse(schemas[kind] ?? schema, withLocalMoments(values), place);
   record.id = naturalId?.(record) ?? written.id;
   if (!record.id) throw refusal('noId', {}, place);
-  return record;
+  return withUnknownFields(record, written);
 }
 
 /** Of two with one id the later stays. If neither is later and they differ, choosing would lose one unnoticed. */
-function keepLater(byId, record, place) {
-  const other = byId.get(record.id);
-  const lead = other ? leadOver(place.kind, record, other.record) : 1;
-  if (lead > 0) byId.set(record.id, {record, number: place.number});
-  else if (lead === 0 && JSON.stringify(record) !== JSON.stringify(other.record)) {
-    throw refusal('twice', {other: other.number}, place);
-  }
+function addOnce(byId, record, place) {
+  const {record: other, number} = byId.get(record.id) ?? {};
+  const isAsOld = other && instantOf(other.updatedAt) === instantOf(record.updatedAt);
+  if (isAsOld && JSON.stringify(record) !== JSON.stringify(other)) throw refusal('twice', {other: number}, place);
+  const isLater = !other || instantOf(record.updatedAt) > instantOf(other.updatedAt);
+  if (isLater) byId.set(record.id, {record, number: place.number});
 }
 
-function readSingles({emergencyInfo, name, profile}, restoredAt) {
-  const read = (kind, key, written) => [readRecord(kind, written, {key, kind}, restoredAt)];
+function readSingles({emergencyInfo, name, profile}, reading) {
+  const read = (kind, key, written) => [readRecord(kind, written, {key, kind}, reading)];
   return {
     emergencyInfo: emergencyInfo == null ? [] : read('emergencyInfo', 'emergencyInfo', emergencyInfo),
     profile: name || profile ? read('profile', 'name', {...profile, name}) : [],
   };
 }
 
+const KNOWN_KEYS = [...LISTED_KINDS.map(kind => KINDS[kind].list), ...Object.keys(MARKERS), 'emergencyInfo', 'profile'];
+const holdsRecords = value => (Array.isArray(value) ? value.length > 0 : Boolean(value?.updatedAt));
+
 /** The names of the file's lists that hold something and are not read, such as a misspelt one. */
 export const unknownListsIn = file =>
-  Object.keys(file).filter(
-    key =>
-      Array.isArray(file[key]) &&
-      file[key].length > 0 &&
-      key !== 'deletions' &&
-      !LISTED_KINDS.some(kind => KINDS[kind].list === key),
-  );
+  Object.keys(file).filter(key => !KNOWN_KEYS.includes(key) && holdsRecords(file[key]));
 
 /**
  * Checks the whole of a parsed journal.json, and gives its contents with every default filled in.
@@ -96,10 +97,10 @@ export const unknownListsIn = file =>
  */
 export async function readExport(file, onProgress = () => {}) {
   checkHeading(file);
-  const total = [...LISTED_KINDS, 'deletions'].reduce((sum, kind) => sum + listIn(file, kind).length, 0);
+  const total = [...LISTED_KINDS, ...Object.keys(MARKERS)].reduce((sum, kind) => sum + listIn(file, kind).length, 0);
   if (total > MOST_RECORDS) throw refusal('tooManyRecords', {most: MOST_RECORDS});
 
-  const restoredAt = now();
+  const reading = {restoredAt: now(), schemas: file.version === 1 ? FORMAT_1_SCHEMAS : {}};
   const pace = createPacer();
   const records = {};
   let done = 0;
@@ -107,8 +108,8 @@ export async function readExport(file, onProgress = () => {}) {
     const key = KINDS[kind].list;
     const byId = new Map();
     for (const [index, written] of listIn(file, kind).entries()) {
-      const place = {key, kind, number: index + 1, id: written?.id};
-      keepLater(byId, readRecord(kind, written, place, restoredAt), place);
+      const place = {key, kind, number: index + 1, id: typeof written?.id === 'string' ? written.id : undefined};
+      addOnce(byId, readRecord(kind, written, place, reading), place);
       if (++done % RECORDS_A_STEP > 0) continue;
       onProgress(done / total);
       await pace();
@@ -116,8 +117,10 @@ export async function readExport(file, onProgress = () => {}) {
     records[kind] = Array.from(byId.values(), ({record}) => record);
   }
 
-  const deletions = listIn(file, 'deletions').map((written, index) =>
-    parse(deletion, written, {key: 'deletions', kind: 'deletions', number: index + 1}),
+  Object.assign(records, readSingles(file, reading));
+
+  const [deletions, undone] = Object.entries(MARKERS).map(([key, schema]) =>
+    listIn(file, key).map((written, index) => parse(schema, written, {key, kind: 'deletions', number: index + 1})),
   );
-  return {records: {...records, ...readSingles(file, restoredAt)}, deletions};
+  return {records: file.version === 1 ? await upgradeRecords(records) : records, deletions, undone};
 }

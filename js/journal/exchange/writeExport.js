@@ -14,12 +14,13 @@ function* listPieces(key, list) {
 }
 
 /** The text of journal.json, one record a line, in pieces small enough to be packed without holding up the screen. */
-export function* exportPieces({records, deletions}) {
+export function* exportPieces({records, deletions, undone}) {
   const [{name, ...profile} = {}] = records.profile;
   const [emergencyInfo] = records.emergencyInfo;
   const heading = {format: FORMAT, version: VERSION, exportedAt: now(), emergencyInfo, name};
   yield JSON.stringify(name === undefined ? heading : {...heading, profile}).slice(0, -1);
   for (const kind of LISTED_KINDS) yield* listPieces(KINDS[kind].list, records[kind]);
   yield* listPieces('deletions', deletions);
+  yield* listPieces('undone', undone);
   yield '}\n';
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {joinFilled} from '../../utilities/text';
 import {flag, freeText, id, moment, optional, record, shortText} from '../fields';
 
-const question = z.object({id, text: freeText, answered: flag, order: z.int().default(0)});
+const question = z.looseObject({id, text: freeText, answered: flag, order: z.int().default(0)});
 
 export const appointment = {
   list: 'appointments',
@@ -18,6 +18,8 @@ export const appointment = {
     outcome: freeText,
     calendarEventId: optional(z.string()),
   }),
+  itemLists: ['questions'],
+  bookkeeping: ['calendarEventId', 'order'],
   when: ({startsAt}) => startsAt,
   parent: {kinds: ['doctor'], field: 'doctorId', whenGone: {doctorId: null}},
   words: ({type, location, outcome, questions}) => [type, location, outcome, ...questions.map(({text}) => text)],

@@ -22,6 +22,7 @@ export const document = {
     linkedType: optional(oneOf(LINKED_KINDS)),
     linkedId: optional(id),
   }),
+  together: [['linkedId', 'linkedType']],
   parent: {kinds: LINKED_KINDS, field: 'linkedId', whenGone: {linkedType: null, linkedId: null}},
   files: ({pageFiles}) => pageFiles,
   words: ({title}) => [title],

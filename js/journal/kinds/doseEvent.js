@@ -30,6 +30,7 @@ export const doseEvent = {
     // Whatever id a file gives it, one place in the schedule is one record.
     .transform(dose => ({...dose, id: naturalId(dose) ?? dose.id, slot: slotOfDose(dose)})),
   naturalId,
+  together: [['status', 'actedAt']],
   when: timeOfDose,
   parent: {kinds: ['medication'], field: 'medicationId'},
   words: ({doseText}) => [doseText],

@@ -7,7 +7,7 @@ import {problem} from '../problems';
 const HEAVIEST_KG = 2000;
 const BAD_WEIGHT = problem('session.weightRange', {max: HEAVIEST_KG});
 
-const liftedSet = z.object({
+const liftedSet = z.looseObject({
   reps: wholeNumber(1, 999),
   weightKg: z.number(BAD_WEIGHT).min(0, BAD_WEIGHT).max(HEAVIEST_KG, BAD_WEIGHT),
 });

@@ -33,6 +33,7 @@ export const result = {
     batch: shortText,
     description: freeText,
   }),
+  together: [['labValue', 'unit', 'referenceRange']],
   when: ({date}) => date,
   topic: ({kind}) => kind,
   words: entry => [entry.title, entry.unit, entry.referenceRange, entry.vaccine, entry.batch, entry.description],

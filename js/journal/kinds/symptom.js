@@ -43,6 +43,7 @@ export const symptom = {
     endedAt: optional(moment),
     circumstances: z.array(oneOf(CIRCUMSTANCES)).default([]),
   }).transform(withEnd),
+  together: [['startedAt', 'durationMinutes', 'endedAt']],
   when: ({startedAt}) => startedAt,
   lastDay: ({endedAt}) => (endedAt ? dayOf(endedAt) : OPEN_END),
   topic: ({type, regions}) => `${isListedType(type) ? type : OWN_TOPICS + fold(type)}\n${regions}`,

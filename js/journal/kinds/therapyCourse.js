@@ -49,6 +49,7 @@ export const therapyCourse = {
     path: ['durationDays'],
     error: problem('course.needsDuration'),
   }),
+  together: [['startDate', 'durationDays']],
   when: ({startDate}) => startDate,
   lastDay: lastDayOfCourse,
   topic: ({kind}) => kind,

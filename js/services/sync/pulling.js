@@ -1,6 +1,6 @@
 import {readPictureNames} from '../../journal/exchange/contents';
 import {Refusal} from '../../journal/exchange/format';
-import {mergeInto} from '../../journal/exchange/merge';
+import {mergeInto} from '../../journal/merging/merge';
 import {grouped, unique} from '../../utilities/lists';
 import {openArchive} from '../backup/archive';
 import {remember} from './pairing';
@@ -11,12 +11,12 @@ const sourceOf = bytes => ({
 });
 
 /** Resolves to 'merged', 'incomplete', or 'newer' for a copy that is whole but that this version cannot read. */
-async function mergeCopy({journal, pictures}, vault, file) {
+async function mergeCopy({journal}, vault, file) {
   const bytes = await vault.read(file);
   if (!bytes) return 'incomplete';
   try {
     const {contents} = await openArchive(sourceOf(bytes));
-    await pictures.release((await mergeInto(journal, contents, {as: 'sync'})).formerPictures);
+    await mergeInto(journal, contents, {as: 'sync'});
     return 'merged';
   } catch (error) {
     if (error instanceof Refusal) return 'newer';
