@@ -1,16 +1,27 @@
+import * as z from 'zod';
+import {LANGUAGES} from '../codes/languages';
+import {clock, flag, moment, optional} from '../journal/fields';
 import {createQueue} from '../utilities/queue';
 import {createSignal} from '../utilities/signal';
 
-const DEFAULTS = {
-  noticeAcceptedAt: null,
-  welcomed: false,
+const schema = z.looseObject({
+  noticeAcceptedAt: optional(moment),
+  welcomed: flag,
   // Null follows the device.
-  language: null,
-  lockOn: false,
-  syncOn: false,
-  healthOn: false,
-  calendarOn: false,
-};
+  language: optional(z.enum(Object.keys(LANGUAGES))),
+  lockOn: flag,
+
+  remindByDefault: z.boolean().default(true),
+  defaultDoseTime: clock.default('08:00'),
+  fullNames: flag,
+
+  healthOn: flag,
+  calendarOn: flag,
+  syncOn: flag,
+  exportedAt: optional(moment),
+  erasing: flag,
+});
+const DEFAULTS = schema.parse({});
 
 /** Small settings, kept outside the database so that they can be read before it is open. No health data. */
 export function createSettings(store) {
@@ -19,7 +30,8 @@ export function createSettings(store) {
   let current = DEFAULTS;
   let loadFailure = null;
 
-  async function replace(next) {
+  async function replace(values) {
+    const next = schema.parse(values);
     await store.write(JSON.stringify(next));
     current = next;
     loadFailure = null;
@@ -29,7 +41,7 @@ export function createSettings(store) {
   return {
     async load() {
       try {
-        current = {...DEFAULTS, ...JSON.parse(await store.read())};
+        current = schema.parse(JSON.parse(await store.read()) ?? {});
         loadFailure = null;
       } catch (cause) {
         loadFailure = Object.assign(new Error('The settings cannot be read', {cause}), {code: 'settingsUnreadable'});
