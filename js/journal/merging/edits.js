@@ -37,7 +37,7 @@ export function editedVersion(kind, stored, seen, wanted, stamp) {
   for (const [name, part] of after) {
     if (changed.has(part.item) && !isFilled(parts.get(part.item)) && isFilled(part)) changed.add(name);
   }
-  for (const name of changed) parts.set(name, {values: {}, ...after.get(name), stamp});
+  for (const name of changed) parts.set(name, {...before.get(name), values: {}, ...after.get(name), stamp});
 
   const edited = validOrNull(kind, recordOf(kind, parts, stored, [momentOf(stamp), stored.updatedAt]));
   // If it does not fit what another phone has changed meanwhile, it is saved as the user saw it.

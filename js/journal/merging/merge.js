@@ -93,10 +93,9 @@ async function mergeStep(merge, kind, ids, incoming) {
   await writeMarkers(query, kind, newMarkers);
   await writer.store(kind, records, earlier);
   await writer.drop(kind, gone);
-  if (as === 'sync') {
-    await keepOverruled(query, kind, earlier);
-    await passOn(writer, kind, cases, hasMarkedParent);
-  } else await markUnsent(query, kind, [...written, ...marked].map(idOf));
+  if (as !== 'undo') await keepOverruled(query, kind, earlier);
+  if (as === 'sync') await passOn(writer, kind, cases, hasMarkedParent);
+  else await markUnsent(query, kind, [...written, ...marked].map(idOf));
 
   const valuesOf = ({createdAt, updatedAt, stamps, ...values}) => values;
   outcome.added += written.length - earlier.length;

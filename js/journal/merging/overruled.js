@@ -1,4 +1,4 @@
-// A version that a sync has overruled is kept for a while, since the other phone may yet say that its write was undone.
+// A version that a merge has overruled is kept for a while, since the other phone may yet say that its write was undone.
 import {addDays, today} from '../../utilities/days';
 import {parseRows} from '../reading';
 import {replaceRows} from '../rows';
