@@ -7,6 +7,7 @@ export const DESTINATIONS = {
   symptom: editor('SymptomEditor'),
   symptomUpdate: ({record}) => ['SymptomUpdateEditor', {id: record.id, symptomId: record.symptomId}],
   checkIn: ({day}) => ['CheckInEditor', {date: day}],
+  fatigueRating: editor('FatigueRatingEditor'),
   note: editor('NoteEditor'),
   doseEvent: ({day}) => ['DoseHistory', {day}],
   therapyCourse: editor('CourseEditor'),

@@ -9,13 +9,13 @@ import {Observation} from './Observation';
 
 export function CheckInBoards({range}) {
   const wording = useWording();
-  const {t} = wording;
+  const {t, format} = wording;
   const periods = useJournal(['checkInPeriods', range], journal => readCheckInPeriods(journal, range));
   if (!periods) return null;
   return Object.entries(CHECK_IN_SCALES).map(([scale, bounds]) => {
     const points = checkInPoints(periods.current, scale);
     const describe = ({value}) =>
-      scale === 'mood' ? `${value} (${t(`codes.mood.${value}`)})` : t('common.ofTen', {value});
+      scale === 'mood' ? `${value} (${t(`codes.mood.${value}`)})` : t('common.ofTen', {value: format.number(value)});
     return (
       <Board key={scale} title={t(`codes.scale.${scale}`)}>
         {checkInObservations(periods, scale, wording).map(sentence => (

@@ -31,6 +31,7 @@ export const EXAMPLES = {
   symptom: ['note', () => ({startedAt: now(), type: 'numbness', regions: ['leftFoot'], intensity: 3})],
   symptomUpdate: ['note', () => ({at: now(), regions: ['leftFoot', 'leftLowerLeg'], intensity: 5})],
   checkIn: ['note', () => ({date: today(), fatigue: 0, mood: 3})],
+  fatigueRating: [null, () => ({at: now(), fatigue: 8})],
   note: ['text', () => ({at: now()})],
   medication: [
     'substance',

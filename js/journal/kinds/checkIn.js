@@ -1,5 +1,7 @@
+import * as z from 'zod';
+import {CIRCUMSTANCES} from '../../codes/circumstances';
 import {joinFilled} from '../../utilities/text';
-import {day, freeText, optional, rating, record, wholeNumber} from '../fields';
+import {day, freeText, oneOf, optional, rating, record, wholeNumber} from '../fields';
 import {problem} from '../problems';
 
 export const checkInId = date => `checkIn-${date}`;
@@ -12,16 +14,23 @@ export const checkInInWords = ({fatigue, mood}, {t}) =>
 
 export const checkIn = {
   list: 'checkIns',
-  schema: record({date: day, fatigue: optional(rating), mood: optional(wholeNumber(1, 5)), note: freeText}).refine(
-    ({fatigue, mood}) => fatigue !== null || mood !== null,
-    {path: ['mood'], error: problem('checkIn.chooseOne')},
-  ),
+  schema: record({
+    date: day,
+    fatigue: optional(rating),
+    mood: optional(wholeNumber(1, 5)),
+    circumstances: z.array(oneOf(CIRCUMSTANCES)).default([]),
+    note: freeText,
+  }).refine(({fatigue, mood}) => fatigue !== null || mood !== null, {
+    path: ['mood'],
+    error: problem('checkIn.chooseOne'),
+  }),
   naturalId: ({date}) => checkInId(date),
   when: ({date}) => date,
   words: ({note}) => [note],
-  codes: ({fatigue, mood}) => [
+  codes: ({fatigue, mood, circumstances}) => [
     ...(fatigue === null ? [] : ['scale.fatigue']),
     ...(mood === null ? [] : ['scale.mood', `mood.${mood}`]),
+    ...circumstances.map(code => `circumstance.${code}`),
   ],
   timeline: {type: 'checkIns', icon: 'emoticon-outline'},
   summary: ({record: entry}, wording) => ({

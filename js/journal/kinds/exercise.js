@@ -1,5 +1,5 @@
 import {EXERCISE_CATEGORIES} from '../../codes/exerciseCategories';
-import {fileName, freeText, name, oneOf, optional, record, shortText} from '../fields';
+import {fileName, flag, freeText, name, oneOf, optional, record, shortText} from '../fields';
 
 export const exercise = {
   list: 'exercises',
@@ -9,6 +9,7 @@ export const exercise = {
     instructions: freeText,
     photoPath: optional(fileName),
     machine: shortText,
+    isDaily: flag,
   }),
   files: ({photoPath}) => (photoPath ? [photoPath] : []),
   // Not its machine: that is only the default for a new session, and search finds each session by its own.

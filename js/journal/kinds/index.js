@@ -6,6 +6,7 @@ import {doseEvent} from './doseEvent';
 import {emergencyInfo} from './emergencyInfo';
 import {exercise} from './exercise';
 import {exerciseSession} from './exerciseSession';
+import {fatigueRating} from './fatigueRating';
 import {gameResult} from './gameResult';
 import {healthSample} from './healthSample';
 import {medication} from './medication';
@@ -21,6 +22,7 @@ export const KINDS = {
   symptom,
   symptomUpdate,
   checkIn,
+  fatigueRating,
   note,
   medication,
   doseEvent,

@@ -1,33 +1,51 @@
 import {dayCount, rangeBefore} from '../../utilities/days';
+import {grouped} from '../../utilities/lists';
+import {sum} from '../../utilities/numbers';
 import {statisticsOf} from './statistics';
 
 export const CHECK_IN_SCALES = {fatigue: {min: 0, max: 10}, mood: {min: 1, max: 5}};
 
-/** The check-ins of a range, and those of the equally long one before it. */
+/** Each day that has a value, oldest first, as `{date, fatigue, mood}` with all its ratings of either scale. */
+async function readRatedDays(journal, range) {
+  const records = (await Promise.all([journal.list('checkIn', range), journal.list('fatigueRating', range)])).flat();
+  return [...grouped(records, ({date}) => date)]
+    .map(([date, own]) => ({
+      date,
+      fatigue: own.flatMap(({fatigue}) => fatigue ?? []),
+      mood: own.flatMap(({mood}) => mood ?? []),
+    }))
+    .sort((one, other) => (one.date < other.date ? -1 : 1));
+}
+
+/** The rated days of a range, and those of the equally long one before it. */
 export async function readCheckInPeriods(journal, range) {
-  const checkIns = await journal.list('checkIn', {from: rangeBefore(range).from, to: range.to});
+  const days = await readRatedDays(journal, {from: rangeBefore(range).from, to: range.to});
   return {
     range,
-    current: checkIns.filter(({date}) => date >= range.from),
-    earlier: checkIns.filter(({date}) => date < range.from),
+    current: days.filter(({date}) => date >= range.from),
+    earlier: days.filter(({date}) => date < range.from),
   };
 }
 
-/** A chart's points for 'fatigue' or 'mood'. A day without a value has none. */
-export const checkInPoints = (checkIns, scale) =>
-  checkIns.filter(checkIn => checkIn[scale] !== null).map(checkIn => ({day: checkIn.date, value: checkIn[scale]}));
+const dailyMeans = (days, scale) =>
+  days.flatMap(({date, [scale]: ratings}) =>
+    ratings.length > 0 ? {day: date, value: sum(ratings) / ratings.length} : [],
+  );
+
+/** A chart's points for 'fatigue' or 'mood': each day's mean, in tenths. A day without a value has none. */
+export const checkInPoints = (days, scale) =>
+  dailyMeans(days, scale).map(({day, value}) => ({day, value: Math.round(value * 10) / 10}));
 
 /** Sentences about 'fatigue' or 'mood', from `readCheckInPeriods`. They describe, and never judge. */
 export function checkInObservations({range, current, earlier}, scale, {t, format}) {
-  const [now, before] = [current, earlier].map(checkIns =>
-    statisticsOf(checkInPoints(checkIns, scale).map(({value}) => value)),
-  );
+  const [now, before] = [current, earlier].map(days => statisticsOf(dailyMeans(days, scale).map(({value}) => value)));
   const subject = {scale: t(`codes.scale.${scale}`), days: dayCount(range)};
   if (!now) return [t('observation.scaleEmpty', subject)];
 
+  const {min, max, count: ratings} = statisticsOf(current.flatMap(day => day[scale]));
   const sentences = [
     t('observation.scale', {...subject, logged: now.count, average: format.number(now.average, 1)}),
-    t('observation.extremes', {min: now.min, max: now.max}),
+    t(ratings > now.count ? 'observation.extremesOfSeveral' : 'observation.extremes', {min, max, ratings}),
   ];
   if (!before) return sentences;
   // The difference of the averages as shown, so that the three numbers agree.

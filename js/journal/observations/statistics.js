@@ -8,5 +8,6 @@ export const statisticsOf = values =>
         count: values.length,
         min: Math.min(...values),
         max: Math.max(...values),
-        average: Math.round((sum(values) * 10) / values.length) / 10,
+        // A sum of thirds can fall a hair short of the half that it is.
+        average: Math.round((sum(values) * 10) / values.length + 1e-9) / 10,
       };
