@@ -1,5 +1,6 @@
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
+const MinimizerPlugin = require('minimizer-webpack-plugin');
 const webpack = require('webpack');
 
 const root = path.join(__dirname, '..');
@@ -49,6 +50,8 @@ module.exports = ({entry = './index.web.js', folder = 'dist'}, {mode}) => ({
     new HtmlWebpackPlugin({template: 'web/index.html'}),
     new webpack.DefinePlugin({__DEV__: mode === 'development', global: 'globalThis'}),
   ],
+  // webpack's own minifier makes a constant of the counter in react-native-web's ImageLoader, so pictures stay blank.
+  optimization: {minimizer: [new MinimizerPlugin({minify: MinimizerPlugin.terserMinify})]},
   performance: false,
   stats: 'errors-warnings',
   devServer: {host: '127.0.0.1', port: process.env.PORT ?? 8080, static: false, hot: false},

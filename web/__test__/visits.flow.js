@@ -1,4 +1,5 @@
 const {expect, inEveryLook, test} = require('./support');
+const {choose, storedPictures} = require('./support/pictures');
 
 const LOCATION = 'GPS 52.5200 N';
 
@@ -22,22 +23,6 @@ async function photoOfALetter(page) {
     buffer: Buffer.concat([start, tags, Buffer.from(pixels.slice(2))]),
   };
 }
-
-async function choose(app, id, files) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(id)]);
-  await chooser.setFiles(files);
-}
-
-const storedPictures = page =>
-  page.evaluate(async () =>
-    Promise.all(
-      (await (await caches.open('pictures')).matchAll()).map(async stored => {
-        const blob = await stored.blob();
-        const {width, height} = await createImageBitmap(blob);
-        return {width, height, text: await blob.text()};
-      }),
-    ),
-  );
 
 test('a real picture is attached upright and without its tags, is cropped, and is there after a reload', async ({
   app,
