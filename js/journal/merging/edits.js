@@ -2,7 +2,7 @@
 import {instantOf, momentOf, now} from '../../utilities/moments';
 import {KINDS} from '../kinds';
 import {isEdit, isFilled, partsOf, recordOf, textOf} from './parts';
-import {validOrNull} from './versions';
+import {validOrNull, withUnknownFields} from './versions';
 
 const withoutUndefined = values =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
@@ -22,8 +22,7 @@ export function firstVersion(kind, wanted, stamp, deletedAt) {
   return validOrNull(kind, recordOf(kind, parts, record, [record.updatedAt]));
 }
 
-/** `stored` with what the user changed from `seen` to `wanted`. With no change, `stored` itself. */
-export function editedVersion(kind, stored, seen, wanted, stamp) {
+function withChanges(kind, stored, seen, wanted, stamp) {
   const [parts, after] = [stored, wanted].map(version => partsOf(kind, version));
   const before = seen ? partsOf(kind, seen) : new Map();
   const changed = new Set();
@@ -37,9 +36,16 @@ export function editedVersion(kind, stored, seen, wanted, stamp) {
   for (const [name, part] of after) {
     if (changed.has(part.item) && !isFilled(parts.get(part.item)) && isFilled(part)) changed.add(name);
   }
-  for (const name of changed) parts.set(name, {...before.get(name), values: {}, ...after.get(name), stamp});
+  for (const name of changed) parts.set(name, {item: before.get(name)?.item, values: {}, ...after.get(name), stamp});
+  return recordOf(kind, parts, stored, [momentOf(stamp), stored.updatedAt]);
+}
 
-  const edited = validOrNull(kind, recordOf(kind, parts, stored, [momentOf(stamp), stored.updatedAt]));
-  // If it does not fit what another phone has changed meanwhile, it is saved as the user saw it.
-  return edited ?? editedVersion(kind, stored, stored, {...stored, ...wanted}, stamp);
+/** `stored` with what the user changed from `seen` to `wanted`. With no change, `stored` itself. */
+export function editedVersion(kind, stored, seen, wanted, stamp) {
+  const edited = withChanges(kind, stored, seen, wanted, stamp);
+  const valid = edited === stored ? stored : validOrNull(kind, edited);
+  if (valid) return valid;
+  // It does not fit what another phone has changed meanwhile, and is saved as the user saw it.
+  const whole = withChanges(kind, stored, stored, {...stored, ...wanted}, stamp);
+  return withUnknownFields(KINDS[kind].schema.parse(whole), whole);
 }

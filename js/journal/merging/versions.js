@@ -89,5 +89,5 @@ export function mergeVersions(kind, records, {undone = [], preferred} = {}) {
   const merged = build();
   if (merged) return merged;
   yieldTo(versions[0], parts);
-  return build();
+  return build() ?? versions[0].record;
 }
