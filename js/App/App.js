@@ -7,6 +7,7 @@ import {
   FeedbackProvider,
   makeStyles,
   OverlayHost,
+  PresenceProvider,
   QuestionProvider,
   ServicesProvider,
   Text,
@@ -28,7 +29,13 @@ const ErasingScreen = deferred(() => import('../Backup/ErasingScreen'), 'Erasing
 const LockedCard = deferred(() => import('./LockedCard'), 'LockedCard');
 
 /** `banner` is a line of text above every screen, by which the demo marks itself. */
-export function App({services, banner}) {
+export const App = ({services, banner}) => (
+  <PresenceProvider>
+    <Started services={services} banner={banner} />
+  </PresenceProvider>
+);
+
+function Started({services, banner}) {
   const start = useStart(services);
   if (!start.settled) return null;
   return (

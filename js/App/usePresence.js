@@ -1,15 +1,16 @@
-import {useAppState} from '@react-native-community/hooks';
 import {useEffect, useRef} from 'react';
-import {useServices} from '../controls';
+import {useIsAway, useServices} from '../controls';
 
 /** Tells the services when the app comes to the front and when it leaves. */
 export function usePresence() {
   const {opened, left} = useServices();
-  const isAway = useAppState() === 'background';
+  const isAway = useIsAway();
   const hasOpened = useRef(false);
   useEffect(() => {
+    // A phone may start the app in the background, which is no leaving.
+    if (isAway && !hasOpened.current) return;
     // What fails now is done again on the next opening.
     (isAway ? left.emit() : opened.emit({isReturn: hasOpened.current})).catch(() => {});
-    hasOpened.current ||= !isAway;
+    hasOpened.current = true;
   }, [isAway, opened, left]);
 }

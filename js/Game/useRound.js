@@ -1,13 +1,13 @@
-import {useAppState} from '@react-native-community/hooks';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {useIsInFront} from '../controls';
 
 /** One round of a game: its state, its moves as `play`, and a clock that runs only while it is being played. */
 export function useRound(rules, {seed, words}) {
   const navigation = useNavigation();
   const [round, setRound] = useState(() => ({state: rules.start(seed, words), secondsLeft: rules.seconds}));
   const [isPaused, setPaused] = useState(false);
-  const isInFront = useAppState() === 'active';
+  const isInFront = useIsInFront();
   const isFocused = useIsFocused();
   if (!(isInFront && isFocused) && !isPaused) setPaused(true);
   const isRunning = !isPaused && round.secondsLeft > 0;

@@ -1,7 +1,6 @@
-import {useAppState} from '@react-native-community/hooks';
 import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Coverable, makeStyles, useFeedback, useServices, useWording} from '../controls';
+import {Coverable, makeStyles, useFeedback, useIsAway, useServices, useWording} from '../controls';
 import {useLock} from './useLock';
 
 /**
@@ -20,7 +19,7 @@ export function LockGate({lockScreen, children}) {
   const [hasOpened, setHasOpened] = useState(isOpen);
   if (isOpen && !hasOpened) setHasOpened(true);
 
-  const isAway = useAppState() === 'background';
+  const isAway = useIsAway();
   useLayoutEffect(() => void (isAway ? lock.noteLeaving() : lock.noteReturning()), [isAway, lock]);
 
   const warn = useEffectEvent(() => lock.isOn() && feedback.fail(t('lock.passcodeGone')));

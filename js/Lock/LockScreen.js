@@ -1,8 +1,7 @@
-import {useAppState} from '@react-native-community/hooks';
 import {useEffect, useRef} from 'react';
 import {Keyboard} from 'react-native';
 import {useBackLeavesApp} from '../../src/components/BackButton';
-import {Banner, Button, EmptyState, Page, useServices, useWording} from '../controls';
+import {Banner, Button, EmptyState, Page, useIsInFront, useServices, useWording} from '../controls';
 import {useLock} from './useLock';
 
 /** `children` is what the user has chosen to show without unlocking. */
@@ -14,7 +13,7 @@ export function LockScreen({children}) {
 
   // Only once: the prompt itself takes the app out of the front, so asking on every return would never end.
   const hasAsked = useRef(false);
-  const isInFront = useAppState() === 'active';
+  const isInFront = useIsInFront();
   useEffect(() => {
     if (!isInFront || hasAsked.current) return;
     hasAsked.current = true;

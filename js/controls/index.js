@@ -16,6 +16,7 @@ export {List, ListRow} from './List';
 export {Coverable, OverlayHost, useCoversScreen} from './overlays';
 export {Page, useReveal} from './Page';
 export {Points} from './Points';
+export {PresenceProvider, useIsAway, useIsInFront} from './presence';
 export {RangeTiles} from './RangeTiles';
 export {Column, Row} from './Row';
 export {openTab, Screen} from './Screen';

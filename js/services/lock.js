@@ -59,7 +59,8 @@ export function createLock({device: {biometrics}, settings, language}) {
       if (wasOn && !startError) await settings.set({lockOn: true}).catch(() => {});
     },
 
-    noteLeaving: () => update({leftAt: readClocks()}),
+    // Android may build the screens anew before it reports the return. The first leaving is the one that counts.
+    noteLeaving: () => update({leftAt: state.leftAt ?? readClocks()}),
     noteReturning() {
       if (!state.leftAt) return;
       if (isLongAgo(state.leftAt)) engage();

@@ -1,3 +1,5 @@
+import {nextTurn} from './nextTurn';
+
 const BUSY_MS = 40;
 
 /** For long work: await the returned function between small steps, and the screen keeps drawing and taking touches. */
@@ -5,7 +7,7 @@ export function createPacer() {
   let since = Date.now();
   return async () => {
     if (Date.now() - since < BUSY_MS) return;
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await nextTurn();
     since = Date.now();
   };
 }

@@ -25,11 +25,16 @@ const DEVICE_LIBRARIES = {
   message: 'Device libraries belong in src/components.',
 };
 const REACT = {regex: '^(react(?!-native-uuid)|@react-|formik|@tanstack)', message: 'This layer runs with no screen.'};
+const PRESENCE = {
+  group: ['react-native', '@react-native-community/hooks'],
+  importNames: ['AppState', 'useAppState'],
+  message: 'Use useIsInFront or useIsAway from the controls.',
+};
 const banning = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
 
 const layerRules = ignores => [
   {files: ['js/**', 'src/**'], ignores, rules: {'import-x/no-restricted-paths': ['error', {basePath: root, zones}]}},
-  {files: ['js/**'], ignores, rules: banning(DEVICE_LIBRARIES)},
+  {files: ['js/**'], ignores: [...ignores, 'js/controls/presence.js'], rules: banning(DEVICE_LIBRARIES, PRESENCE)},
   {files: ['js/{services,journal,codes,utilities}/**'], ignores, rules: banning(DEVICE_LIBRARIES, REACT)},
 ];
 

@@ -1,7 +1,6 @@
-import {useAppState} from '@react-native-community/hooks';
 import {useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {Button, Sheet, useWording} from '../../controls';
+import {Button, Sheet, useIsInFront, useWording} from '../../controls';
 
 const SHARE_OF_WINDOW = 0.5;
 
@@ -16,7 +15,7 @@ export function CameraSheet({Viewfinder, onCaptured, onFailed, onClose}) {
     <Sheet title={t('picture.camera')} onClose={onClose} testID="camera.sheet">
       <Viewfinder
         ref={viewfinder}
-        isActive={useAppState() === 'active'}
+        isActive={useIsInFront()}
         onStarted={() => setStarted(true)}
         onError={onFailed}
         style={{height: height * SHARE_OF_WINDOW}}

@@ -40,8 +40,9 @@ export async function relaunch({device}) {
   return launch(device);
 }
 
-/** 'background', 'inactive' or 'active' */
+/** 'background', 'inactive' or 'active'. An app that is in front becomes so again by way of 'inactive'. */
 export async function setAppState(state) {
+  if (state === 'active' && AppState.currentState === 'active') await setAppState('inactive');
   AppState.currentState = state;
   await act(() => [...appStateListeners].forEach(listener => listener(state)));
   await settle();

@@ -8,6 +8,8 @@ module.exports = class extends NativeEnvironment {
     await super.setup();
     sqlite ??= await (await import('@sqlite.org/sqlite-wasm')).default();
     this.global.sqlite = sqlite;
+    // React Native has it, and its preset for Jest lacks it.
+    this.global.requestIdleCallback = callback => setImmediate(callback);
     this.global.setProcessTimeZone = zone => (process.env.TZ = zone);
   }
 };
