@@ -19,8 +19,8 @@ export function SessionEditorScreen({route}) {
   // A stored session keeps its form, even if its exercise has changed category since.
   const hasSets = id ? session?.sets.length > 0 : exercise?.category === 'strength';
   const completion = [
-    {value: true, label: t('session.completed')},
-    {value: false, label: t('session.partly')},
+    {value: true, label: t('codes.completion.whole')},
+    {value: false, label: t('codes.completion.partly')},
   ];
   const fields = [
     !hasSets && {name: 'completed', type: 'choice', label: t('session.completion'), options: completion},

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {
   Banner,
   Button,
@@ -13,7 +13,8 @@ import {
   useWording,
 } from '../controls';
 import {joinFilled} from '../utilities/text';
-import {FilterSheet, NO_FILTER} from './Partials/FilterSheet';
+import {isFiltered, NO_FILTER} from './filters';
+import {FilterSheet} from './Partials/FilterSheet';
 import {TimelineList} from './Partials/TimelineList';
 
 const filterInWords = ({types, from, to}, {t, format}) =>
@@ -31,6 +32,7 @@ export function TimelineScreen({navigation}) {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
   const [isChoosing, setIsChoosing] = useState(false);
+  const wanted = useMemo(() => ({...filter, search: search.trim()}), [filter, search]);
   const filterText = filterInWords(filter, wording);
 
   function apply(chosen) {
@@ -38,8 +40,8 @@ export function TimelineScreen({navigation}) {
     setIsChoosing(false);
   }
 
-  const empty =
-    search.trim() || filterText ? (
+  const empty = shown =>
+    isFiltered(shown) ? (
       <EmptyState icon="magnify" title={t('timeline.noMatch')} text={t('timeline.noMatchHint')} />
     ) : (
       <EmptyState icon="notebook-outline" title={t('timeline.empty')} text={t('timeline.emptyHint')}>
@@ -88,7 +90,7 @@ export function TimelineScreen({navigation}) {
         </Column>
         {scale > 1.3 ? <IconButton {...filterButton} /> : <Button {...filterButton} />}
       </Row>
-      <TimelineList filter={{...filter, search}} header={activeFilter} empty={empty} />
+      <TimelineList filter={wanted} header={activeFilter} empty={empty} />
       {isChoosing && <FilterSheet filter={filter} onApply={apply} onClose={() => setIsChoosing(false)} />}
     </Screen>
   );

@@ -10,6 +10,7 @@ import {makeStyles, useTheme} from './theme/theme';
 import {Touch} from './Touch';
 
 const LINES_OF_A_PREVIEW = 3;
+const CHEVRONS = {undefined: 'chevron-right', false: 'chevron-down', true: 'chevron-up'};
 
 /**
  * Shows only what is filled in. With `onPress` it opens something, and its `text` is a preview.
@@ -30,7 +31,7 @@ export function Card({icon, picture, title, detail, text, extra, onPress, childr
         {text ? <Text numberOfLines={onPress ? LINES_OF_A_PREVIEW : undefined}>{text}</Text> : null}
         {extra}
       </View>
-      {onPress && !isCrowded && <Icon name="chevron-right" tone="muted" style={styles.chevron} />}
+      {onPress && !isCrowded && <Icon name={CHEVRONS[touch['aria-expanded']]} tone="muted" style={styles.chevron} />}
     </Face>
   );
   return (

@@ -4,13 +4,16 @@ import {makeStyles} from './theme/theme';
 
 const InListContext = createContext(false);
 
+/** Makes rows with hairlines of all `Card`s in it, as for a long list that has no card around it. */
+export const ListRows = ({children}) => <InListContext value>{children}</InListContext>;
+
 /** One card of rows with hairlines between them. Its rows are `Card`s and `ListRow`s, at any depth. */
 export function List({children, style, ...rest}) {
   const styles = useStyles();
   return (
     <View style={[styles.card, styles.clipped, style]} {...rest}>
       <View style={styles.firstLineHidden}>
-        <InListContext value>{children}</InListContext>
+        <ListRows>{children}</ListRows>
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Board} from './Board';
 import {Icon} from './Icon';
@@ -8,19 +7,14 @@ import {makeStyles} from './theme/theme';
 import {Touch} from './Touch';
 
 /**
- * `[isFolded, unfold]`. What is finished folds when the app or the screen is next opened, and never under the finger.
+ * `[isFolded, unfold]`. What is finished folds when the app is next opened, and never under the finger.
  * `isFinished` is undefined until it is known.
  */
 export function useFolded(isFinished) {
   const {opened} = useServices();
-  const navigation = useNavigation();
   const [staysOpen, setStaysOpen] = useState(false);
   if (isFinished === false && !staysOpen) setStaysOpen(true);
-  useEffect(() => {
-    const letFold = () => setStaysOpen(false);
-    const subscriptions = [opened.subscribe(letFold), navigation.addListener('focus', letFold)];
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [opened, navigation]);
+  useEffect(() => opened.subscribe(() => setStaysOpen(false)), [opened]);
   return [Boolean(isFinished) && !staysOpen, () => setStaysOpen(true)];
 }
 

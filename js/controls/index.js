@@ -12,7 +12,7 @@ export {Icon} from './Icon';
 export {ClockInput, DayInput, MomentInput} from './inputs/CalendarInputs';
 export {Labelled, Problem} from './inputs/Labelled';
 export {TextBox} from './inputs/TextBox';
-export {List, ListRow} from './List';
+export {List, ListRow, ListRows} from './List';
 export {Coverable, OverlayHost, useCoversScreen} from './overlays';
 export {Page, useReveal} from './Page';
 export {Points} from './Points';

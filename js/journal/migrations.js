@@ -31,6 +31,15 @@ export const MIGRATIONS = [
     ) STRICT`,
     'CREATE TABLE overruled (kind TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, day TEXT NOT NULL) STRICT',
     'CREATE INDEX overruled_by_record ON overruled (kind, id)',
+    'DROP TABLE timeline',
+    `CREATE TABLE timeline (
+      day TEXT NOT NULL, instant INTEGER NOT NULL, kind TEXT NOT NULL, id TEXT NOT NULL, is_end INTEGER NOT NULL,
+      parent_id TEXT, words TEXT NOT NULL, codes TEXT NOT NULL, passed_words TEXT, passed_codes TEXT,
+      content TEXT AS (json_array(kind, parent_id, words, codes)),
+      PRIMARY KEY (day, instant, kind, id)
+    ) STRICT, WITHOUT ROWID`,
+    'CREATE UNIQUE INDEX timeline_by_record ON timeline (kind, id, is_end)',
+    'CREATE INDEX timeline_by_content ON timeline (content, day)',
     async (connection, {isNew, onProgress}) =>
       isNew || (await import('./format1/database')).upgradeDatabase(connection, onProgress),
   ],

@@ -1,7 +1,7 @@
-// A record is stored whole, as JSON. The columns beside it, and its timeline row, come from its kind's description.
+// A record is stored whole, as JSON. The columns beside it, and its timeline rows, come from its kind's description.
 import {chunked} from '../utilities/lists';
 import {dayOf, instantOf} from '../utilities/moments';
-import {fold, joinFilled} from '../utilities/text';
+import {foldForSearch, joinFilled} from '../utilities/text';
 import {KINDS} from './kinds';
 
 const ROWS_A_STATEMENT = 1000;
@@ -17,6 +17,22 @@ export async function replaceRows(query, table, rows) {
 export const deleteRows = (query, table, kind, ids) =>
   query(`DELETE FROM ${table} WHERE kind = ? AND id IN (SELECT value FROM json_each(?))`, [kind, JSON.stringify(ids)]);
 
+const searchColumns = ({words = [], codes = []}) => [foldForSearch(joinFilled(words, ' ')), ` ${codes.join(' ')} `];
+
+function timelineRows(kind, record, {day, instant, parentId}) {
+  const {timeline, words, codes, passesOn} = KINDS[kind];
+  if (!timeline && !words) return [];
+  const own = searchColumns({words: words?.(record), codes: codes?.(record)});
+  const passed = passesOn?.(record);
+  // A row with no day is never listed. It lets a search find a doctor's appointments or a medication's doses.
+  const place = [timeline ? day : '', instant, kind, record.id];
+  const row = [...place, false, parentId, ...own, ...(passed ? searchColumns(passed) : [null, null])];
+  const end = timeline?.end?.(record);
+  if (!end || dayOf(end) <= day) return [row];
+  const ended = searchColumns({...passed, codes: [...(passed?.codes ?? []), 'timeline.ended']});
+  return [row, [dayOf(end), instantOf(end), kind, record.id, true, parentId, ...ended, null, null]];
+}
+
 function rowsOf(kind, record) {
   const description = KINDS[kind];
   const when = description.when?.(record) ?? record.createdAt;
@@ -26,23 +42,19 @@ function rowsOf(kind, record) {
   const parentId = record[description.parent?.field] ?? null;
   const lastDay = description.lastDay?.(record) ?? day;
   const topic = description.topic?.(record) ?? null;
-  const words = fold(joinFilled(description.words?.(record) ?? [], ' '));
-  const codes = ` ${(description.codes?.(record) ?? []).join(' ')} `;
   return {
-    record: [kind, record.id, JSON.stringify(record), day, lastDay, instant, parentId, topic],
-    // A row with no day is never listed. It lets a search find a doctor's appointments or a medication's doses.
-    timeline: [description.timeline ? day : '', instant, kind, record.id, parentId, words, codes],
+    record: [[kind, record.id, JSON.stringify(record), day, lastDay, instant, parentId, topic]],
+    timeline: timelineRows(kind, record, {day, instant, parentId}),
   };
 }
 
 export async function writeRecords(query, kind, records) {
   const rows = records.map(record => rowsOf(kind, record));
-  const isSearched = KINDS[kind].timeline || KINDS[kind].words;
-  for (const table of isSearched ? ['record', 'timeline'] : ['record']) {
-    await replaceRows(
-      query,
-      table,
-      rows.map(row => row[table]),
-    );
+  const ids = records.map(({id}) => id);
+  // No new row would replace that of an end that is taken back.
+  if (KINDS[kind].timeline?.end) await deleteRows(query, 'timeline', kind, ids);
+  for (const table of ['record', 'timeline']) {
+    const own = rows.flatMap(row => row[table]);
+    await replaceRows(query, table, own);
   }
 }

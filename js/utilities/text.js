@@ -8,6 +8,13 @@ export const fold = text =>
     .replace(/[\s\0]+/g, ' ')
     .trim();
 
+/** Text as it is searched: also without regard to accents, or the shape of an apostrophe. */
+export const foldForSearch = text =>
+  fold(text)
+    .replace(/[’‘‚ʼ′´`]/g, "'")
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '');
+
 /** The parts that are filled in, as one line. */
 export const joinFilled = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
 

@@ -5,7 +5,6 @@ import {KINDS} from '../../journal/kinds';
 import {problem} from '../../journal/problems';
 import {unique} from '../../utilities/lists';
 
-export const NO_FILTER = {types: [], from: '', to: ''};
 const TYPES = unique(Object.values(KINDS).flatMap(({timeline}) => timeline?.type ?? []));
 
 function problemsOf({from, to}) {

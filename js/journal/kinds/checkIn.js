@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {CIRCUMSTANCES} from '../../codes/circumstances';
+import {MOOD_FACES} from '../../codes/moods';
 import {joinFilled} from '../../utilities/text';
 import {day, freeText, oneOf, optional, rating, record, wholeNumber} from '../fields';
 import {problem} from '../problems';
@@ -32,8 +33,9 @@ export const checkIn = {
     ...(mood === null ? [] : ['scale.mood', `mood.${mood}`]),
     ...circumstances.map(code => `circumstance.${code}`),
   ],
-  timeline: {type: 'checkIns', icon: 'emoticon-outline'},
+  timeline: {type: 'checkIns'},
   summary: ({record: entry}, wording) => ({
+    icon: MOOD_FACES[entry.mood] ?? 'gauge',
     title: wording.t('codes.kind.checkIn'),
     detail: checkInInWords(entry, wording),
     text: entry.note,

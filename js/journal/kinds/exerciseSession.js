@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {EXERCISE_ICONS} from '../../codes/exerciseCategories';
 import {sum} from '../../utilities/numbers';
 import {joinFilled} from '../../utilities/text';
 import {id, moment, optional, record, shortText, wholeNumber} from '../fields';
@@ -16,6 +17,8 @@ const liftedSet = z.looseObject({
 export const volumeOf = sets => Math.round(sum(sets.map(({reps, weightKg}) => reps * weightKg)) * 1000) / 1000;
 
 export const kilograms = (weight, {t, format}) => t('session.kilograms', {weight: format.number(weight)});
+
+const completionOf = ({completed}) => (completed ? 'completion.whole' : 'completion.partly');
 
 function setsInWords(sets, wording) {
   const volume = volumeOf(sets);
@@ -38,13 +41,15 @@ export const exerciseSession = {
   when: ({date}) => date,
   parent: {kinds: ['exercise'], field: 'exerciseId'},
   words: ({machine}) => [machine],
-  timeline: {type: 'exercise', icon: 'dumbbell'},
+  codes: session => (session.sets.length > 0 ? [] : [completionOf(session)]),
+  timeline: {type: 'exercise', inRounds: true},
   summary({record: {sets, completed, durationMinutes, machine}, parent}, wording) {
     const {t} = wording;
     return {
+      icon: EXERCISE_ICONS[parent?.category],
       title: parent?.name ?? t('codes.kind.exerciseSession'),
       detail: joinFilled([
-        sets.length > 0 ? setsInWords(sets, wording) : t(completed ? 'session.completed' : 'session.partly'),
+        sets.length > 0 ? setsInWords(sets, wording) : t(`codes.${completionOf({completed})}`),
         durationMinutes && t('duration.minutes', {count: durationMinutes}),
         machine,
       ]),

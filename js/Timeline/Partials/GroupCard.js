@@ -1,0 +1,43 @@
+import {Card, useWording} from '../../controls';
+import {summaryOf} from '../../journal/entries';
+import {KINDS} from '../../journal/kinds';
+import {typeInWords} from '../../journal/symptoms/wording';
+import {AdviceLine} from '../../Symptom/DoctorAdvice';
+import {unique} from '../../utilities/lists';
+
+const ICONS = {symptomUpdate: 'pulse', exerciseSession: 'human-handsup', appointment: 'calendar-clock'};
+
+function nameOf({kind, record, parent}, wording) {
+  if (kind === 'symptomUpdate') return `${typeInWords(parent.type, wording)}\u00a0${record.intensity}`;
+  return summaryOf(kind, {record, parent}, wording).title;
+}
+
+function roundInWords(kind, members, wording) {
+  const {t, format} = wording;
+  const times = [members.at(-1), members[0]].map(({record}) => format.time(KINDS[kind].when(record)));
+  return {
+    title: t(`timeline.group.${kind}`, {count: unique(members.map(({parent}) => parent.id)).length}),
+    detail: unique(times).join(' – '),
+    text: unique(members.map(member => nameOf(member, wording))).join(', '),
+  };
+}
+
+const visitsInWords = (members, {t, format}) => ({
+  title: t('timeline.group.appointment', {count: members.length}),
+  detail: t('timeline.nextOn', {moment: format.moment(members[0].record.startsAt)}),
+});
+
+/** A row that opens to its members: a round of ratings or exercises, or the coming visits. */
+export function GroupCard({entry: {kind, members}, isOpen, onPress}) {
+  const wording = useWording();
+  return (
+    <Card
+      icon={ICONS[kind]}
+      {...(kind === 'appointment' ? visitsInWords(members, wording) : roundInWords(kind, members, wording))}
+      extra={members.some(({record}) => record.isNewOrWorse) && <AdviceLine />}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      testID="timeline.row"
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export const NO_FILTER = {types: [], from: '', to: ''};
+
+export const isFiltered = ({types, from, to, search}) => Boolean(types.length > 0 || from || to || search);

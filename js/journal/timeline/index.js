@@ -1,0 +1,46 @@
+import {addDays, earlierDay, laterDay, OPEN_END, today} from '../../utilities/days';
+import {grouped, indexedBy} from '../../utilities/lists';
+import {withParents} from '../entries';
+import {createFinder} from './finder';
+import {inRows} from './grouping';
+
+const PAGE_DAYS = 7;
+const MOST_COMING_DAYS = 120;
+// After the empty day of rows that are only searched, and before any real one.
+const EARLIEST_DAY = '0';
+
+async function entriesOf(journal, rows) {
+  const byKind = [...grouped(rows, row => row.kind)].map(async ([kind, own]) => {
+    const ids = own.map(row => row.id);
+    const entries = await withParents(journal, kind, await journal.getMany(kind, ids));
+    const byId = indexedBy(entries, ({record}) => record.id);
+    return own
+      .filter(({id}) => byId.has(id))
+      .map(({id, isEnd, ...row}) => ({key: `${kind} ${id} ${isEnd}`, isEnd: Boolean(isEnd), ...row, ...byId.get(id)}));
+  });
+  return (await Promise.all(byKind)).flat();
+}
+
+/** The day with which the page that ends `range` begins, or null if it holds all of it. */
+async function findFirstDay(finder, range) {
+  const dayAt = async count => (await finder.latestDays(range, count))[count - 1] ?? null;
+  const day = await dayAt(PAGE_DAYS);
+  // What is still to come stays on one page, to be folded there. With a wrong clock, that could be everything.
+  return day > today() ? laterDay(today(), (await dayAt(MOST_COMING_DAYS)) ?? today()) : day;
+}
+
+/**
+ * A page of whole days before the day `before`, newest first, for a `filter` of `{types, from, to, search, labels}`.
+ * An entry is `{key, kind, day, record, parent, isEnd}`. One that stands for a day's records has them as `all`, and a
+ * round has `members` in place of a record. `next` is the following page's `before`. A page that is read again is
+ * given its `next` as `firstDay`, and then holds the same days.
+ */
+export async function readTimeline(journal, filter, before = OPEN_END, firstDay = null) {
+  const finder = createFinder(journal, filter);
+  const rest = {from: filter.from || EARLIEST_DAY, to: earlierDay(filter.to || OPEN_END, addDays(before, -1))};
+  const next = firstDay ?? (await findFirstDay(finder, rest));
+  const rows = await finder.rowsIn({...rest, from: laterDay(next ?? rest.from, rest.from)});
+  // A symptom or therapy belongs to every range that it overlaps.
+  if (!next && filter.from) rows.push(...(await finder.rowsLastingInto(filter.from)));
+  return {entries: inRows(await entriesOf(journal, rows)), next};
+}
