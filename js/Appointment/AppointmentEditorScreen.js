@@ -43,21 +43,19 @@ function toRecord(values, {name, specialty, practice, phone, ...appointment}) {
 export function AppointmentEditorScreen({route}) {
   const {t} = useWording();
   const id = route.params?.id;
-  const title = t('codes.kind.appointment');
   const boards = boardsOf(t);
 
   async function save(writer, {newDoctor, ...appointment}) {
     // A draft can outlive the doctor whom it names.
     const doctor = await (newDoctor ? writer.save('doctor', newDoctor) : writer.get('doctor', appointment.doctorId));
-    const values = {...appointment, doctorId: doctor?.id ?? null};
-    return saveWithAttachment(writer, 'appointment', values, appointment.type.trim() || title);
+    return saveWithAttachment(writer, 'appointment', {...appointment, doctorId: doctor?.id ?? null});
   }
 
   return (
     <Editor
       kind="appointment"
       id={id}
-      title={title}
+      title={t('codes.kind.appointment')}
       fields={[...Object.values(boards).flat(), ...attachmentFields(t)]}
       toRecord={toRecord}
       save={save}>

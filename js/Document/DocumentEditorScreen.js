@@ -1,5 +1,6 @@
-import {useWording} from '../controls';
-import {Editor, FIELD_TYPES} from '../controls/form';
+import {TextBox, useWording} from '../controls';
+import {Editor, FIELD_TYPES, useFormValue} from '../controls/form';
+import {documentTitle} from '../journal/kinds/document';
 import {LinkInput} from './Partials/LinkInput';
 import {PagesInput} from './PictureInput';
 
@@ -12,6 +13,13 @@ async function save(writer, {link, ...document}) {
   return writer.save('document', {...document, linkedType: linked ? link.kind : null, linkedId: linked?.id ?? null});
 }
 
+/** Left empty, it shows what the document is called after, if anything. */
+function TitleInput(props) {
+  const wording = useWording();
+  const namedAfter = useFormValue('namedAfter').value;
+  return <TextBox placeholder={namedAfter ? documentTitle({namedAfter}, wording) : undefined} {...props} />;
+}
+
 export function DocumentEditorScreen({route}) {
   const {t} = useWording();
   return (
@@ -21,10 +29,10 @@ export function DocumentEditorScreen({route}) {
       title={t('codes.kind.document')}
       fields={[
         {name: 'pageFiles', type: PagesInput, label: t('document.pages')},
-        {name: 'title', label: t('document.title')},
+        {name: 'title', type: {...FIELD_TYPES.text, Input: TitleInput}, label: t('document.title')},
         {name: 'link', type: {...FIELD_TYPES.choice, Input: LinkInput}, label: t('document.link')},
       ]}
-      toValues={stored => ({link: linkOf(stored)})}
+      toValues={stored => ({link: linkOf(stored), namedAfter: stored?.namedAfter})}
       save={save}
     />
   );

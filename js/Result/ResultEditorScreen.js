@@ -1,15 +1,21 @@
+import {useRef} from 'react';
 import {Board, useWording} from '../controls';
 import {Editor, Fields, useFormValue} from '../controls/form';
 import {attachmentFields, AttachmentsBoard, saveWithAttachment} from '../Document/attachments';
 import {futureProblem} from '../journal/fields';
 import {today} from '../utilities/days';
-import {defaultTitle, heldFields, resultFields} from './resultFields';
+import {EarlierLabs} from './Partials/EarlierLabs';
+import {detailFields, heldFields, leadingFields} from './resultFields';
 
-function ResultBoard() {
+function ResultBoard({isNew}) {
   const {t} = useWording();
+  const kind = useFormValue('kind').value;
+  const valueBox = useRef(null);
   return (
     <Board>
-      <Fields fields={resultFields(t, useFormValue('kind').value)} />
+      <Fields fields={leadingFields(t)} />
+      {isNew && kind === 'lab' && <EarlierLabs onChosen={() => valueBox.current.focus()} />}
+      <Fields fields={detailFields(t, kind, valueBox)} />
     </Board>
   );
 }
@@ -23,16 +29,17 @@ export function ResultEditorScreen({route}) {
       id={id}
       title={t('codes.kind.result')}
       defaults={{date: today()}}
-      fields={[...resultFields(t), ...attachmentFields(t)]}
-      // A title that nobody typed stays empty here, and so follows a corrected vaccine or kind.
-      toValues={stored => ({
-        held: heldFields(stored),
-        ...(stored && stored.title === defaultTitle(stored, t) && {title: ''}),
-      })}
-      toRecord={(values, read) => ({record: {...read, title: read.title.trim() || defaultTitle(read, t)}})}
+      fields={[...leadingFields(t), ...detailFields(t), ...attachmentFields(t)]}
+      toValues={stored => ({held: heldFields(stored)})}
       check={({date}) => ({date: futureProblem(date)})}
-      save={(writer, result) => saveWithAttachment(writer, 'result', result, result.title)}>
-      <ResultBoard />
+      save={(writer, result) => saveWithAttachment(writer, 'result', result)}
+      addAnother={{
+        label: t('result.saveAndAdd'),
+        besideSave: true,
+        when: ({kind}) => kind === 'lab',
+        keep: ({kind, date}) => ({kind, date}),
+      }}>
+      <ResultBoard isNew={!id} />
       <AttachmentsBoard id={id} />
     </Editor>
   );

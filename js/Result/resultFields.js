@@ -20,8 +20,7 @@ const OWN_FIELDS = {vaccine: 'vaccination', batch: 'vaccination', labValue: 'lab
 export const heldFields = stored => Object.keys(OWN_FIELDS).filter(name => (stored?.[name] ?? '') !== '');
 const shown = name => values => values.kind === OWN_FIELDS[name] || values.held.includes(name);
 
-/** The fields of all kinds of result, labelled for the `kind` that is chosen. */
-export const resultFields = (t, kind) => [
+export const leadingFields = t => [
   {
     name: 'kind',
     type: 'choice',
@@ -30,6 +29,10 @@ export const resultFields = (t, kind) => [
     tileWidth: 125,
   },
   {name: 'date', type: 'day', label: t('common.date')},
+];
+
+/** The fields of all kinds of result, labelled for the `kind` that is chosen. */
+export const detailFields = (t, kind, valueBox) => [
   {name: 'vaccine', label: t('result.vaccine'), when: shown('vaccine')},
   {
     name: 'batch',
@@ -42,12 +45,13 @@ export const resultFields = (t, kind) => [
     name: 'title',
     ...(kind === 'lab' ? {label: t('result.labName'), hint: t('result.labNameHint')} : {label: t('result.title')}),
   },
-  {name: 'labValue', type: labNumber, label: t('result.labValue'), when: shown('labValue')},
+  {name: 'labValue', type: labNumber, label: t('result.labValue'), when: shown('labValue'), ref: valueBox},
   {name: 'unit', label: t('result.unit'), when: shown('unit'), autoCapitalize: 'none', autoCorrect: false},
   {name: 'referenceRange', label: t('result.referenceRange'), when: shown('referenceRange'), autoCapitalize: 'none'},
-  {name: 'description', type: 'longText', label: t('result.description')},
+  {
+    name: 'description',
+    type: 'longText',
+    label: t('result.description'),
+    hint: kind === 'lab' && t('result.inWordsHint'),
+  },
 ];
-
-/** What a result is called if it is given no title. A lab value needs its name. */
-export const defaultTitle = ({kind, vaccine}, t) =>
-  kind === 'lab' ? '' : vaccine.trim() || t(kind ? `codes.resultKind.${kind}` : 'codes.kind.result');

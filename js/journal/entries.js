@@ -2,6 +2,7 @@
 import {indexedBy, unique} from '../utilities/lists';
 import {dayOf} from '../utilities/moments';
 import {joinFilled} from '../utilities/text';
+import {withUnitsAttached} from '../utilities/units';
 import {KINDS} from './kinds';
 
 export async function withParents(journal, kind, records) {
@@ -16,7 +17,7 @@ export async function withParents(journal, kind, records) {
 export function summaryOf(kind, entry, wording, {dated} = {}) {
   const {summary, timeline, when} = KINDS[kind];
   const words = summary?.(entry, wording) ?? {};
-  if (!dated || !timeline) return words;
-  const day = wording.format.day(dayOf(when?.(entry.record) ?? entry.record.createdAt));
-  return {...words, detail: joinFilled([day, words.detail])};
+  const day = dated && timeline && wording.format.day(dayOf(when?.(entry.record) ?? entry.record.createdAt));
+  const [title, detail, text] = [words.title, joinFilled([day, words.detail]), words.text].map(withUnitsAttached);
+  return {...words, title, detail, text};
 }

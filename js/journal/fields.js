@@ -22,6 +22,7 @@ export const name = upTo(z.string(REQUIRED).trim().min(1, REQUIRED), NAME_LIMIT)
 export const optional = field => field.nullable().default(null);
 const emptyIfMissing = text => text.nullish().transform(typed => typed ?? '');
 export const shortText = emptyIfMissing(upTo(z.string(), NAME_LIMIT));
+export const optionalName = emptyIfMissing(upTo(z.string().trim(), NAME_LIMIT));
 export const freeText = emptyIfMissing(upTo(z.string(), TEXT_LIMIT));
 export const flag = z.boolean().default(false);
 export const oneOf = codes => z.enum(codes, problem('problem.choose'));

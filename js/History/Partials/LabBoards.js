@@ -1,25 +1,41 @@
-import {Board, Text, TimeChart, useJournal, useWording} from '../../controls';
-import {labObservation, labScale, labValueInWords, readLabSeries} from '../../journal/observations/labs';
+import {Board, Card, List, Text, TimeChart, useJournal, useWording} from '../../controls';
+import {labValueInWords} from '../../journal/kinds/result';
+import {labObservation, labScale, labTable, readLabSeries} from '../../journal/observations/labs';
 import {joinFilled} from '../../utilities/text';
 import {Observation} from './Observation';
 
 function LabBoard({series, range}) {
   const wording = useWording();
-  const {t} = wording;
-  const {title, unit, results} = series;
-  const {referenceRange} = results.at(-1);
+  const {title, unit, measured} = series;
+  const {reference, rows} = labTable(series, wording);
+  const beyondChart = rows.some(row => row.reference) ? rows : rows.filter(row => !row.isMeasured);
   return (
     <Board title={joinFilled([title, unit && `(${unit})`], ' ')} testID="history.lab">
-      <Observation>{labObservation(series, wording)}</Observation>
-      {referenceRange !== '' && <Text tone="muted">{t('result.referenceIs', {range: referenceRange})}</Text>}
-      <TimeChart
-        label={t('labs.chart', {title})}
-        points={results.map(({date, labValue}) => ({day: date, value: labValue}))}
-        range={range}
-        {...labScale(series)}
-        describe={({value}) => labValueInWords(value, unit, wording)}
-        testID="history.lab.chart"
-      />
+      {measured.length > 0 && <Observation>{labObservation(series, wording)}</Observation>}
+      {reference !== '' && <Text tone="muted">{reference}</Text>}
+      {measured.length > 0 && (
+        <TimeChart
+          label={wording.t('labs.chart', {title})}
+          points={measured.map(({date, labValue}) => ({day: date, value: labValue}))}
+          range={range}
+          {...labScale(series)}
+          describe={({value}) => labValueInWords(value, unit, wording)}
+          testID="history.lab.chart"
+        />
+      )}
+      {beyondChart.length > 0 && (
+        <List>
+          {beyondChart.map(row => (
+            <Card
+              key={row.id}
+              title={joinFilled([row.day, row.value], ': ')}
+              detail={row.reference}
+              text={row.note}
+              testID="history.lab.row"
+            />
+          ))}
+        </List>
+      )}
     </Board>
   );
 }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Board, Button, ChoiceTiles, useJournal, useWording} from '../../controls';
+import {documentTitle} from '../../journal/kinds/document';
 import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
 
@@ -13,9 +14,9 @@ export function DocumentsBoard({value, onChange}) {
     journal.list('document', {newestFirst: true, limit: shown + 1}),
   );
   if (!documents?.length) return null;
-  const options = documents.slice(0, shown).map(({id, title, createdAt, pageFiles}) => ({
+  const options = documents.slice(0, shown).map(({id, createdAt, pageFiles, ...named}) => ({
     value: id,
-    label: title,
+    label: documentTitle(named, {t}),
     caption: joinFilled([format.day(dayOf(createdAt)), t('document.pageCount', {count: pageFiles.length})]),
   }));
   return (

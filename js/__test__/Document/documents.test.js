@@ -77,3 +77,29 @@ test('the timeline finds a document by its name, and by what it is linked to', a
   await screen.findByText('Letter');
   expect(textsOf('timeline.row')).toEqual(['Letter | 2 pages | Belongs to: Head']);
 });
+
+test("a forgotten page, added in the result's editor, goes to the end of its letter", async () => {
+  const {journal, device} = await openApp({seed});
+  device.pictures.chosen = [standInJpeg(3)];
+  await press('tab.more', 'more.results', 'result.row', 'result.pages.choose');
+  expect(screen.getByTestId('document.addTo.letter')).toBeChecked();
+  expect(screen.queryByTestId('result.documentTitle')).toBeNull();
+  await press('result.save');
+  const documents = await journal.list('document');
+  expect(documents.map(({pageFiles}) => pageFiles.map(name => device.files.stored.get(name)[2]))).toEqual([[1, 2, 3]]);
+});
+
+test('it starts a second document if the user says so, or if the first is full', async () => {
+  const {journal, device} = await openApp({seed});
+  await press('tab.more', 'more.results', 'result.row', 'result.pages.choose', 'document.addTo.new');
+  await type('result.documentTitle', 'Images');
+  await press('result.save');
+  device.pictures.chosen = countUpTo(1, 100).map(standInJpeg);
+  await press('result.row', 'result.pages.choose');
+  await screen.findByText('Page 100');
+  expect(screen.getByTestId('document.addTo.letter')).toBeDisabled();
+  expect(screen.getByTestId('document.addTo.new')).toBeChecked();
+  await press('result.save');
+  const lengths = (await journal.list('document')).map(({title, pageFiles}) => [title, pageFiles.length]);
+  expect(Object.fromEntries(lengths)).toEqual({Letter: 2, Images: 1, Head: 100});
+});

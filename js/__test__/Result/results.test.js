@@ -67,7 +67,7 @@ test('the batch 007 is kept as typed, and a vaccination is called after its vacc
   await openFirst();
   await type('result.vaccine', 'Influenza');
   await press('result.save');
-  expect(await journal.list('result')).toMatchObject([{title: 'Influenza', vaccine: 'Influenza', batch: '007'}]);
+  expect(await journal.list('result')).toMatchObject([{title: '', vaccine: 'Influenza', batch: '007'}]);
   expect(textsOf('timeline.row')).toEqual(['Influenza | Vaccination · batch 007']);
 });
 
@@ -76,7 +76,7 @@ test('the fields of another kind are neither shown nor saved', async () => {
   await press('result.kind.mri');
   expect(screen.queryByTestId('result.labValue')).toBeNull();
   await press('result.save');
-  expect(await journal.list('result')).toMatchObject([{kind: 'mri', title: 'MRI', labValue: null, unit: ''}]);
+  expect(await journal.list('result')).toMatchObject([{kind: 'mri', title: '', labValue: null, unit: ''}]);
 });
 
 test('a new result and its attached document are saved together or not at all', async () => {

@@ -76,7 +76,7 @@ export async function quickAdd(item) {
 export const textsOf = testID => screen.queryAllByTestId(testID).map(textOf);
 
 function textOf(node) {
-  if (typeof node === 'string') return node;
+  if (typeof node === 'string') return node.replaceAll('\u00a0', ' ');
   if (node.props['aria-hidden']) return '';
   return node.children
     .map(textOf)

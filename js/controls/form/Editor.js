@@ -7,20 +7,25 @@ import {Board} from '../Board';
 import {Button} from '../Button';
 import {useFeedback} from '../feedback';
 import {AttemptContext} from '../inputs/Labelled';
+import {Row} from '../Row';
 import {Screen} from '../Screen';
 import {useJournal, useServices, useWording} from '../services';
-import {makeStyles} from '../theme/theme';
+import {makeStyles, useTheme} from '../theme/theme';
 import {useRemove} from '../useRemove';
 import {datingOf, DraftNotice} from './DraftNotice';
 import {Fields, TestPrefixContext} from './Fields';
 import {useDraft} from './useDraft';
 import {useRecordForm} from './useRecordForm';
 
+// In points, at normal text size.
+const ROOM_FOR_TWO_BUTTONS = 240;
+
 function LoadedEditor(props) {
   const {kind, title, fields, stored, parent, storageKey, savedDraft, summary, children, testID = kind} = props;
   const {save = (writer, record) => writer.save(kind, record), deletable = true, onSaved, onDelete, onDiscard} = props;
   const {addAnother, onAnother, footer = saveButton => saveButton, dating = datingOf(fields, props.defaults)} = props;
   const styles = useStyles();
+  const {boardWidth, scale} = useTheme();
   const {t} = useWording();
   const {journal} = useServices();
   const navigation = useNavigation();
@@ -54,10 +59,31 @@ function LoadedEditor(props) {
     navigation.goBack();
   }
 
+  const offersAnother = addAnother && !stored && (addAnother.when?.(formik.values) ?? true);
+  const isPair = offersAnother && addAnother.besideSave && boardWidth / scale >= ROOM_FOR_TWO_BUTTONS;
+  const saveButton = <Button label={t('common.save')} onPress={() => submit(false)} testID={`${testID}.save`} />;
+  const anotherButton = offersAnother && (
+    <Button
+      look="secondary"
+      {...(isPair ? {compact: true, style: styles.besideSave} : {icon: 'plus'})}
+      label={addAnother.label}
+      onPress={() => submit(true)}
+      testID={`${testID}.saveAndAdd`}
+    />
+  );
   const pinned = (
     <>
       {summary}
-      {footer(<Button label={t('common.save')} onPress={() => submit(false)} testID={`${testID}.save`} />)}
+      {footer(
+        isPair ? (
+          <Row>
+            {anotherButton}
+            {saveButton}
+          </Row>
+        ) : (
+          saveButton
+        ),
+      )}
     </>
   );
   return (
@@ -71,15 +97,7 @@ function LoadedEditor(props) {
                 <Fields fields={fields} />
               </Board>
             )}
-            {addAnother && !stored && (
-              <Button
-                look="secondary"
-                icon="plus"
-                label={addAnother.label}
-                onPress={() => submit(true)}
-                testID={`${testID}.saveAndAdd`}
-              />
-            )}
+            {!isPair && anotherButton}
             {stored && deletable && (
               <Button
                 look="danger"
@@ -124,5 +142,6 @@ export function Editor({id, draftName, fields = [], defaults = {}, ...props}) {
 }
 
 const useStyles = makeStyles(({size, space}) => ({
+  besideSave: {flex: 1, minHeight: size.control},
   farFromSave: {alignSelf: 'flex-start', marginTop: space.l, marginBottom: size.control},
 }));

@@ -1,17 +1,25 @@
 import * as z from 'zod';
 import {joinFilled} from '../../utilities/text';
-import {day, freeText, name, oneOf, optional, record, shortText} from '../fields';
+import {NO_BREAK} from '../../utilities/units';
+import {day, freeText, oneOf, optional, optionalName, record, shortText} from '../fields';
 import {problem} from '../problems';
 
 export const RESULT_KINDS = ['checkup', 'mri', 'lab', 'vaccination'];
 
-function summary({record: entry}, {t, format}) {
-  const unlessTitle = text => text.trim() !== entry.title && text;
+/** What the user calls a result, if anything. */
+export const ownNameOfResult = ({title, vaccine}) => title || vaccine.trim();
+export const resultTitle = (entry, {t}) => ownNameOfResult(entry) || t(`codes.resultKind.${entry.kind}`);
+export const labValueInWords = (value, unit, {format}) => joinFilled([format.number(value), unit.trim()], NO_BREAK);
+
+function summary({record: entry}, wording) {
+  const {t} = wording;
+  const title = resultTitle(entry, wording);
+  const unlessTitle = text => text.trim() !== title && text;
   return {
-    title: entry.title,
+    title,
     detail: joinFilled([
       unlessTitle(t(`codes.resultKind.${entry.kind}`)),
-      entry.labValue != null && joinFilled([format.number(entry.labValue), entry.unit], ' '),
+      entry.labValue === null ? entry.unit.trim() : labValueInWords(entry.labValue, entry.unit, wording),
       entry.referenceRange && t('result.referenceIs', {range: entry.referenceRange}),
       unlessTitle(entry.vaccine),
       entry.batch && t('result.batchIs', {batch: entry.batch}),
@@ -25,14 +33,14 @@ export const result = {
   schema: record({
     kind: oneOf(RESULT_KINDS),
     date: day,
-    title: name,
+    title: optionalName,
     labValue: optional(z.number(problem('problem.notANumber'))),
     unit: shortText,
     referenceRange: shortText,
     vaccine: shortText,
     batch: shortText,
     description: freeText,
-  }),
+  }).refine(({kind, title}) => kind !== 'lab' || title !== '', {path: ['title'], error: problem('problem.required')}),
   together: [['labValue', 'unit', 'referenceRange']],
   when: ({date}) => date,
   topic: ({kind}) => kind,

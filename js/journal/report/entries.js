@@ -1,12 +1,12 @@
 // The entries of all sections but the symptoms. Each starts from its kind's own summary, as its card does.
-import {grouped, unique} from '../../utilities/lists';
+import {grouped} from '../../utilities/lists';
 import {dayOf} from '../../utilities/moments';
-import {KINDS} from '../kinds';
+import {summaryOf} from '../entries';
 import {currentCourseInWords, hasEnded} from '../kinds/therapyCourse';
-import {hasLabValue, labSeries, labValueInWords} from '../observations/labs';
+import {isInLabTable, labSeries, labTable} from '../observations/labs';
 
 function recordEntry(kind, record, wording) {
-  const {title, detail, text} = KINDS[kind].summary({record}, wording);
+  const {title, detail, text} = summaryOf(kind, {record}, wording);
   return {title, facts: [detail], text};
 }
 
@@ -44,27 +44,20 @@ export const questionEntries = (questions, {t, format}) =>
     };
   });
 
-function labEntry({title, unit, results}, wording) {
-  const {t, format} = wording;
-  const reference = ({referenceRange: range}) => range && t('result.referenceIs', {range});
-  const hasOneReference = unique(results.map(({referenceRange}) => referenceRange.trim())).length === 1;
+function labEntry(series, wording) {
+  const {title, reference, rows} = labTable(series, wording);
   return {
     title,
-    facts: [hasOneReference && reference(results[0])],
-    lines: results.map(result => ({
-      label: format.day(result.date),
-      value: labValueInWords(result.labValue, unit, wording),
-      text: !hasOneReference && reference(result),
-      note: result.description,
-    })),
-    isSeries: hasOneReference && results.every(({description}) => description === ''),
+    facts: [reference],
+    lines: rows.map(row => ({label: row.day, value: row.value, text: row.reference, note: row.note})),
+    isSeries: rows.every(row => !row.reference && !row.note),
   };
 }
 
 /** Scans, check-ups and vaccinations, newest first, and then each series of lab values. */
 export const resultEntries = (results, wording) => [
   ...results
-    .filter(result => !hasLabValue(result))
+    .filter(result => !isInLabTable(result))
     .reverse()
     .map(result => {
       const entry = recordEntry('result', result, wording);

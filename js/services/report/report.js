@@ -1,4 +1,5 @@
 import {strFromU8} from 'fflate';
+import {documentTitle} from '../../journal/kinds/document';
 import {composeReport} from '../../journal/report/compose';
 import {PARTS, readSummary} from '../../journal/report/summary';
 import {dayOf} from '../../utilities/moments';
@@ -10,9 +11,9 @@ async function readPages({journal, device}, documentIds, {t, format}) {
   const [documents, held] = await Promise.all([journal.getMany('document', documentIds), device.files.list()]);
   return documents
     .sort((one, other) => one.createdAt.localeCompare(other.createdAt))
-    .flatMap(({title, createdAt, pageFiles}) =>
+    .flatMap(({createdAt, pageFiles, ...named}) =>
       pageFiles.map((file, index) => ({
-        title,
+        title: documentTitle(named, {t}),
         caption: t('report.page', {day: format.day(dayOf(createdAt)), number: index + 1, pages: pageFiles.length}),
         ...(held.includes(file) ? {file} : {remark: t('picture.missing')}),
       })),
