@@ -40,13 +40,13 @@ const page = ({title, caption, remark, source}) => markup`<section class="page">
   ${source && markup`<img alt="${title}" src="${source}">`}
 </section>`;
 
-/** A whole page of HTML that can load nothing and run nothing. Each of `pages` has its picture's data URI in `source`. */
+/** A whole page of HTML that runs nothing and loads only local pictures. Each of `pages` has its address in `source`. */
 export const reportHtml = ({title, name, period, notice, sections, pages}, paper, wording) =>
   markup`<!doctype html>
 <html lang="${wording.language}">
 <head>
   <meta charset="utf-8">
-  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data: blob: file:; style-src 'unsafe-inline'">
   <title>${title}</title>
   <style>${printStyles(paper, joinFilled([name, period]))}</style>
 </head>

@@ -1,5 +1,7 @@
 import {FileSystem} from 'react-native-file-access';
 
+export const uriOf = path => `file://${encodeURI(path)}`;
+
 export const namesIn = async folder => ((await FileSystem.exists(folder)) ? FileSystem.ls(folder) : []);
 
 /** Android refuses to make a folder that is there already. */

@@ -1,11 +1,12 @@
 import {Dirs, FileSystem} from 'react-native-file-access';
 import {fromBase64, toBase64} from './base64';
-import {ensureFolder, namesIn, removePath} from './disk';
+import {ensureFolder, namesIn, removePath, uriOf} from './disk';
 import {PICTURES_FOLDER, TRANSIT_FOLDER} from './folders';
 
-// Where the photo picker and the cropper leave their copies: on iOS in tmp, and on Android in the cache, by these names.
+// Where the libraries leave their copies if the app is killed: in iOS's tmp, and in the cache by these names. The file
+// picker's is a folder named by a UUID.
 const IOS_TEMPORARY_FOLDER = Dirs.LibraryDir?.replace(/Library$/, 'tmp');
-const ANDROID_COPIES = /^(rn_image_picker|react-native-image-crop-picker)/;
+const COPIES = /^rn_image_picker|^react-native-image-crop-picker|^[\da-f-]{36}$|\.pdf$/i;
 
 const pathOf = name => `${PICTURES_FOLDER}/${name}`;
 
@@ -20,7 +21,7 @@ export const files = {
   list: () => namesIn(PICTURES_FOLDER),
   read: async name => fromBase64(await FileSystem.readFile(pathOf(name), 'base64')),
   remove: name => removePath(pathOf(name)),
-  uri: async name => `file://${encodeURI(pathOf(name))}`,
+  uri: async name => uriOf(pathOf(name)),
 
   /** A picture gets its name only once it is whole. */
   async write(name, bytes) {
@@ -37,7 +38,7 @@ export const files = {
   async clearTransit() {
     await removePath(TRANSIT_FOLDER);
     await removeWhatCanGo(IOS_TEMPORARY_FOLDER);
-    await removeWhatCanGo(Dirs.CacheDir, name => ANDROID_COPIES.test(name));
+    await removeWhatCanGo(Dirs.CacheDir, name => COPIES.test(name));
   },
 
   async clear() {

@@ -1,4 +1,5 @@
 import Share from 'react-native-share';
+import {uriOf} from '../Files/disk';
 import {TRANSIT_FOLDER} from '../Files/folders';
 
 /**
@@ -7,7 +8,7 @@ import {TRANSIT_FOLDER} from '../Files/folders';
  */
 export async function openShareSheet(name, mimeType) {
   const {success} = await Share.open({
-    url: encodeURI(`file://${TRANSIT_FOLDER}/${name}`),
+    url: uriOf(`${TRANSIT_FOLDER}/${name}`),
     type: mimeType,
     failOnCancel: false,
   });

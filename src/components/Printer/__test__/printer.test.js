@@ -46,6 +46,7 @@ test('a second report replaces the first, and no other copy stays', async () => 
   await printer.print(job);
   await printer.print({...job, html: '<p>Two</p>'});
   expect(Object.fromEntries(mockDisk)).toEqual({
+    '/files/Journal/files': 'folder',
     '/cache/transit': 'folder',
     '/cache/transit/report-2027-01-06.pdf': '<p>Two</p>',
   });
@@ -54,6 +55,6 @@ test('a second report replaces the first, and no other copy stays', async () => 
 test('a PDF that cannot be moved is deleted, and nothing is shared', async () => {
   FileSystem.mv.mockRejectedValueOnce(new Error('ENOSPC'));
   await expect(printer.print(job)).rejects.toThrow('ENOSPC');
-  expect([...mockDisk.keys()]).toEqual(['/cache/transit']);
+  expect([...mockDisk.keys()]).toEqual(['/files/Journal/files', '/cache/transit']);
   expect(Share.open).not.toHaveBeenCalled();
 });
