@@ -9,16 +9,22 @@ export const markUnsent = (query, kind, ids) =>
     ids.map(id => [kind, id]),
   );
 
-/** `{contents, through}`, or null if all is sent. Once the contents are in the cloud, hand `through` to `markSent`. */
+const selectUnsent = (query, without, columns, table) =>
+  query(
+    `SELECT ${columns} FROM unsent ${table ? `CROSS JOIN ${table} USING (kind, id)` : ''}
+     WHERE kind NOT IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(without)],
+  );
+
+/** `{count, through}`. Once they are in the cloud, hand `through` to `markSent`. */
+export const countUnsent = async ({query}, without = []) =>
+  (await selectUnsent(query, without, 'count(*) AS count, max(position) AS through'))[0];
+
+/** `{contents, through}`, or null if all is sent. */
 export const readUnsent = (journal, without = []) =>
   journal.transaction(async ({query}) => {
-    const select = (columns, table) =>
-      query(
-        `SELECT ${columns} FROM unsent ${table ? `CROSS JOIN ${table} USING (kind, id)` : ''}
-         WHERE kind NOT IN (SELECT value FROM json_each(?))`,
-        [JSON.stringify(without)],
-      );
-    const [{through}] = await select('max(position) AS through');
+    const select = (columns, table) => selectUnsent(query, without, columns, table);
+    const {through} = await countUnsent({query}, without);
     if (through === null) return null;
     const records = Object.fromEntries(Object.keys(KINDS).map(kind => [kind, []]));
     for (const {kind, data} of await select('kind, data', 'record')) records[kind].push(JSON.parse(data));

@@ -18,6 +18,13 @@ const schema = z.looseObject({
   healthOn: flag,
   calendarOn: flag,
   syncOn: flag,
+  // The app had to turn the feature off, and says so until the user has seen it.
+  healthLost: flag,
+  calendarLost: flag,
+  syncLost: flag,
+  syncedAt: optional(moment),
+  syncPausedAt: optional(moment),
+  copyPutOffAt: optional(moment),
   exportedAt: optional(moment),
   erasing: flag,
 });

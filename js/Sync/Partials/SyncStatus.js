@@ -9,8 +9,10 @@ function statusInWords(status, {t, format}) {
   if (!sentAt) return t('sync.running');
   const sentences = [
     t('sync.sent', {when: format.moment(sentAt)}),
-    otherPhones === 0 && t('sync.alone'),
+    otherPhones === 0 && !status.hasOtherCode && t('sync.alone'),
     otherPhones > 0 && t('sync.others', {count: otherPhones}),
+    status.hasOtherCode && t('sync.otherCode'),
+    status.hasOlderPhone && t('sync.older'),
     hasIncompleteCopy && t('sync.incomplete'),
     hasNewerCopy && t('sync.newer'),
     missingPictures > 0 && t('sync.missingPictures', {count: missingPictures}),
@@ -23,7 +25,8 @@ export function SyncStatus({onShowCode}) {
   const {t} = wording;
   const {sync} = useServices();
   const status = useSyncExternalStore(sync.subscribe, sync.status);
-  const needsAttention = status.state === 'paused' || status.hasNewerCopy;
+  const isApart = status.hasNewerCopy || status.hasOlderPhone || (status.hasOtherCode && status.otherPhones === 0);
+  const needsAttention = status.state === 'paused' || isApart;
   return (
     <Banner tone={needsAttention ? 'advice' : 'accent'} text={statusInWords(status, wording)} testID="sync.status">
       <Row wrap>

@@ -1,7 +1,7 @@
 import {chunked} from '../../utilities/lists';
 import {now} from '../../utilities/moments';
 import {KINDS} from '../kinds';
-import {FORMAT, LISTED_KINDS, VERSION} from './format';
+import {countRecords, FORMAT, LISTED_KINDS, MOST_RECORDS, refusal, VERSION} from './format';
 
 const RECORDS_A_PIECE = 250;
 
@@ -15,6 +15,9 @@ function* listPieces(key, list) {
 
 /** The text of journal.json, one record a line, in pieces small enough to be packed without holding up the screen. */
 export function* exportPieces({records, deletions, undone}) {
+  if (countRecords({records}) + deletions.length + undone.length > MOST_RECORDS) {
+    throw refusal('tooManyRecords', {most: MOST_RECORDS});
+  }
   const [{name, ...profile} = {}] = records.profile;
   const [emergencyInfo] = records.emergencyInfo;
   const heading = {format: FORMAT, version: VERSION, exportedAt: now(), emergencyInfo, name};

@@ -3,8 +3,8 @@ import {pictureNamesIn} from '../../journal/exchange/format';
 import {today} from '../../utilities/days';
 import {now} from '../../utilities/moments';
 import {stretch} from '../../utilities/pacing';
-import {createArchive} from './archive';
 import {inLanes} from './inLanes';
+import {createArchive} from './writeArchive';
 
 const AFTER_READING = 0.1;
 const AFTER_JOURNAL = 0.3;

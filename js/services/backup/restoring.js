@@ -1,8 +1,8 @@
 import {pictureNamesIn} from '../../journal/exchange/format';
 import {mergeInto} from '../../journal/merging/merge';
 import {stretch} from '../../utilities/pacing';
-import {openArchive} from './archive';
 import {inLanes} from './inLanes';
+import {openArchive} from './readArchive';
 
 /** Reads all of a chosen file, and touches nothing. Rejects with a Refusal if any of it cannot be used. */
 export async function checkFile(source, onProgress) {

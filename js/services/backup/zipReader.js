@@ -11,7 +11,8 @@ const LONGEST_COMMENT = 0xffff;
 const LARGEST_DIRECTORY = 32e6;
 const IN_ZIP64 = 0xffffffff;
 const [STORED, DEFLATED] = [0, 8];
-const SLICE_BYTES = 128 * 1024;
+const READ_BYTES = 512 * 1024;
+const SLICE_BYTES = 32 * 1024;
 const USUAL_HEADER = 512;
 
 const viewOf = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -19,9 +20,14 @@ const u16 = (view, at) => view.getUint16(at, true);
 const u32 = (view, at) => view.getUint32(at, true);
 const u64 = (view, at) => u32(view, at) + u32(view, at + 4) * 2 ** 32;
 
-function readRange(source, offset, length) {
+/** In several reads, since a phone decodes each from text in one go. */
+export async function readRange(source, offset, length) {
   if (offset + length > source.size) throw refusal('damaged');
-  return source.read(offset, length);
+  const bytes = new Uint8Array(length);
+  for (let at = 0; at < length; at += READ_BYTES) {
+    bytes.set(await source.read(offset + at, Math.min(READ_BYTES, length - at)), at);
+  }
+  return bytes;
 }
 
 /** What `decode` makes of bytes that may be anything. */

@@ -1,53 +1,86 @@
+// A phone's files are one full copy and the changes since. It never changes or removes another phone's.
 import {concatBytes} from '@noble/hashes/utils.js';
-import {readContents, readFingerprint, readPictureNames} from '../../journal/exchange/contents';
-import {now} from '../../utilities/moments';
-import {createArchive} from '../backup/archive';
-import {remember} from './pairing';
+import {strToU8} from 'fflate';
+import {readContents} from '../../journal/exchange/contents';
+import {FORMAT, VERSION} from '../../journal/exchange/format';
+import {countUnsent, markSent, readUnsent} from '../../journal/unsent';
+import {minutesBetween, now} from '../../utilities/moments';
+import {createArchive} from '../backup/writeArchive';
+import {readPairing, remember} from './pairing';
+import {concernsPictures} from './pictures';
+import {newestFirst, SIGNPOST} from './vault';
 
 // The health store has its own sync, and its values may not be kept in a cloud.
 const NOT_SYNCED = ['healthSample'];
+// Beyond any of these, a full copy is written.
+const MOST_CHANGES = 1000;
+const MOST_FILES = 200;
+const MOST_DAYS = 30;
 
-async function packJournal(journal) {
+const daysFromNow = moment => Math.abs(minutesBetween(moment, now())) / (24 * 60);
+const ownFiles = async vault => (await vault.list()).files.filter(({isOwn}) => isOwn);
+
+async function send({journal, vault}, type, {contents, through}) {
   const parts = [];
   const archive = createArchive(bytes => parts.push(bytes));
-  await archive.addJournal(await readContents(journal, NOT_SYNCED));
+  await archive.addJournal(contents);
   await archive.end();
-  return concatBytes(...parts);
+
+  const {lastNumber, written} = await readPairing(journal);
+  // Used up before the write, which may succeed without this phone ever hearing of it.
+  await remember(journal, {lastNumber: lastNumber + 1});
+  const label = vault.labelOfNumber(lastNumber + 1);
+  await vault.write(type, label, concatBytes(...parts));
+  await remember(journal, {
+    sentAt: now(),
+    ...(type === 'full' ? {written: [label], copiedAt: now()} : {written: [...written, label]}),
+    ...(concernsPictures(contents) && {compared: null}),
+  });
+  await markSent(journal, through);
 }
 
-/** Writes a new copy, unless the last one is still up to date and in the folder. Gives `{label, fingerprint, at}`. */
-async function sendCopy({journal}, {vault, pairing: {sent}}, whole) {
-  // Taken before the contents are, so that a change in between is sent next time.
-  const fingerprint = await readFingerprint(journal, NOT_SYNCED);
-  if (sent?.fingerprint === fingerprint && whole.some(({label}) => label === sent.label)) return sent;
-  const fresh = {label: vault.newLabel(), fingerprint, at: now()};
-  await vault.write('copy', fresh.label, await packJournal(journal));
-  await remember(journal, {sent: fresh});
-  return fresh;
+/** The copy before the last stays for a day, since the cloud may carry a removal sooner than the new copy. */
+async function removeReplaced({journal, vault}) {
+  const {written, copiedAt} = await readPairing(journal);
+  const own = newestFirst(await ownFiles(vault));
+  const last = own.findIndex(({label, isWhole}) => isWhole && label === written[0]);
+  if (last < 0) return;
+  const older = own.slice(last + 1);
+  const spared = daysFromNow(copiedAt) < 1 ? older.findIndex(({type}) => type !== 'changes') + 1 : 0;
+  for (const file of older.slice(spared)) await vault.remove(file);
 }
 
-/** Puts this phone's copy and pictures into the folder. It never changes or removes another phone's files. */
-export async function push(services, session) {
-  const {vault, isOn} = session;
-  const {files} = services.device;
-  const listed = await vault.list();
-  const isWhole = file => file.fitsCode && !file.isCutOff;
-  const whole = listed.filter(isWhole);
-  // First, since they may be what fills the folder.
-  for (const file of listed) if (file.isOwn && !isWhole(file)) await vault.remove(file);
+async function sendFullCopy(session) {
+  const {journal} = session;
+  // Counted before the contents are read, so that a change in between is sent next time.
+  const {through} = await countUnsent(journal, NOT_SYNCED);
+  const contents = await readContents(journal, {without: NOT_SYNCED, allMarkers: true});
+  await send(session, 'full', {contents, through});
+  await removeReplaced(session);
+}
 
-  const sent = await sendCopy(services, session, whole);
-  const pictures = new Map(
-    Array.from(await readPictureNames(services.journal), name => [vault.labelOfPicture(name), name]),
-  );
-  for (const file of whole)
-    if (file.isOwn && file.label !== sent.label && !pictures.has(file.label)) await vault.remove(file);
+/** Sends what the other phones have yet to hear of, or everything if one of this phone's files is lost. */
+export async function push(session) {
+  const {journal, vault} = session;
+  // First, since these may be what fills the folder.
+  for (const file of await ownFiles(vault)) if (!file.isWhole) await vault.remove(file);
+  await removeReplaced(session);
 
-  const inFolder = new Set(whole.map(({label}) => label));
-  const onPhone = new Set(await files.list());
-  for (const [label, name] of pictures) {
-    if (isOn() && !inFolder.has(label) && onPhone.has(name))
-      await vault.write('picture', label, await files.read(name));
+  const inFolder = new Set((await ownFiles(vault)).map(({label}) => label));
+  const {written} = await readPairing(journal);
+  const {count} = await countUnsent(journal, NOT_SYNCED);
+  const sendsChanges = written.length > 0 && count <= MOST_CHANGES;
+  // Also ahead of a full copy, for which the app may not be given the time.
+  if (sendsChanges && count > 0) await send(session, 'changes', await readUnsent(journal, NOT_SYNCED));
+  if (!sendsChanges || !written.every(label => inFolder.has(label))) await sendFullCopy(session);
+  if (!inFolder.has(SIGNPOST)) {
+    await vault.write('copy', SIGNPOST, strToU8(JSON.stringify({format: FORMAT, version: VERSION})));
   }
-  return {sentAt: sent.at};
+  return {sentAt: (await readPairing(journal)).sentAt};
+}
+
+/** A new full copy keeps the folder small, and takes what was deleted out of the cloud. */
+export async function renewCopy(session) {
+  const {written, copiedAt} = await readPairing(session.journal);
+  if (written.length > MOST_FILES || (copiedAt && daysFromNow(copiedAt) >= MOST_DAYS)) await sendFullCopy(session);
 }
