@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {RangeTiles, Screen, Text, useJournal, useToday, useWording} from '../controls';
 import {HealthBoards} from '../Health/HealthBoards';
-import {readCourses} from '../journal/symptoms/courses';
+import {readTrails} from '../journal/symptoms/readTrails';
 import {rangeEnding} from '../utilities/days';
 import {AdherenceBoard} from './Partials/AdherenceBoard';
 import {AffectedMapBoard} from './Partials/AffectedMapBoard';
@@ -10,7 +10,7 @@ import {LabBoards} from './Partials/LabBoards';
 import {SymptomBarsBoard} from './Partials/SymptomBarsBoard';
 
 function SymptomBoards({range}) {
-  const read = useJournal(['courses', range], async journal => ({range, courses: await readCourses(journal, range)}));
+  const read = useJournal(['trails', range], async journal => ({range, trails: await readTrails(journal, range)}));
   // Not drawn again for the old range while the new one is being read.
   return useMemo(
     () =>

@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {Board, Button, EmptyState, Screen, useJournal, useWording} from '../controls';
 import {ratingsInWords} from '../journal/observations/symptoms';
 import {affectedDaysByRegion} from '../journal/symptoms/affectedDays';
-import {observationsIn, readCourses, spansOf} from '../journal/symptoms/courses';
+import {readTrails} from '../journal/symptoms/readTrails';
+import {observationsIn, spansOf} from '../journal/symptoms/trails';
 import {spanInWords} from '../journal/symptoms/wording';
 import {BodyThumbnail} from '../Symptom/BodyFigure';
 import {IntensityChart} from '../Symptom/IntensityChart';
@@ -19,14 +20,14 @@ export function RegionHistoryScreen({route, navigation}) {
   const {region, range} = route.params;
   const [shown, setShown] = useState(ENTRIES_A_PAGE);
   const isHere = ({regions}) => regions.includes(region);
-  const courses = useJournal(['regionCourses', region, range], async journal =>
-    (await readCourses(journal, range)).filter(course =>
-      spansOf(course, range).some(({observation}) => isHere(observation)),
+  const trails = useJournal(['regionTrails', region, range], async journal =>
+    (await readTrails(journal, range)).filter(trail =>
+      spansOf(trail, range).some(({observation}) => isHere(observation)),
     ),
   );
   const title = capitalized(t(`codes.region.${region}`));
-  if (!courses) return <Screen title={title} />;
-  if (courses.length === 0) {
+  if (!trails) return <Screen title={title} />;
+  if (trails.length === 0) {
     return (
       <Screen title={title}>
         <EmptyState icon="human" title={t('history.nothingHere')} text={format.days(range)} />
@@ -34,12 +35,12 @@ export function RegionHistoryScreen({route, navigation}) {
     );
   }
 
-  const rated = observationsIn(courses, range).filter(isHere);
+  const rated = observationsIn(trails, range).filter(isHere);
   return (
     <Screen title={title}>
       <Board title={t('history.intensity')}>
         <Observation>
-          {t('history.regionDays', {affected: affectedDaysByRegion(courses, range)[region], days: dayCount(range)})}
+          {t('history.regionDays', {affected: affectedDaysByRegion(trails, range)[region], days: dayCount(range)})}
         </Observation>
         {rated.length > 0 && (
           <>
@@ -47,14 +48,14 @@ export function RegionHistoryScreen({route, navigation}) {
             <IntensityChart
               observations={rated}
               range={range}
-              joined={courses.length === 1}
+              joined={trails.length === 1}
               testID="history.regionChart"
             />
           </>
         )}
       </Board>
       <Board title={t('history.entries')}>
-        {courses
+        {trails
           .slice(-shown)
           .reverse()
           .map(({symptom, observations}) => (
@@ -74,7 +75,7 @@ export function RegionHistoryScreen({route, navigation}) {
               testID="history.entry"
             />
           ))}
-        {shown < courses.length && (
+        {shown < trails.length && (
           <Button look="secondary" label={t('common.showEarlier')} onPress={() => setShown(shown + ENTRIES_A_PAGE)} />
         )}
       </Board>

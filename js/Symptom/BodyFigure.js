@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {FIGURE, FIGURE_VIEW_BOX, figureShapes, SIDES, viewsFor} from '../codes/figure';
+import {isDetail} from '../codes/regions';
 import {Row, Text, useTheme, useWording} from '../controls';
 
 // Below this height the seams between regions would only blur the drawing.
@@ -12,7 +13,7 @@ const pathOf = regions => regions.map(({path}) => path).join('');
 /** One view of the figure. `fills` gives the colour of each lit region. */
 export function BodyFigure({view, fills, height = FIGURE.height}) {
   const {colors} = useTheme();
-  const {outline, details, regions} = figureShapes(view);
+  const {outline, contours, regions} = figureShapes(view);
   const point = FIGURE.height / height;
   const isLarge = height >= SHOWS_SEAMS_FROM;
   const unlit = regions.filter(({code, inner}) => !fills[code] && !inner);
@@ -28,7 +29,7 @@ export function BodyFigure({view, fills, height = FIGURE.height}) {
           d={path}
           fill={fills[code]}
           stroke={isLarge ? colors.accent : fills[code]}
-          strokeWidth={(isLarge ? 1.5 : isMark ? 3 : 2) * point}
+          strokeWidth={(isDetail(code) ? 1.25 : isLarge ? 1.5 : isMark ? 3 : 2) * point}
           strokeLinejoin="round"
           testID={`figure.lit.${code}`}
         />
@@ -46,7 +47,7 @@ export function BodyFigure({view, fills, height = FIGURE.height}) {
         strokeLinejoin="round"
       />
       {lit(false)}
-      {isLarge && <Path d={details} fill="none" {...seam} />}
+      {isLarge && <Path d={contours} fill="none" {...seam} />}
       {isLarge && <Path d={pathOf(unlit.filter(({isMark}) => isMark))} fill={colors.tile} {...seam} />}
       {lit(true)}
     </Svg>

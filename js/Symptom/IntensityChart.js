@@ -7,7 +7,7 @@ function pointOf({at, intensity}) {
   return {day: dayOf(at), part: (hours * 60 + minutes) / (24 * 60), value: intensity, at};
 }
 
-/** The ratings of `observations`. With `joined`, a line runs through them, as for one symptom's course. */
+/** The ratings of `observations`. With `joined`, a line runs through them, as for one symptom's trail. */
 export function IntensityChart({observations, range, joined, ...chart}) {
   const wording = useWording();
   const points = observations.map(pointOf).sort((one, other) => (one.at < other.at ? -1 : 1));

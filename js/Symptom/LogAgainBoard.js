@@ -1,14 +1,15 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Board, Text, Tile, TileGrid, useMinute, useWording} from '../controls';
-import {repeatOf} from '../journal/symptoms/habits';
+import {Board, Text, Tile, TileGrid, useJournal, useMinute, useWording} from '../controls';
+import {readFrequent, repeatOf} from '../journal/symptoms/habits';
 import {durationInWords, regionsInWords, spanInWords, typeInWords} from '../journal/symptoms/wording';
 import {now} from '../utilities/moments';
 import {capitalized, joinFilled} from '../utilities/text';
 import {RatingSheet} from './Partials/RatingSheet';
 
 /** `episodes` are the last ones of the symptoms that the user logs most. */
-export function LogAgainBoard({episodes}) {
+export function LogAgainBoard() {
+  const episodes = useJournal(['frequent'], readFrequent) ?? [];
   const wording = useWording();
   const {t} = wording;
   const [chosen, setChosen] = useState(null);

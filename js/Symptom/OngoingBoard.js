@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Board, Button, Card, Row, useToday, useWording} from '../controls';
+import {Board, Button, Card, Row, useJournal, useToday, useWording} from '../controls';
+import {readOngoing} from '../journal/symptoms/readTrails';
 import {intensityInWords, regionsInWords, typeInWords} from '../journal/symptoms/wording';
 import {dayOf, minutesBetween, now} from '../utilities/moments';
 import {capitalized, joinFilled} from '../utilities/text';
@@ -13,7 +14,7 @@ import {RatingSheet, useQuickSave} from './Partials/RatingSheet';
 const SHOWN_AT_FIRST = 2;
 const CONFIRMED_MINUTES = 2;
 
-function OngoingCard({course}) {
+function OngoingCard({trail}) {
   const wording = useWording();
   const {t, format} = wording;
   const navigation = useNavigation();
@@ -23,7 +24,7 @@ function OngoingCard({course}) {
   const [confirmedId, setConfirmedId] = useState(null);
   const close = () => setSheet(null);
 
-  const {symptom, last, isNewOrWorse} = course;
+  const {symptom, last, latestMark} = trail;
   const name = typeInWords(symptom.type, wording);
   const places = capitalized(regionsInWords(last.regions, wording));
   const since = t('symptom.since', {start: format.momentSeenFrom(symptom.startedAt, today)});
@@ -59,7 +60,7 @@ function OngoingCard({course}) {
       title={name}
       detail={joinFilled([places, since], '\n')}
       text={rated}
-      extra={isNewOrWorse && <AdviceLine />}
+      extra={latestMark && <AdviceLine />}
       onPress={() => navigation.navigate('SymptomEditor', {id: symptom.id, returns: true})}
       testID="ongoing.card">
       <Row wrap>
@@ -85,20 +86,21 @@ function OngoingCard({course}) {
           onClose={close}
         />
       )}
-      {sheet === 'ended' && <EndedSheet course={course} onClose={close} />}
+      {sheet === 'ended' && <EndedSheet trail={trail} onClose={close} />}
     </Card>
   );
 }
 
-export function OngoingBoard({courses}) {
+export function OngoingBoard() {
+  const trails = useJournal(['ongoing'], readOngoing) ?? [];
   const {t} = useWording();
   const [showsAll, setShowsAll] = useState(false);
-  if (courses.length === 0) return null;
-  const hidden = courses.length - SHOWN_AT_FIRST;
+  if (trails.length === 0) return null;
+  const hidden = trails.length - SHOWN_AT_FIRST;
   return (
     <Board title={t('symptom.ongoingTitle')}>
-      {courses.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(course => (
-        <OngoingCard key={course.symptom.id} course={course} />
+      {trails.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(trail => (
+        <OngoingCard key={trail.symptom.id} trail={trail} />
       ))}
       {hidden > 0 && (
         <Button

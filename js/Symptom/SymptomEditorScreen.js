@@ -1,11 +1,11 @@
 import {CIRCUMSTANCES} from '../codes/circumstances';
 import {codeOptions, openTab, Screen, Text, useJournal, useWording} from '../controls';
 import {Editor} from '../controls/form';
-import {readCourse} from '../journal/symptoms/courses';
+import {readTrail} from '../journal/symptoms/readTrails';
 import {readOwnTypes} from '../journal/symptoms/habits';
 import {timingProblems} from '../journal/symptoms/timing';
 import {spanInWords} from '../journal/symptoms/wording';
-import {CourseBoard} from './Partials/CourseBoard';
+import {TrailBoard} from './Partials/TrailBoard';
 import {DurationBoard} from './Partials/DurationBoard';
 import {IntensityBoard} from './Partials/IntensityBoard';
 import {MoreBoard} from './Partials/MoreBoard';
@@ -20,14 +20,14 @@ export function SymptomEditorScreen({route, navigation}) {
   const {t} = wording;
   const {id, returns} = route.params ?? {};
   const loaded = useJournal(['symptomEditor', id], journal =>
-    Promise.all([readOwnTypes(journal), id && readCourse(journal, id)]),
+    Promise.all([readOwnTypes(journal), id && readTrail(journal, id)]),
   );
   const title = t(id ? 'codes.kind.symptom' : 'symptom.new');
   if (!loaded) return <Screen title={title} />;
 
-  const [ownTypes, course] = loaded;
-  const updates = course?.observations.slice(1) ?? [];
-  const courseBoard = course && <CourseBoard course={course} />;
+  const [ownTypes, trail] = loaded;
+  const updates = trail?.observations.slice(1) ?? [];
+  const trailBoard = trail && <TrailBoard trail={trail} />;
   const moreFields = [
     {
       name: 'circumstances',
@@ -59,7 +59,7 @@ export function SymptomEditorScreen({route, navigation}) {
       onSaved={returns ? undefined : () => openTab(navigation, 'Timeline')}>
       {updates.length > 0 && (
         <>
-          {courseBoard}
+          {trailBoard}
           <Text tone="muted" centered>
             {t('symptom.correctsTheStart')}
           </Text>
@@ -71,7 +71,7 @@ export function SymptomEditorScreen({route, navigation}) {
       <WhenBoard />
       <DurationBoard />
       <MoreBoard fields={moreFields} />
-      {updates.length === 0 && courseBoard}
+      {updates.length === 0 && trailBoard}
     </Editor>
   );
 }

@@ -1,6 +1,6 @@
 import {Screen, useJournal, useWording} from '../controls';
 import {Editor, readMoment} from '../controls/form';
-import {readCourse} from '../journal/symptoms/courses';
+import {readTrail} from '../journal/symptoms/readTrails';
 import {updateTimeProblem} from '../journal/symptoms/timing';
 import {typeInWords} from '../journal/symptoms/wording';
 import {today} from '../utilities/days';
@@ -15,10 +15,10 @@ export function SymptomUpdateEditorScreen({route}) {
   const wording = useWording();
   const {t, format} = wording;
   const {id, symptomId, isNewOrWorse} = route.params;
-  const course = useJournal(['course', symptomId], journal => readCourse(journal, symptomId));
-  if (!course) return <Screen title={t('codes.kind.symptomUpdate')} />;
+  const trail = useJournal(['trail', symptomId], journal => readTrail(journal, symptomId));
+  if (!trail) return <Screen title={t('codes.kind.symptomUpdate')} />;
 
-  const {symptom, last} = course;
+  const {symptom, last} = trail;
   const moreFields = [
     {name: 'at', type: 'moment', label: t('note.at')},
     {name: 'note', type: 'longText', label: t('common.optionalNote')},

@@ -1,30 +1,11 @@
 import {NextAppointmentCard} from '../Appointment/NextAppointmentCard';
 import {CheckInBoard} from '../CheckIn/CheckInBoard';
-import {Column, Row, Screen, useJournal, useToday, useWording} from '../controls';
-import {readOngoing} from '../journal/symptoms/courses';
-import {readFrequent} from '../journal/symptoms/habits';
+import {Column, Row, Screen, useToday, useWording} from '../controls';
 import {TodayDosesBoard} from '../Medication/TodayDosesBoard';
 import {LogAgainBoard} from '../Symptom/LogAgainBoard';
 import {LogSymptomButton} from '../Symptom/LogSymptomButton';
 import {OngoingBoard} from '../Symptom/OngoingBoard';
 import {QuickAddMenu} from './Partials/QuickAddMenu';
-
-async function readSymptoms(journal) {
-  const ongoing = await readOngoing(journal);
-  return {ongoing, frequent: await readFrequent(journal, ongoing)};
-}
-
-function SymptomBoards() {
-  const symptoms = useJournal(['todaySymptoms'], readSymptoms);
-  return (
-    symptoms && (
-      <>
-        <LogAgainBoard episodes={symptoms.frequent} />
-        <OngoingBoard courses={symptoms.ongoing} />
-      </>
-    )
-  );
-}
 
 export function TodayScreen({navigation}) {
   const {t, format} = useWording();
@@ -40,7 +21,8 @@ export function TodayScreen({navigation}) {
   return (
     <Screen isTab title={t('tab.today')} subtitle={format.longDay(day)} footer={footer}>
       <CheckInBoard />
-      <SymptomBoards />
+      <OngoingBoard />
+      <LogAgainBoard />
       <TodayDosesBoard />
       <NextAppointmentCard />
     </Screen>

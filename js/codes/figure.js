@@ -1,5 +1,6 @@
 // The one drawing of the body, for the editor, thumbnails, History and print.
 import {halfOutline} from './figureOutline';
+import {sideAndPart} from './regions';
 
 export const VIEWS = ['front', 'back'];
 export const FIGURE = {left: -132, top: 0, width: 264, height: 508};
@@ -64,6 +65,30 @@ function pairedParts(view, side) {
   };
 }
 
+/** The paths of the details that a view shows. The hands are held with their palms to the front. */
+function detailParts(view, side) {
+  const {point: p, at, along} = halfOutline(side);
+  const tip = (from, to, back = '') => `M${at(from)}${along(from, to)}${back}Z`;
+  const fingers = {
+    Thumb: tip('thumbBase', 'thumbWeb'),
+    IndexFinger: tip('indexBase', 'indexWeb'),
+    MiddleFinger: tip('indexWeb', 'middleWeb'),
+    RingFinger: tip('middleWeb', 'ringWeb'),
+    LittleFinger: tip('ringWeb', 'littleBase'),
+  };
+  if (view === 'back') return {...fingers, Sole: tip('outerArch', 'innerArch', `Q${p(22, 488)}${at('outerArch')}`)};
+  const knuckles = ['indexWeb', 'middleWeb', 'ringWeb', 'littleBase'].map(name => `L${at(name)}`).join('');
+  const aroundPalm = `L${at('thumbWeb')}${along('thumbWeb', 'indexBase')}${knuckles}${along('littleBase', 'innerWrist')}`;
+  return {
+    ...fingers,
+    Palm: tip('outerWrist', 'thumbBase', aroundPalm),
+    Toes: tip('littleToe', 'bigToe', `L${p(10.5, 488)}Q${p(25, 485)}${p(39.5, 486)}`),
+    Forehead: tip('hairline', 'temple', `Q${p(14, 44)}${p(0, 44)}V29Q${p(13, 29)}${at('hairline')}`),
+    Cheek: tip('earlobe', 'jawAngle', `Q${p(10, 74)}${p(5, 68)}Q${p(4, 60)}${p(14, 61.5)}`),
+    Jaw: tip('jawAngle', 'jaw', `Q${p(7, 89)}${p(0, 89)}V79.5Q${p(12, 79)}${at('jawAngle')}`),
+  };
+}
+
 function middleParts(view) {
   const [a, b] = [halfOutline(1), halfOutline(-1)];
   const cap = end => `M${b.at(end)}${b.along(end, 'crown')}${a.along('crown', end)}`;
@@ -91,6 +116,12 @@ function middleParts(view) {
   ];
 }
 
+const SADDLE = {
+  code: 'saddle',
+  path: 'M0,257Q17,257 17,276Q16,294 4.2,300L2.6,276Q0,269 -2.6,276L-4.2,300Q-16,294 -17,276Q-17,257 0,257Z',
+  inner: true,
+};
+
 // Drawn over the regions. One that is `inner` shows only when it is lit.
 const MARKS = {
   front: [
@@ -99,12 +130,13 @@ const MARKS = {
     {code: 'mouthThroat', path: 'M-7.5,74.5q7.5,-3 15,0q-7.5,5 -15,0Z'},
     {code: 'bowel', path: oval(0, 208, 17, 12), inner: true},
     {code: 'bladder', path: oval(0, 246, 10, 9), inner: true},
+    SADDLE,
   ],
-  back: [{code: 'spine', path: 'M-4,108a4,4 0 0 1 8,0V228a4,4 0 0 1 -8,0Z'}],
+  back: [{code: 'spine', path: 'M-4,108a4,4 0 0 1 8,0V228a4,4 0 0 1 -8,0Z'}, SADDLE],
 };
 
 /** Lines that tell the front from the back at a glance: collarbones and toes, or shoulder blades and heels. */
-function details(view, side) {
+function contours(view, side) {
   const {point: p} = halfOutline(side);
   if (view === 'back') return `M${p(15, 126)}Q${p(13, 148)}${p(28, 152)}M${p(15, 489)}Q${p(20, 496)}${p(27, 489)}`;
   const toes = [
@@ -125,18 +157,25 @@ function draw(view) {
       area: {x: side > 0 ? inner : -outer, y: top, width: outer - inner, height: bottom - top},
     }));
   });
+  const details = SIDES[view].flatMap((name, index) =>
+    Object.entries(detailParts(view, index === 0 ? -1 : 1)).map(([part, path]) => ({
+      code: name + part,
+      path,
+      inner: true,
+    })),
+  );
   const [a, b] = [halfOutline(1), halfOutline(-1)];
   return {
     outline: `M${a.at('crown')}${a.along('crown', 'crotch')}${b.along('crotch', 'crown')}Z`,
-    details: details(view, 1) + details(view, -1),
-    regions: [...middleParts(view), ...paired, ...MARKS[view].map(mark => ({...mark, isMark: true}))],
+    contours: contours(view, 1) + contours(view, -1),
+    regions: [...middleParts(view), ...paired, ...details, ...MARKS[view].map(mark => ({...mark, isMark: true}))],
   };
 }
 
 const drawn = {};
 
 /**
- * `{outline, details, regions}` as SVG path data within FIGURE_VIEW_BOX, in the order of painting. Each region has `code` and
+ * `{outline, contours, regions}` as SVG path data within FIGURE_VIEW_BOX, in the order of painting. Each region has `code` and
  * `path`, and an `area` for touch if it is large enough to be tapped. `wholeBody` is shown on the outline.
  */
 export const figureShapes = view => (drawn[view] ??= draw(view));
@@ -160,7 +199,7 @@ const MARKS_ON = {
 
 /** The small parts that are drawn on top of a region. */
 export function marksOn(code) {
-  const [, side, part] = /^(left|right|)(.*)/.exec(code);
+  const [side, part] = sideAndPart(code);
   return (MARKS_ON[part] ?? []).map(mark => (mark === 'Eye' ? side + mark : mark));
 }
 

@@ -40,6 +40,11 @@ export const MIGRATIONS = [
     ) STRICT, WITHOUT ROWID`,
     'CREATE UNIQUE INDEX timeline_by_record ON timeline (kind, id, is_end)',
     'CREATE INDEX timeline_by_content ON timeline (content, day)',
+    `CREATE INDEX update_by_mark ON record (parent_id, instant)
+     WHERE kind = 'symptomUpdate' AND data ->> 'isNewOrWorse'`,
+    `CREATE INDEX update_by_intensity ON record (parent_id, data ->> 'intensity' DESC, instant)
+     WHERE kind = 'symptomUpdate'`,
+    "CREATE INDEX update_by_extent ON record (parent_id, topic DESC, instant) WHERE kind = 'symptomUpdate'",
     async (connection, {isNew, onProgress}) =>
       isNew || (await import('./format1/database')).upgradeDatabase(connection, onProgress),
   ],

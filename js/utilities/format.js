@@ -21,6 +21,8 @@ export function createFormat(locale) {
     day: day => date(day, {day: 'numeric', month: 'short', ...yearOf(day)}),
     dayWithYear: day => date(day, {day: 'numeric', month: 'short', year: 'numeric'}),
     longDay: day => date(day, {weekday: 'long', day: 'numeric', month: 'long', ...yearOf(day)}),
+    month: day => date(day, {month: 'short'}),
+    monthWithYear: day => date(day, {month: 'long', year: 'numeric'}),
     weekday: (day, length = 'short') => date(day, {weekday: length}),
     clock: clock => wallClock('2000-01-01', clock, {timeStyle: 'short'}),
     time: moment => format.clock(clockOf(moment)),

@@ -1,6 +1,7 @@
 // A moment is ISO 8601 text with its offset, '2027-02-01T08:00:00+01:00'. It holds the instant, by which it sorts,
 // and the wall clock of the place where it was recorded, by which it is shown.
 export const MINUTE_MS = 60000;
+export const DAY_MINUTES = 24 * 60;
 
 const twoDigits = number => String(number).padStart(2, '0');
 
@@ -35,4 +36,7 @@ export const addMinutes = (moment, minutes) => momentOf(instantOf(moment) + minu
 // Seconds are never shown, so they count for nothing here: 10:00:50 to 10:05:10 is 5 minutes.
 const minuteOf = moment => Math.floor(instantOf(moment) / MINUTE_MS);
 export const minutesBetween = (start, end) => minuteOf(end) - minuteOf(start);
-export const isInFuture = moment => minutesBetween(now(), moment) > 0;
+
+/** The instant from which on a moment lies in the future. */
+export const nextMinute = () => (Math.floor(Date.now() / MINUTE_MS) + 1) * MINUTE_MS;
+export const isInFuture = moment => instantOf(moment) >= nextMinute();

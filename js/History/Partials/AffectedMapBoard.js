@@ -36,13 +36,13 @@ function Legend({steps}) {
   );
 }
 
-export function AffectedMapBoard({courses, range}) {
+export function AffectedMapBoard({trails, range}) {
   const {t} = useWording();
   const {colors} = useTheme();
   const navigation = useNavigation();
   const [view, setView] = useState('front');
   const [listsAll, setListsAll] = useState(false);
-  const days = affectedDaysByRegion(courses, range);
+  const days = affectedDaysByRegion(trails, range);
   const regions = inBodyOrder(Object.keys(days)).sort((one, other) => days[other] - days[one]);
   if (regions.length === 0) return null;
 

@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {Board, ChartValues, makeStyles, RangeAxis, Text, useTheme, useWording} from '../../controls';
 import {symptomsObservation, typeObservation} from '../../journal/observations/symptoms';
-import {coursesByType, joinedSpans} from '../../journal/symptoms/affectedDays';
-import {spansOf} from '../../journal/symptoms/courses';
+import {trailsByType, joinedSpans} from '../../journal/symptoms/affectedDays';
+import {spansOf} from '../../journal/symptoms/trails';
 import {spanInWords, typeInWords} from '../../journal/symptoms/wording';
 import {addDays, laterDay} from '../../utilities/days';
 import {placeInRange} from '../../utilities/plot';
@@ -13,7 +13,7 @@ const LANE_HEIGHT = 20;
 const THINNEST_BAR = 2;
 
 /** Solid on the days with the symptom, and dashed from an ongoing one's last update on. */
-function Lane({courses, range}) {
+function Lane({trails, range}) {
   const {boardWidth, colors, space} = useTheme();
   const width = boardWidth - 2 * space.m - 2;
   const pathOf = spans =>
@@ -23,8 +23,8 @@ function Lane({courses, range}) {
         return `M${start},${LANE_HEIGHT / 2}h${Math.max(THINNEST_BAR, placeInRange(range, width, to, 1) - start)}`;
       })
       .join('');
-  const known = joinedSpans(courses.flatMap(course => spansOf(course, range)));
-  const unknown = courses
+  const known = joinedSpans(trails.flatMap(trail => spansOf(trail, range)));
+  const unknown = trails
     .filter(({isOngoing, to}) => isOngoing && to < range.to)
     .map(({to}) => ({from: laterDay(addDays(to, 1), range.from), to: range.to}));
   return (
@@ -38,30 +38,30 @@ function Lane({courses, range}) {
   );
 }
 
-export function SymptomBarsBoard({courses, range}) {
+export function SymptomBarsBoard({trails, range}) {
   const styles = useStyles();
   const wording = useWording();
   const {t} = wording;
   const lineOf = ({symptom}) => `${typeInWords(symptom.type, wording)}: ${spanInWords(symptom, wording, null)}`;
   return (
     <Board title={t('history.symptoms')}>
-      <Observation>{symptomsObservation(courses, range, wording)}</Observation>
-      {courses.length > 0 && (
+      <Observation>{symptomsObservation(trails, range, wording)}</Observation>
+      {trails.length > 0 && (
         <View style={styles.frame}>
           <RangeAxis range={range} />
-          {coursesByType(courses, range).map(group => {
+          {trailsByType(trails, range).map(group => {
             const {title, text} = typeObservation(group, range, wording);
             return (
               <View key={group.type} style={styles.lane} testID="history.lane">
                 <Text bold>{title}</Text>
-                <Lane courses={group.courses} range={range} />
+                <Lane trails={group.trails} range={range} />
                 <Text size="small" tone="muted" testID="history.observation">
                   {text}
                 </Text>
               </View>
             );
           })}
-          <ChartValues label={t('history.symptoms')} lines={() => courses.map(lineOf)} testID="history.symptoms" />
+          <ChartValues label={t('history.symptoms')} lines={() => trails.map(lineOf)} testID="history.symptoms" />
         </View>
       )}
     </Board>

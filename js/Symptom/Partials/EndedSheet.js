@@ -7,7 +7,7 @@ import {saveWithUndo} from '../../journal/undo';
 import {now} from '../../utilities/moments';
 import {capitalized} from '../../utilities/text';
 
-export function EndedSheet({course: {symptom, observations}, onClose}) {
+export function EndedSheet({trail: {symptom, observations}, onClose}) {
   const wording = useWording();
   const {t} = wording;
   const {journal} = useServices();

@@ -1,7 +1,8 @@
 import {ChoiceTiles, Text, useTheme, useWording} from '../../controls';
 import {countUpTo} from '../../utilities/numbers';
 
-export function IntensityTiles({value, onChange, testID}) {
+/** Tiles from 0 to 10. `ends` is the line under them that says what 0 and 10 mean. */
+export function IntensityTiles({label, ends, value, onChange, testID}) {
   const {t} = useWording();
   const {boardWidth, scale} = useTheme();
   const fitsTwoRows = boardWidth >= 328 && scale <= 1.3;
@@ -13,7 +14,7 @@ export function IntensityTiles({value, onChange, testID}) {
   return (
     <>
       <ChoiceTiles
-        label={t('symptom.howStrong')}
+        label={label ?? t('symptom.howStrong')}
         options={options}
         value={value}
         onChange={onChange}
@@ -24,7 +25,7 @@ export function IntensityTiles({value, onChange, testID}) {
         testID={testID}
       />
       <Text size="small" tone="muted" centered>
-        {t('symptom.scaleEnds')}
+        {ends ?? t('symptom.scaleEnds')}
       </Text>
     </>
   );

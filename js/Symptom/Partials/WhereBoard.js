@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FIGURE, shows, SIDES, viewsFor} from '../../codes/figure';
-import {holdsGroup, inBodyOrder, PLACES, REGION_GROUPS, REGIONS} from '../../codes/regions';
+import {holds, PLACES, REGION_GROUPS, REGIONS, toggledPlace} from '../../codes/regions';
 import {Board, ChoiceTiles, Text, Tile, TileGrid, useTheme, useWording} from '../../controls';
 import {withFormValue} from '../../controls/form';
 import {regionsInWords} from '../../journal/symptoms/wording';
-import {toggled} from '../../utilities/lists';
 import {capitalized} from '../../utilities/text';
 import {fillsOf} from '../BodyFigure';
 import {BodyMap, SideLabels} from '../BodyMap';
@@ -26,14 +25,12 @@ export const WhereBoard = withFormValue('regions', function WhereBoard({value: r
   const [mode, setMode] = useState(() => viewsFor(regions)[0]);
   const hasRoomBeside = scale <= 1.15 && boardWidth >= 2 * BESIDE_WIDTH + 112;
 
-  const isChosen = code => (code in REGION_GROUPS ? holdsGroup(regions, code) : regions.includes(code));
+  const isChosen = code => (code in REGION_GROUPS ? holds(regions, code) : regions.includes(code));
   function toggle(code) {
     // The figure turns round if that is needed to show the choice.
     if (mode !== 'list' && !isChosen(code) && !(code in REGION_GROUPS) && !shows(mode, code))
       setMode(viewsFor([code])[0]);
-    const group = REGION_GROUPS[code];
-    if (!group) return onChange(inBodyOrder(toggled(regions, code)));
-    onChange(isChosen(code) ? regions.filter(region => !group.includes(region)) : inBodyOrder([...regions, ...group]));
+    onChange(toggledPlace(regions, code));
   }
 
   const tile = code => (

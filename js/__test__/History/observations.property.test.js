@@ -8,8 +8,8 @@ import {labObservation, readLabSeries} from '../../journal/observations/labs';
 import {symptomsObservation, typeObservation} from '../../journal/observations/symptoms';
 import {composeReport} from '../../journal/report/compose';
 import {PARTS, readSummary} from '../../journal/report/summary';
-import {affectedDaysByRegion, coursesByType} from '../../journal/symptoms/affectedDays';
-import {readCourses} from '../../journal/symptoms/courses';
+import {affectedDaysByRegion, trailsByType} from '../../journal/symptoms/affectedDays';
+import {readTrails} from '../../journal/symptoms/readTrails';
 import {addDays, rangeEnding} from '../../utilities/days';
 import {countUpTo, sum} from '../../utilities/numbers';
 import {newDevice, startServices} from '../support';
@@ -97,17 +97,21 @@ describe.each(['en-GB', 'de-DE'])('in %s', locale => {
       for (const {ago: start, rated, lastAgo, isOngoing, isNewOrWorse} of all) {
         const durationMinutes = isOngoing ? null : (start - lastAgo) * 1440 + 60;
         const values = {type, startedAt: at(start, '08:00'), intensity: rated[0].value, durationMinutes, isNewOrWorse};
-        const {id: symptomId} = await journal.save('symptom', {...values, regions});
+        const {id: symptomId} = await journal.save('symptom', {...values, regions, createdAt: values.startedAt});
         for (const step of rated.slice(1)) {
           await journal.save('symptomUpdate', {symptomId, at: at(step.ago, '08:00'), intensity: step.value, regions});
         }
       }
       const listed = all.filter(one => one.isOngoing || one.lastAgo < DAYS);
-      const days = countUpTo(0, DAYS - 1).filter(back => all.some(one => back <= one.ago && back >= one.lastAgo));
+      function wasThere({ago: start, lastAgo, rated, isOngoing}, back) {
+        const isEpisode = !isOngoing && start === lastAgo;
+        return back <= start && back >= lastAgo && (isEpisode || rated.findLast(step => step.ago >= back).value > 0);
+      }
+      const days = countUpTo(0, DAYS - 1).filter(back => all.some(one => wasThere(one, back)));
       const counts = listed.length > 0 ? [listed.length, days.length, DAYS] : [];
-      const courses = await readCourses(journal, range);
-      expectToSay(symptomsObservation(courses, range, wording), counts);
-      const affected = affectedDaysByRegion(courses, range).leftUpperArm ?? 0;
+      const trails = await readTrails(journal, range);
+      expectToSay(symptomsObservation(trails, range, wording), counts);
+      const affected = affectedDaysByRegion(trails, range).leftUpperArm ?? 0;
       expectToSay(wording.t('history.regionDays', {affected, days: DAYS}), [days.length, DAYS]);
 
       const values = all.flatMap(({rated}) => rated.filter(inRange).map(({value}) => value));
@@ -115,7 +119,7 @@ describe.each(['en-GB', 'de-DE'])('in %s', locale => {
       const staleDates = listed
         .filter(one => one.isOngoing && one.lastAgo > 0)
         .map(one => wording.format.day(day(one.lastAgo)));
-      for (const group of coursesByType(courses, range)) {
+      for (const group of trailsByType(trails, range)) {
         const {text} = typeObservation(group, range, wording);
         const stale = staleDates.find(date => text.includes(` ${date}`)) ?? '';
         expect(stale !== '').toBe(staleDates.length > 0);

@@ -50,7 +50,8 @@ test.each([
 test('days are counted once where symptoms overlap, and only up to the last update of an ongoing one', async () => {
   async function seed({journal}) {
     const pain = {type: 'pain', regions: ['head'], intensity: 2};
-    const {id} = await journal.save('symptom', {...pain, startedAt: '2026-12-01T08:00:00+01:00'});
+    const startedAt = '2026-12-01T08:00:00+01:00';
+    const {id} = await journal.save('symptom', {...pain, startedAt, createdAt: startedAt});
     await journal.save('symptomUpdate', {...pain, symptomId: id, at: '2026-12-14T08:00:00+01:00', intensity: 5});
     await journal.save('symptom', {...pain, startedAt: '2026-12-14T20:00:00+01:00', durationMinutes: 600});
   }

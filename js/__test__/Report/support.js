@@ -3,7 +3,14 @@ import {press, textsOf} from '../support';
 const at = (day, clock = '08:00') => `${day}T${clock}:00+01:00`;
 
 export const saveSymptom = (journal, day, values) =>
-  journal.save('symptom', {startedAt: at(day), type: 'pain', intensity: 4, durationMinutes: 30, ...values});
+  journal.save('symptom', {
+    startedAt: at(day),
+    createdAt: at(day),
+    type: 'pain',
+    intensity: 4,
+    durationMinutes: 30,
+    ...values,
+  });
 
 export const saveUpdate = (journal, {id}, day, values) =>
   journal.save('symptomUpdate', {symptomId: id, at: at(day), ...values});

@@ -48,7 +48,7 @@ test('numbness that spreads, fades and ends is one symptom with four observation
 
   await press('tab.timeline');
   await press(screen.getAllByTestId('timeline.row').at(-1));
-  expect(textsOf('course.observation').map(text => text.split(' | ')[0])).toEqual([
+  expect(textsOf('trail.observation').map(text => text.split(' | ')[0])).toEqual([
     '1 of 10',
     '7 of 10',
     '5 of 10',
@@ -113,9 +113,9 @@ test('an end at another time must lie after the start and the last update', asyn
 
 test('an update can be corrected and deleted, and an ended symptom reopened', async () => {
   const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
-  await press('ongoing.same', 'ongoing.card', 'course.observation', 'symptom.intensity.2', 'symptom.save');
-  expect(textsOf('course.observation')[0]).toContain('2 of 10');
-  await press('course.observation', 'symptom.delete', 'confirm.delete');
+  await press('ongoing.same', 'ongoing.card', 'trail.observation', 'symptom.intensity.2', 'symptom.save');
+  expect(textsOf('trail.observation')[0]).toContain('2 of 10');
+  await press('trail.observation', 'symptom.delete', 'confirm.delete');
   expect(await journal.count('symptomUpdate')).toBe(0);
 
   await press(
@@ -124,7 +124,7 @@ test('an update can be corrected and deleted, and an ended symptom reopened', as
     'ended.now',
     'tab.timeline',
     'timeline.row',
-    'course.reopen',
+    'trail.reopen',
     'confirm.reopen',
     'tab.today',
   );

@@ -13,7 +13,7 @@ test('acceptance check 3: intensity 11 is blocked, and at 7 both regions are sav
   await type('symptom.intensity.input', '7');
   await press('symptom.save');
   const regions = ['leftFoot', 'leftLowerLeg', 'leftThigh', 'rightHand'];
-  expect(textsOf('timeline.row')).toEqual(['Tingling | Right hand, left leg · 7 of 10 · ongoing since 10:00']);
+  expect(textsOf('timeline.row')).toEqual(['Tingling | Right hand, left leg\n7 of 10 · ongoing since 10:00']);
   expect(litIn(screen.getByTestId('timeline.row'))).toEqual(regions);
   await press('timeline.row');
   expect(litOnMap()).toEqual(regions);

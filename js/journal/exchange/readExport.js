@@ -53,8 +53,9 @@ function parse(schema, values, place) {
 
 function readRecord(kind, written, place, {restoredAt, schemas}) {
   if (!isObject(written) || isDeeperThan(DEEPEST, written)) throw refusal('notARecord', {}, place);
-  const {schema, naturalId} = KINDS[kind];
+  const {schema, naturalId, ifUndated} = KINDS[kind];
   const values = {
+    ...(!written.createdAt && ifUndated?.(written)),
     ...written,
     // Where the natural key decides the id, the file need not give one.
     id: written.id ?? (naturalId && kind),

@@ -14,10 +14,10 @@ function section(code, entries, {t}, legend) {
 const legendOf = (code, {marks}, {t}) =>
   joinFilled([t(`report.legend.${code}`), marks.length > 0 && t('report.legend.steroids')], ' ');
 
-function symptomSections(courses, wording, axis) {
-  const {marked, others} = symptomEntries(courses, axis, wording);
+function symptomSections(trails, wording, axis) {
+  const {marked, others} = symptomEntries(trails, axis, wording);
   const legend = legendOf('symptoms', axis, wording);
-  if (courses.length === 0) return section('symptoms', [], wording);
+  if (trails.length === 0) return section('symptoms', [], wording);
   if (marked.length === 0) return [section('marked', [], wording), section('symptoms', others, wording, legend)];
   return [
     section('marked', marked, wording, legend),

@@ -2,7 +2,7 @@ import {grouped, unique} from '../../utilities/lists';
 import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
 import {statisticsOf} from '../observations/statistics';
-import {regionsOf} from '../symptoms/courses';
+import {regionsOf} from '../symptoms/trails';
 import {durationInWords, intensityInWords, regionsInWords, typeInWords} from '../symptoms/wording';
 import {intensityStrip} from './strip';
 
@@ -15,8 +15,8 @@ const countedInWords = (items, inWords) =>
     .map(own => `${inWords(own[0])} (${own.length})`)
     .join('; ');
 
-function placesInWords(courses, wording) {
-  const places = courses.map(regionsOf);
+function placesInWords(trails, wording) {
+  const places = trails.map(regionsOf);
   const inWords = regions => regionsInWords(regions, wording);
   if (unique(places.map(String)).length === 1) return inWords(places[0]);
   return countedInWords(
@@ -25,31 +25,31 @@ function placesInWords(courses, wording) {
   );
 }
 
-/** Short episodes of one type, counted together. The group comes from `coursesByType`. */
-export function episodesEntry({type, courses, days}, axis, wording) {
+/** Short episodes of one type, counted together. The group comes from `trailsByType`. */
+export function episodesEntry({type, trails, days}, axis, wording) {
   const {t, format} = wording;
-  const observations = courses.flatMap(course => course.observations);
+  const observations = trails.flatMap(trail => trail.observations);
   const ratings = statisticsOf(observations.map(({intensity}) => intensity));
-  const lengths = statisticsOf(courses.map(({symptom}) => symptom.durationMinutes));
+  const lengths = statisticsOf(trails.map(({symptom}) => symptom.durationMinutes));
   const fromTo = ({min, max}, inWords) =>
     min === max ? inWords(min) : t('report.episodes.fromTo', {min: inWords(min), max: inWords(max)});
   const circumstances = countedInWords(
-    courses.flatMap(({symptom}) => symptom.circumstances),
+    trails.flatMap(({symptom}) => symptom.circumstances),
     code => t(`codes.circumstance.${code}`),
   );
   const noted = observations.filter(({note}) => note.trim() !== '');
   return {
     title: typeInWords(type, wording),
     facts: [
-      placesInWords(courses, wording),
-      t('report.episodes.count', {episodes: courses.length, count: days}),
+      placesInWords(trails, wording),
+      t('report.episodes.count', {episodes: trails.length, count: days}),
       t('report.episodes.ratings', {ratings: fromTo(ratings, String), average: format.number(ratings.average, 1)}),
     ],
     detail: joinFilled(
       [
         joinFilled([
           t('report.episodes.each', {length: fromTo(lengths, minutes => durationInWords(minutes, wording))}),
-          format.days({from: courses[0].from, to: courses.at(-1).from}),
+          format.days({from: trails[0].from, to: trails.at(-1).from}),
         ]),
         circumstances && t('report.symptom.circumstances', {circumstances}),
         noted.length > NOTES_SHOWN && t('report.episodes.notes', {shown: NOTES_SHOWN, notes: noted.length}),
@@ -61,8 +61,8 @@ export function episodesEntry({type, courses, days}, axis, wording) {
       value: intensityInWords(intensity, wording),
       note,
     })),
-    regions: unique(courses.flatMap(regionsOf)),
+    regions: unique(trails.flatMap(regionsOf)),
     // No line joins one episode to the next, not even within a day.
-    strip: {...intensityStrip(courses, axis), joinDays: -1},
+    strip: {...intensityStrip(trails, axis), joinDays: -1},
   };
 }

@@ -1,10 +1,9 @@
 // A strip is a low chart over the whole range of a report, so that all of them line up.
 import {addDays, addMonths, dayCount, earlierDay, laterDay} from '../../utilities/days';
-import {clockOf, dayOf} from '../../utilities/moments';
+import {clockOf, DAY_MINUTES, dayOf} from '../../utilities/moments';
 import {placeInRange, plot} from '../../utilities/plot';
-import {observationsIn} from '../symptoms/courses';
+import {observationsIn} from '../symptoms/trails';
 
-export const DAY_MINUTES = 24 * 60;
 const DAYS_WITH_MONTHS = {fewest: 60, mostInWords: 125, most: 400};
 const CROWDED_POINTS = 40;
 
@@ -13,11 +12,11 @@ function pointOf({at, intensity}) {
   return {day: dayOf(at), part: (hours * 60 + minutes) / DAY_MINUTES, value: intensity};
 }
 
-export const intensityStrip = (courses, axis) => ({
+export const intensityStrip = (trails, axis) => ({
   ...axis,
   min: 0,
   max: 10,
-  points: observationsIn(courses, axis.range).map(pointOf),
+  points: observationsIn(trails, axis.range).map(pointOf),
 });
 
 /**

@@ -5,7 +5,7 @@ import {PROFILE_ID} from '../kinds/profile';
 import {lastDayOfCourse} from '../kinds/therapyCourse';
 import {readCheckInPeriods} from '../observations/checkIns';
 import {readAdherence} from '../observations/doses';
-import {readCourses} from '../symptoms/courses';
+import {readWholeTrails} from '../symptoms/readTrails';
 import {openQuestions} from '../visits';
 
 // One that runs through the whole range is no news, and stands among the current medications.
@@ -14,7 +14,7 @@ const beganOrEndedIn = (course, {from, to}) => course.startDate >= from || lastD
 const READS = {
   medications: journal => currentMedications(journal, today()),
   questions: openQuestions,
-  symptoms: readCourses,
+  symptoms: readWholeTrails,
   courses: async (journal, range) =>
     (await journal.list('therapyCourse', range)).filter(course => beganOrEndedIn(course, range)),
   fatigue: readCheckInPeriods,

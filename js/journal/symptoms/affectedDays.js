@@ -2,7 +2,7 @@ import {dayCount, laterDay} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
 import {sum} from '../../utilities/numbers';
 import {fold} from '../../utilities/text';
-import {spansOf} from './courses';
+import {spansOf} from './trails';
 
 /** Spans of days with their overlaps joined, in order. */
 export function joinedSpans(spans) {
@@ -17,18 +17,18 @@ export function joinedSpans(spans) {
 
 const daysIn = spans => sum(joinedSpans(spans).map(dayCount));
 
-/** On how many days of a range any of these courses was there. */
-export const affectedDays = (courses, range) => daysIn(courses.flatMap(course => spansOf(course, range)));
+/** On how many days of a range any of these trails was there. */
+export const affectedDays = (trails, range) => daysIn(trails.flatMap(trail => spansOf(trail, range)));
 
 /** The same for each region, leaving out those with none. */
-export function affectedDaysByRegion(courses, range) {
-  const spans = courses.flatMap(course => spansOf(course, range));
+export function affectedDaysByRegion(trails, range) {
+  const spans = trails.flatMap(trail => spansOf(trail, range));
   const placed = spans.flatMap(span => span.observation.regions.map(region => ({region, ...span})));
   return Object.fromEntries([...grouped(placed, ({region}) => region)].map(([region, own]) => [region, daysIn(own)]));
 }
 
-/** `{type, courses, days}` for each type of symptom, those on most days first. */
-export const coursesByType = (courses, range) =>
-  [...grouped(courses, ({symptom}) => fold(symptom.type)).values()]
-    .map(own => ({type: own.at(-1).symptom.type, courses: own, days: affectedDays(own, range)}))
+/** `{type, trails, days}` for each type of symptom, those on most days first. */
+export const trailsByType = (trails, range) =>
+  [...grouped(trails, ({symptom}) => fold(symptom.type)).values()]
+    .map(own => ({type: own.at(-1).symptom.type, trails: own, days: affectedDays(own, range)}))
     .sort((one, other) => other.days - one.days);

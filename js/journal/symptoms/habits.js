@@ -3,7 +3,8 @@ import {minutesBetween} from '../../utilities/moments';
 import {fold} from '../../utilities/text';
 import {OWN_TOPICS} from '../kinds/symptom';
 import {parseRows} from '../reading';
-import {regionsOf} from './courses';
+import {readOngoing} from './readTrails';
+import {regionsOf} from './trails';
 import {lastingUntil, ONGOING} from './timing';
 
 const RECENT_ENTRIES = 200;
@@ -19,14 +20,15 @@ const ofTopic = (column, order) =>
 function isStillGoing(symptom, ongoing) {
   const sharesPlace = regions =>
     regions.length + symptom.regions.length === 0 || regions.some(region => symptom.regions.includes(region));
-  return ongoing.some(course => fold(course.symptom.type) === fold(symptom.type) && sharesPlace(regionsOf(course)));
+  return ongoing.some(trail => fold(trail.symptom.type) === fold(symptom.type) && sharesPlace(regionsOf(trail)));
 }
 
 /**
- * The last episode of each of the symptoms logged most of late, leaving out what is among the `ongoing` courses.
+ * The last episode of each of the symptoms logged most of late, leaving out what is among the `ongoing` trails.
  * They stand in the order of their first use, so that using one never moves it.
  */
-export async function readFrequent(journal, ongoing) {
+export async function readFrequent(journal) {
+  const ongoing = await readOngoing(journal);
   const rows = await journal.query(
     `SELECT ${ofTopic('data', 'DESC')} AS data, ${ofTopic('instant', 'ASC')} AS first_use
      FROM (

@@ -1,30 +1,73 @@
-import {spokenRegions} from '../../codes/regions';
+import {isDetail, regionOf, sideAndPart, spokenRegions} from '../../codes/regions';
 import {isListedType} from '../../codes/symptomTypes';
 import {today} from '../../utilities/days';
-import {dayOf} from '../../utilities/moments';
+import {grouped} from '../../utilities/lists';
+import {DAY_MINUTES, dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
 
 export const typeInWords = (type, {t}) => (isListedType(type) ? t(`codes.symptomType.${type}`) : type);
-export const intensityInWords = (intensity, {t}) => t('common.ofTen', {value: intensity});
 
-export const regionsInWords = (regions, {t}) =>
-  spokenRegions(regions)
-    .map(region => t(`codes.region.${region}`))
-    .join(', ');
-
-export function durationInWords(minutes, {t}) {
-  const counts = {days: Math.floor(minutes / 1440), hours: Math.floor(minutes / 60) % 24, minutes: minutes % 60};
-  // Beside days, minutes say nothing.
-  if (counts.days > 0) counts.minutes = 0;
-  const parts = Object.entries(counts).map(([unit, count]) => count > 0 && t(`duration.${unit}`, {count}));
-  return joinFilled(parts, ' ') || t('duration.moment');
+/** A fall's rating says how badly the user was hurt. */
+export function intensityInWords(intensity, {t}, type) {
+  const rating = t('common.ofTen', {value: intensity});
+  if (type !== 'fall') return rating;
+  return intensity === 0 ? t('symptom.notHurt') : t('symptom.hurt', {rating});
 }
 
-/** "ongoing since 08:10" or "13:30 to 14:00 (30 min)". A start on `day` goes without its date. */
-export function spanInWords({startedAt, endedAt, durationMinutes}, wording, day = today()) {
+/** The rating of a symptom's own entry, with its day if it is not that of the start. */
+export function entryRatingInWords({type, intensity, ratedAt}, wording) {
+  const rating = intensityInWords(intensity, wording, type);
+  return ratedAt ? wording.t('symptom.ratingOn', {rating, day: wording.format.day(dayOf(ratedAt))}) : rating;
+}
+
+/** A name for each place. Details of one region share theirs: "left thumb and index finger". */
+export function placeNames(regions, {t}) {
+  const places = grouped(spokenRegions(regions), code => (isDetail(code) ? `in ${regionOf(code)}` : code));
+  return [...places.values()].map(codes => {
+    if (codes.length === 1) return t(`codes.region.${codes[0]}`);
+    const parts = codes.map(code => t(`body.part.${sideAndPart(code)[1]}`));
+    return t(`body.partsOn.${sideAndPart(codes[0])[0]}`, {parts: parts.slice(0, -1).join(', '), last: parts.at(-1)});
+  });
+}
+
+export const regionsInWords = (regions, wording) => placeNames(regions, wording).join(', ');
+
+export function durationInWords(minutes, {t}) {
+  const days = Math.floor(minutes / DAY_MINUTES);
+  // Beside days, minutes say nothing.
+  const counts = {days, hours: Math.floor(minutes / 60) % 24, minutes: days > 0 ? 0 : minutes % 60};
+  const parts = Object.entries(counts).map(([unit, count]) => count > 0 && t(`duration.${unit}`, {count}));
+  return joinFilled(parts, ' ') || t('symptom.seconds');
+}
+
+/** "March 2026" or "2007". Undefined for a moment whose day is known. */
+export function roughDayInWords(moment, precision, {format}) {
+  if (precision === 'month') return format.monthWithYear(dayOf(moment));
+  return precision === 'year' ? moment.slice(0, 4) : undefined;
+}
+
+/** A moment's day, or its month or year if no more is known. */
+export const dayInWords = (moment, precision, wording) =>
+  roughDayInWords(moment, precision, wording) ?? wording.format.day(dayOf(moment));
+
+/** A moment, no more exactly than it is known. A time on `day` goes without its date. */
+export const momentInWords = (moment, precision, wording, day) =>
+  precision ? dayInWords(moment, precision, wording) : wording.format.momentSeenFrom(moment, day);
+
+/** "ongoing since 2007", "13:30 to 14:00 (30 min)" or "08:10 (seconds, 20 times)". */
+export function spanInWords(symptom, wording, day = today()) {
+  const {type, startedAt, startPrecision, endedAt, endPrecision, durationMinutes, occurrences} = symptom;
   const {t, format} = wording;
-  const start = format.momentSeenFrom(startedAt, day);
+  const start = momentInWords(startedAt, startPrecision, wording, day);
   if (!endedAt) return t('symptom.ongoingSince', {start});
-  const end = format.momentSeenFrom(endedAt, dayOf(startedAt));
-  return t('symptom.fromTo', {start, end, duration: durationInWords(durationMinutes, wording)});
+
+  const saysEnd = durationMinutes > 0 && !endPrecision;
+  const end = saysEnd && format.momentSeenFrom(endedAt, startPrecision ? null : dayOf(startedAt));
+  // From a rough start to a known end, the length is not known. And a fall has none to speak of.
+  const saysLength = saysEnd ? !startPrecision : durationMinutes > 0 || type !== 'fall';
+  const remarks = joinFilled(
+    [saysLength && durationInWords(durationMinutes, wording), occurrences && t('symptom.times', {count: occurrences})],
+    ', ',
+  );
+  return joinFilled([saysEnd ? t('symptom.fromTo', {start, end}) : start, remarks && `(${remarks})`], ' ');
 }

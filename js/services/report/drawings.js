@@ -9,11 +9,11 @@ const INSET = 5;
 const UNDER = 19;
 
 function figure(view, regions, t) {
-  const {outline, details, regions: shapes} = figureShapes(view);
+  const {outline, contours, regions: shapes} = figureShapes(view);
   const lit = shapes.filter(({code}) => regions.includes(code));
   return markup`<div class="figure"><svg viewBox="${FIGURE_VIEW_BOX}">
     <path class="body ${regions.includes('wholeBody') && 'whole'}" d="${outline}"/>
-    <path class="details" d="${details}"/>
+    <path class="details" d="${contours}"/>
     ${lit.map(({path, isMark}) => markup`<path class="lit ${isMark && 'small'}" d="${path}"/>`)}
   </svg><div class="sides">${SIDES[view].map(side => markup`<b>${t(`body.initial.${side}`)}</b> `)}</div></div>`;
 }

@@ -3,17 +3,16 @@ import {dayCount} from '../../utilities/days';
 import {unique} from '../../utilities/lists';
 import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
-import {observationsIn, regionsOf} from '../symptoms/courses';
+import {isLasting, observationsIn, regionsOf} from '../symptoms/trails';
 import {durationInWords, intensityInWords, regionsInWords, spanInWords, typeInWords} from '../symptoms/wording';
-import {DAY_MINUTES, intensityStrip} from './strip';
+import {intensityStrip} from './strip';
 
-export const isShort = ({isOngoing, symptom}) => !isOngoing && symptom.durationMinutes < DAY_MINUTES;
-export const lastMarkOf = ({observations}) => observations.findLast(({isNewOrWorse}) => isNewOrWorse);
+export const isShort = ({symptom}) => !isLasting(symptom);
 const intensitiesOf = observations => observations.map(({intensity}) => intensity);
 
 /** "left foot, later left leg" where the later name takes in the first, and otherwise "later also". */
-function spreadInWords(course, wording) {
-  const [first, all] = [course.observations[0].regions, regionsOf(course)];
+function spreadInWords(trail, wording) {
+  const [first, all] = [trail.observations[0].regions, regionsOf(trail)];
   if (first.length === 0 || first.length === all.length) return regionsInWords(all, wording);
   const [spokenFirst, spokenAll] = [first, all].map(spokenRegions);
   const added = spokenAll.filter(code => !spokenFirst.includes(code));
@@ -23,9 +22,9 @@ function spreadInWords(course, wording) {
   });
 }
 
-function timeInWords(course, wording) {
-  if (course.isOngoing) return wording.t('symptom.ongoingSince', {start: wording.format.day(course.from)});
-  return isShort(course) ? spanInWords(course.symptom, wording, null) : wording.format.days(course);
+function timeInWords(trail, wording) {
+  if (trail.isOngoing) return wording.t('symptom.ongoingSince', {start: wording.format.day(trail.from)});
+  return isShort(trail) ? spanInWords(trail.symptom, wording, null) : wording.format.days(trail);
 }
 
 function ratingsInWords({observations}, wording) {
@@ -34,21 +33,21 @@ function ratingsInWords({observations}, wording) {
   return wording.t('report.symptom.ratings', {first: values[0], highest: Math.max(...values), last: values.at(-1)});
 }
 
-function lengthInWords(course, wording) {
+function lengthInWords(trail, wording) {
   const {t, format} = wording;
-  if (course.isOngoing) {
-    return t(course.last.id ? 'report.symptom.updated' : 'report.symptom.notUpdated', {day: format.day(course.to)});
+  if (trail.isOngoing) {
+    return t(trail.last.id ? 'report.symptom.updated' : 'report.symptom.notUpdated', {day: format.day(trail.to)});
   }
-  const duration = durationInWords(course.symptom.durationMinutes, wording);
-  return !isShort(course) && t('report.symptom.lasted', {duration});
+  const duration = durationInWords(trail.symptom.durationMinutes, wording);
+  return !isShort(trail) && t('report.symptom.lasted', {duration});
 }
 
 /** The observations that tell the story. Months of "the same" would bury them. */
-function turningPoints(course, range) {
-  const {observations, last} = course;
+function turningPoints(trail, range) {
+  const {observations, last} = trail;
   const highest = Math.max(...intensitiesOf(observations));
   const peak = observations.find(({intensity}) => intensity === highest);
-  const inRange = new Set(observationsIn([course], range));
+  const inRange = new Set(observationsIn([trail], range));
   return observations.filter((one, index) => {
     if (index === 0 || one === peak || one === last) return true;
     const hasMoved = String(one.regions) !== String(observations[index - 1].regions);
@@ -56,12 +55,12 @@ function turningPoints(course, range) {
   });
 }
 
-function stepsOf(course, range, wording) {
+function stepsOf(trail, range, wording) {
   const {t, format} = wording;
-  const hasMoved = unique(course.observations.map(({regions}) => String(regions))).length > 1;
-  const lastMark = lastMarkOf(course);
-  return turningPoints(course, range).map(step => ({
-    label: dayCount(course) > 2 ? format.day(dayOf(step.at)) : format.moment(step.at),
+  const hasMoved = unique(trail.observations.map(({regions}) => String(regions))).length > 1;
+  const lastMark = trail.latestMark;
+  return turningPoints(trail, range).map(step => ({
+    label: dayCount(trail) > 2 ? format.day(dayOf(step.at)) : format.moment(step.at),
     value: intensityInWords(step.intensity, wording),
     // The latest mark stands above the steps already.
     text: joinFilled([
@@ -73,21 +72,21 @@ function stepsOf(course, range, wording) {
 }
 
 /** One symptom from its start to its end, also where that reaches outside the range. */
-export function courseEntry(course, axis, wording) {
+export function trailEntry(trail, axis, wording) {
   const {t, format} = wording;
-  const {symptom, observations} = course;
-  const mark = lastMarkOf(course);
+  const {symptom, observations} = trail;
+  const mark = trail.latestMark;
   const circumstances = symptom.circumstances.map(code => t(`codes.circumstance.${code}`)).join(', ');
   return {
     title: typeInWords(symptom.type, wording),
-    facts: [spreadInWords(course, wording), timeInWords(course, wording), ratingsInWords(course, wording)],
+    facts: [spreadInWords(trail, wording), timeInWords(trail, wording), ratingsInWords(trail, wording)],
     mark: mark && t('report.symptom.markedOn', {day: format.day(dayOf(mark.at))}),
     detail: joinFilled([
-      lengthInWords(course, wording),
+      lengthInWords(trail, wording),
       circumstances && t('report.symptom.circumstances', {circumstances}),
     ]),
-    ...(observations.length > 1 ? {lines: stepsOf(course, axis.range, wording)} : {text: symptom.note}),
-    regions: regionsOf(course),
-    strip: {...intensityStrip([course], axis), joinDays: Infinity, lasting: {from: course.from, to: course.to}},
+    ...(observations.length > 1 ? {lines: stepsOf(trail, axis.range, wording)} : {text: symptom.note}),
+    regions: regionsOf(trail),
+    strip: {...intensityStrip([trail], axis), joinDays: Infinity, lasting: {from: trail.from, to: trail.to}},
   };
 }

@@ -22,19 +22,19 @@ function ObservationCard({observation, onPress}) {
       text={note}
       extra={isNewOrWorse && <AdviceLine />}
       onPress={id && onPress}
-      testID="course.observation"
+      testID="trail.observation"
     />
   );
 }
 
 /** How a saved symptom went on, newest first. */
-export function CourseBoard({course}) {
+export function TrailBoard({trail}) {
   const {t, format} = useWording();
   const ask = useAsk();
   const navigation = useNavigation();
   const {values, setFieldValue, submitForm} = useFormikContext();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const {symptom, observations, isOngoing} = course;
+  const {symptom, observations, isOngoing} = trail;
   const openUpdate = id => navigation.navigate('SymptomUpdateEditor', {id, symptomId: symptom.id});
   async function reopen() {
     const text = t('symptom.reopenText', {end: format.moment(symptom.endedAt)});
@@ -45,9 +45,9 @@ export function CourseBoard({course}) {
   }
 
   return (
-    <Board title={t('symptom.course')}>
+    <Board title={t('symptom.trail')}>
       {observations.length > 1 && (
-        <IntensityChart joined listed={false} observations={observations} range={course} testID="course.chart" />
+        <IntensityChart joined listed={false} observations={observations} range={trail} testID="trail.chart" />
       )}
       {observations
         .slice(-shown)
@@ -64,7 +64,7 @@ export function CourseBoard({course}) {
           look="secondary"
           label={t('common.showEarlier')}
           onPress={() => setShown(shown + SHOWN_WITH_MORE)}
-          testID="course.earlier"
+          testID="trail.earlier"
         />
       )}
       {isOngoing ? (
@@ -73,10 +73,10 @@ export function CourseBoard({course}) {
           icon="plus"
           label={t('symptom.addUpdate')}
           onPress={() => openUpdate()}
-          testID="course.addUpdate"
+          testID="trail.addUpdate"
         />
       ) : (
-        <Button look="secondary" icon="restore" label={t('symptom.reopen')} onPress={reopen} testID="course.reopen" />
+        <Button look="secondary" icon="restore" label={t('symptom.reopen')} onPress={reopen} testID="trail.reopen" />
       )}
     </Board>
   );
