@@ -3,91 +3,139 @@ import {useState} from 'react';
 import {
   Board,
   Button,
+  DoneLine,
+  makeStyles,
   Problem,
   Row,
   Text,
   useFeedback,
-  useJournal,
+  useFolded,
   useServices,
   useTheme,
   useToday,
   useWording,
 } from '../controls';
-import {checkInId} from '../journal/kinds/checkIn';
+import {overtakeDraft, saveCheckIn, wasMadeAfterMidnight} from '../journal/checkIns';
 import {problem} from '../journal/problems';
-import {saveWithUndo} from '../journal/undo';
+import {withUndo} from '../journal/undo';
 import {today} from '../utilities/days';
 import {FatigueSlider} from './Partials/FatigueSlider';
+import {LaterRatings} from './Partials/LaterRatings';
 import {MoodTiles} from './Partials/MoodTiles';
+import {MoveButton} from './Partials/MoveButton';
+import {RateAgainButton} from './Partials/RateAgainButton';
+import {dayInWords} from './dayInWords';
+import {useCheckInChoices} from './useCheckInChoices';
 
-// A check-in begun just before midnight keeps its date. Choices left lying overnight belong to no day, and go.
-const KEEPS_ITS_DATE_MS = 60 * 60 * 1000;
-const isCurrent = begun => begun !== null && (begun.date === today() || Date.now() - begun.at < KEEPS_ITS_DATE_MS);
-
-export function CheckInBoard() {
-  const {t, format} = useWording();
+function Choices({checkIn, fatigue, mood, isSaved, choose, unsaved}) {
+  const styles = useStyles();
+  const {t} = useWording();
   const {journal} = useServices();
-  const {scale} = useTheme();
+  const {boardWidth, scale} = useTheme();
   const feedback = useFeedback();
   const navigation = useNavigation();
-  const day = useToday();
-  const [begun, setBegun] = useState(null);
   const [isEmptySave, setIsEmptySave] = useState(false);
-  const date = isCurrent(begun) ? begun.date : day;
-  const found = useJournal(['checkIn', date], reader => reader.get('checkIn', checkInId(date)));
-  const stored = found?.date === date ? found : null;
-  const {fatigue = null, mood = null} = {...stored, ...begun?.chosen};
-  const isSaved = stored !== null && fatigue === stored.fatigue && mood === stored.mood;
-  // Once the check-in has been saved, here or in its editor, the board follows the journal again.
-  const isOvertaken =
-    begun?.storedAt !== undefined && found !== undefined && begun.storedAt !== (stored?.updatedAt ?? null);
-  if (begun && (isSaved || isOvertaken || !isCurrent(begun))) setBegun(null);
-
-  function choose(chosen) {
-    const before = isCurrent(begun) ? begun : {date: today()};
-    const storedAt = found === undefined || before.date !== date ? undefined : (stored?.updatedAt ?? null);
-    setIsEmptySave(false);
-    setBegun({date: before.date, at: Date.now(), storedAt, chosen: {...before.chosen, ...chosen}});
-  }
+  const isEmpty = fatigue === null && mood === null;
+  if (isEmptySave && !isEmpty) setIsEmptySave(false);
 
   async function save() {
-    if (!isCurrent(begun)) return stored?.date === today() ? feedback.say(t('checkIn.saved')) : setIsEmptySave(true);
-    const {undo} = await saveWithUndo(journal, 'checkIn', {
-      id: checkInId(begun.date),
-      date: begun.date,
-      ...begun.chosen,
-    });
+    const begun = unsaved();
+    if (!begun && checkIn?.date === today()) return;
+    if (!begun || isEmpty) return setIsEmptySave(true);
+    const {undo} = await withUndo(journal, writer => saveCheckIn(writer, begun.date, begun.chosen));
     feedback.say(t('checkIn.saved'), {undo});
   }
 
+  async function openDays() {
+    const begun = unsaved();
+    if (begun) await overtakeDraft(journal, begun.date, begun.chosen);
+    navigation.navigate('CheckIns', {begun});
+  }
+
   return (
-    <Board title={date === day ? t('checkIn.title') : format.longDay(date)}>
+    <>
       <FatigueSlider value={fatigue} onChange={value => choose({fatigue: value})} testID="checkIn.fatigue" />
       {scale > 1.3 && (
-        <Text size="button" centered>
+        <Text bold centered>
           {t('codes.scale.mood')}
         </Text>
       )}
       <MoodTiles value={mood} onChange={value => choose({mood: value})} testID="checkIn.mood" />
       <Row wrap>
         <Button
+          compact
           look={isSaved ? 'secondary' : 'primary'}
-          icon={isSaved ? 'check-bold' : undefined}
+          icon={isSaved && boardWidth / scale >= 320 ? 'check-bold' : undefined}
           label={t(isSaved ? 'common.saved' : 'common.save')}
           onPress={save}
-          style={{flexGrow: 1, flexBasis: 170 * scale}}
+          style={styles.save}
           testID="checkIn.save"
         />
-        <Button
-          compact
-          look="secondary"
-          label={t('checkIn.otherDays')}
-          onPress={() => navigation.navigate('CheckIns', {begun})}
-          style={{minHeight: 56, flexBasis: 150 * scale}}
-          testID="checkIn.otherDays"
-        />
+        <Button compact look="secondary" label={t('checkIn.otherDays')} onPress={openDays} testID="checkIn.otherDays" />
       </Row>
       <Problem problem={isEmptySave && problem('checkIn.chooseOne')} testID="checkIn.problem" />
+    </>
+  );
+}
+
+export function CheckInBoard() {
+  const styles = useStyles();
+  const wording = useWording();
+  const {t, format} = wording;
+  const {boardWidth, scale} = useTheme();
+  const day = useToday();
+  const choices = useCheckInChoices();
+  const {isRead, date, checkIn, later, isSaved} = choices;
+  const [isFolded, unfold] = useFolded(checkIn === undefined ? undefined : isSaved);
+  if (!isRead) return null;
+
+  const rateAgain = checkIn && <RateAgainButton checkIn={checkIn} later={later} />;
+  if (isFolded) {
+    return (
+      <Board style={styles.folded} testID="checkIn">
+        <DoneLine label={dayInWords(choices, wording)} onPress={unfold} style={styles.done} testID="checkIn.folded" />
+        {rateAgain}
+      </Board>
+    );
+  }
+
+  // Beside the title, the button appears without moving anything. Where it does not fit there, it comes last.
+  const isBesideTitle = Boolean(checkIn) && boardWidth / scale >= 280;
+  return (
+    <Board style={styles.open} testID="checkIn">
+      <Row style={styles.header}>
+        <Text role="heading" aria-level={2} size="title" tone="accent" centered={!isBesideTitle} style={styles.title}>
+          {date === day ? t(isBesideTitle ? 'codes.kind.checkIn' : 'checkIn.title') : format.longDay(date)}
+        </Text>
+        {isBesideTitle && rateAgain}
+      </Row>
+      <Choices {...choices} />
+      <LaterRatings ratings={later} />
+      {!isBesideTitle && rateAgain}
+      {isSaved && wasMadeAfterMidnight(checkIn) && <MoveButton checkIn={checkIn} testID="checkIn.move" />}
     </Board>
   );
 }
+
+const useStyles = makeStyles(({scale, size, space}) => ({
+  open: {paddingTop: space.m},
+  header: {minHeight: size.touch, marginBottom: -space.s},
+  title: {flex: 100},
+  save: {flexGrow: 4, flexBasis: 122 * scale},
+  folded: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    padding: space.m,
+  },
+  done: {
+    flexGrow: 100,
+    flexShrink: 1,
+    flexBasis: 180 * scale,
+    paddingLeft: space.s,
+    paddingRight: 0,
+    paddingVertical: 0,
+  },
+}));

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {MOOD_FACES} from '../codes/moods';
-import {Board, Button, Card, DayInput, Labelled, Screen, useJournal, useToday, useWording} from '../controls';
+import {Board, Button, Card, DayInput, Labelled, List, Screen, useJournal, useToday, useWording} from '../controls';
 import {day as dayField, futureProblem} from '../journal/fields';
-import {checkInInWords} from '../journal/kinds/checkIn';
 import {addDays, eachDay} from '../utilities/days';
+import {dayInWords} from './dayInWords';
 
 function EarlierDayBoard({firstOffer, onOpen}) {
   const {t} = useWording();
@@ -35,7 +35,10 @@ export function CheckInsScreen({route, navigation}) {
   const {t, format} = wording;
   const to = useToday();
   const week = {from: addDays(to, -6), to};
-  const checkIns = useJournal(['checkIns', week], journal => journal.list('checkIn', week));
+  const [checkIns, ratings] =
+    useJournal(['checkIns', week], journal =>
+      Promise.all([journal.list('checkIn', week), journal.list('fatigueRating', week)]),
+    ) ?? [];
   // What was chosen on Today and not saved yet comes along.
   const {begun} = route.params;
   function open(date) {
@@ -46,12 +49,13 @@ export function CheckInsScreen({route, navigation}) {
 
   function cardFor(date) {
     const checkIn = checkIns.find(one => one.date === date);
+    const later = ratings.filter(one => one.date === date);
     return (
       <Card
         key={date}
         icon={checkIn ? (MOOD_FACES[checkIn.mood] ?? 'check-circle-outline') : 'plus-circle-outline'}
         title={format.longDay(date)}
-        detail={checkIn ? checkInInWords(checkIn, wording) : t('checkIn.noEntry')}
+        detail={dayInWords({checkIn, later}, wording) || t('checkIn.noEntry')}
         text={checkIn?.note}
         onPress={() => open(date)}
         testID="checkIns.day"
@@ -63,7 +67,9 @@ export function CheckInsScreen({route, navigation}) {
     <Screen title={t('checkIn.listTitle')}>
       {checkIns && (
         <>
-          <Board title={t('checkIn.lastSevenDays')}>{eachDay(week).reverse().map(cardFor)}</Board>
+          <Board title={t('checkIn.lastSevenDays')}>
+            <List>{eachDay(week).reverse().map(cardFor)}</List>
+          </Board>
           <EarlierDayBoard firstOffer={addDays(to, -7)} onOpen={open} />
         </>
       )}

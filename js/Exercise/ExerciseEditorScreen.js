@@ -1,4 +1,4 @@
-import {EXERCISE_CATEGORIES} from '../codes/exerciseCategories';
+import {canBeDaily, EXERCISE_CATEGORIES} from '../codes/exerciseCategories';
 import {codeOptions, useWording} from '../controls';
 import {Editor} from '../controls/form';
 import {PictureInput} from '../Document/PictureInput';
@@ -19,6 +19,13 @@ export function ExerciseEditorScreen({route}) {
           label: t('exercise.category'),
           options: codeOptions('exerciseCategory', EXERCISE_CATEGORIES, t),
           columns: 1,
+        },
+        {
+          name: 'isDaily',
+          type: 'toggle',
+          label: t('exercise.isDaily'),
+          hint: t('exercise.isDailyHint'),
+          when: ({category}) => canBeDaily(category),
         },
         {name: 'machine', label: t('exercise.usualMachine')},
         {name: 'instructions', type: 'longText', label: t('exercise.instructions')},

@@ -1,5 +1,5 @@
 import {EXERCISE_CATEGORIES, EXERCISE_ICONS} from '../codes/exerciseCategories';
-import {Board, Button, Card, EmptyState, RecordCard, Screen, useJournal, useWording} from '../controls';
+import {Board, Button, Card, EmptyState, List, RecordCard, Screen, useJournal, useWording} from '../controls';
 import {StoredPicture} from '../Document/StoredPicture';
 import {grouped} from '../utilities/lists';
 
@@ -42,7 +42,7 @@ export function ExercisesScreen({navigation}) {
       )}
       {EXERCISE_CATEGORIES.filter(category => byCategory.has(category)).map(category => (
         <Board key={category} title={t(`codes.exerciseCategory.${category}`)}>
-          {byCategory.get(category).map(cardFor)}
+          <List>{byCategory.get(category).map(cardFor)}</List>
         </Board>
       ))}
     </Screen>

@@ -1,10 +1,12 @@
-import {NextAppointmentCard} from '../Appointment/NextAppointmentCard';
+import {NextVisitBoard, TodaysVisitsBoard} from '../Appointment/VisitBoards';
 import {CheckInBoard} from '../CheckIn/CheckInBoard';
 import {Column, Row, Screen, useToday, useWording} from '../controls';
+import {DailyExercisesBoard} from '../Exercise/DailyExercisesBoard';
 import {TodayDosesBoard} from '../Medication/TodayDosesBoard';
 import {LogAgainBoard} from '../Symptom/LogAgainBoard';
 import {LogSymptomButton} from '../Symptom/LogSymptomButton';
 import {OngoingBoard} from '../Symptom/OngoingBoard';
+import {FirstSteps} from './Partials/FirstSteps';
 import {QuickAddMenu} from './Partials/QuickAddMenu';
 
 export function TodayScreen({navigation}) {
@@ -20,11 +22,14 @@ export function TodayScreen({navigation}) {
   );
   return (
     <Screen isTab title={t('tab.today')} subtitle={format.longDay(day)} footer={footer}>
+      <TodaysVisitsBoard />
       <CheckInBoard />
+      <TodayDosesBoard />
       <OngoingBoard />
       <LogAgainBoard />
-      <TodayDosesBoard />
-      <NextAppointmentCard />
+      <DailyExercisesBoard />
+      <NextVisitBoard />
+      <FirstSteps />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import {makeStyles, useTheme} from './theme/theme';
 /** Lies over a title, so that nothing below it moves. `shows(message)` picks those that belong there. */
 export function MessageBar({shows}) {
   const styles = useStyles();
-  const {scale} = useTheme();
+  const {scale, width} = useTheme();
   const {t} = useWording();
   const message = useMessage();
   const feedback = useFeedback();
@@ -25,7 +25,7 @@ export function MessageBar({shows}) {
   }
   return (
     <Row wrap style={[styles.bar, message.failed && styles.failed, isBrief && styles.brief]}>
-      {scale < 1.5 && <Icon name={message.failed ? 'alert-outline' : 'check-bold'} tone={tone} />}
+      {width / scale > 260 && <Icon name={message.failed ? 'alert-outline' : 'check-bold'} tone={tone} />}
       <Text
         key={message.shownAt}
         role="alert"

@@ -6,13 +6,22 @@ import {IconButton} from './Button';
 import {MessageBar} from './MessageBar';
 import {useWording} from './services';
 import {Text} from './Text';
-import {makeStyles} from './theme/theme';
+import {LargerText, makeStyles, useTheme} from './theme/theme';
 
 const ROOM_FOR_FOOTER = 160;
+const SHORT_WINDOW = 360;
+const LARGEST_PINNED_SCALE = 1.25;
 const RevealContext = createContext(() => {});
 
 /** Gives a function that scrolls an element of the page into view. Of several at once, the first on the page wins. */
 export const useReveal = () => useContext(RevealContext);
+
+/** In a window that is short for its text, what is pinned grows only a little, so that half of it still scrolls. */
+function Pinned({children}) {
+  const {scale} = useTheme();
+  const isShort = useWindowDimensions().height / scale < SHORT_WINDOW;
+  return <LargerText by={isShort ? Math.min(1, LARGEST_PINNED_SCALE / scale) : 1}>{children}</LargerText>;
+}
 
 function ScrollingBody({children}) {
   const styles = useStyles();
@@ -80,27 +89,31 @@ export function Page({
           />
         )}
         <View style={styles.titles}>
-          <Text
-            role="heading"
-            aria-level={1}
-            numberOfLines={3}
-            size={onBack ? 'title' : 'heading'}
-            tone="accent"
-            style={styles.title}>
-            {title}
-          </Text>
-          {subtitle && (
-            <Text tone="muted" style={styles.title}>
-              {subtitle}
+          <Pinned>
+            <Text
+              role="heading"
+              aria-level={1}
+              numberOfLines={3}
+              size={onBack ? 'title' : 'heading'}
+              tone="accent"
+              style={styles.title}>
+              {title}
             </Text>
-          )}
-          {showsMessages && <MessageBar shows={({isCarriedOver}) => isTab || !isCarriedOver} />}
+            {subtitle && (
+              <Text tone="muted" style={styles.title}>
+                {subtitle}
+              </Text>
+            )}
+            {showsMessages && <MessageBar shows={({isCarriedOver}) => isTab || !isCarriedOver} />}
+          </Pinned>
         </View>
       </View>
       {scrolls ? <ScrollingBody>{children}</ScrollingBody> : <View style={styles.fixedBody}>{children}</View>}
       {footer && (
         <AboveKeyboard offset={{opened: bottom}} style={styles.footerFrame}>
-          <View style={styles.footer}>{footer}</View>
+          <View style={styles.footer}>
+            <Pinned>{footer}</Pinned>
+          </View>
         </AboveKeyboard>
       )}
     </View>

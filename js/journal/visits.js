@@ -1,16 +1,15 @@
-import {dayOf, instantOf, MINUTE_MS, momentOf} from '../utilities/moments';
+import {addDays} from '../utilities/days';
 import {withParents} from './entries';
 import {parseRows} from './reading';
 
-// Whoever sits in the waiting room still wants the questions at hand.
-const WAITING_MS = 60 * MINUTE_MS;
-
-/** `{record, parent}`, or null. */
-export async function nextAppointment(journal) {
-  const earliest = Date.now() - WAITING_MS;
-  const coming = await journal.list('appointment', {from: dayOf(momentOf(earliest))});
-  const next = coming.find(({startsAt}) => instantOf(startsAt) >= earliest);
-  return next ? (await withParents(journal, 'appointment', [next]))[0] : null;
+/** `{todays, next}`: the appointments of this day, and the first one after it or null. Each is `{record, parent}`. */
+export async function readComingVisits(journal, day) {
+  const read = async filter => withParents(journal, 'appointment', await journal.list('appointment', filter));
+  const [todays, [next = null]] = await Promise.all([
+    read({from: day, to: day}),
+    read({from: addDays(day, 1), limit: 1}),
+  ]);
+  return {todays, next};
 }
 
 /** The unanswered questions of all appointments, earliest first: `{id, text, appointment, doctor}`. */

@@ -1,14 +1,15 @@
 import {useRef, useState} from 'react';
 import {PanResponder, View} from 'react-native';
-import {Column, IconButton, makeStyles, Row, Text, Touch, useWording} from '../../controls';
+import {makeStyles, Row, Text, Touch, useTheme, useWording} from '../../controls';
 import {countUpTo} from '../../utilities/numbers';
 
 const MAX = 10;
 const STOPS = countUpTo(0, MAX);
 // A hand that shakes moves a little in every tap. Only a longer way counts as a drag.
 const DRAG_FROM = 20;
-const KEY_STEPS = {ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -MAX, End: MAX};
-const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+// Numbers lie alternately above and below the rail, so that each is two steps wide. The whole is twelve steps.
+const STEPS_ACROSS = MAX + 2;
+const across = steps => `${(steps * 100) / STEPS_ACROSS}%`;
 
 const within = value => Math.min(MAX, Math.max(0, value));
 
@@ -22,7 +23,7 @@ function useDragging(onChange) {
       onPanResponderGrant: () => track.current.measureInWindow((x, y, width) => (latest.current.frame = {x, width})),
       onPanResponderMove(event, {moveX}) {
         const {frame} = latest.current;
-        if (frame) latest.current.onChange(within(Math.floor(((moveX - frame.x) / frame.width) * STOPS.length)));
+        if (frame) latest.current.onChange(within(Math.round(((moveX - frame.x) / frame.width) * STEPS_ACROSS) - 1));
       },
       onPanResponderTerminationRequest: () => false,
     }),
@@ -30,64 +31,103 @@ function useDragging(onChange) {
   return {ref: track, ...responder.panHandlers};
 }
 
-/** From 0 to 10, and null until the user chooses: the platform's sliders cannot be empty. */
+function Stop({number, isChosen, ...touch}) {
+  const styles = useStyles();
+  return (
+    <Touch
+      role="none"
+      accessible={false}
+      tabIndex={null}
+      style={[styles.stop, number % 2 === 0 ? styles.above : styles.below, {left: across(number)}]}
+      {...touch}>
+      <View style={[styles.disc, isChosen && styles.chosenDisc]}>
+        <Text size="pinned" tone={isChosen ? 'onFill' : 'text'}>
+          {number}
+        </Text>
+      </View>
+      <View style={[styles.stem, isChosen && styles.chosenStem]} />
+    </Touch>
+  );
+}
+
+function Reading({value, testID}) {
+  const styles = useStyles();
+  const {t} = useWording();
+  const {boardWidth, scale} = useTheme();
+  const fitsBetweenEnds = boardWidth / scale >= 280;
+  const reading = (
+    <Text bold centered>
+      {t('codes.scale.fatigue')}
+      {fitsBetweenEnds ? ' ' : '\n'}
+      <Text bold={value !== null} tone={value === null ? 'muted' : 'accent'} testID={testID}>
+        {value === null ? t('checkIn.scale') : t('common.ofTen', {value})}
+      </Text>
+    </Text>
+  );
+  return (
+    <>
+      {!fitsBetweenEnds && reading}
+      <Row style={styles.ends}>
+        <Text size="small" tone="muted" style={fitsBetweenEnds && styles.end}>
+          {t('checkIn.none')}
+        </Text>
+        {fitsBetweenEnds && reading}
+        <Text size="small" tone="muted" style={[fitsBetweenEnds && styles.end, styles.lastEnd]}>
+          {t('checkIn.most')}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+/**
+ * From 0 to 10, and null until the user chooses: the platform's sliders cannot be empty.
+ * Tapping the chosen number again clears it.
+ */
 export function FatigueSlider({value, onChange, testID}) {
   const styles = useStyles();
   const {t} = useWording();
   const dragging = useDragging(onChange);
+  const label = t('codes.scale.fatigue');
   // From empty, the first step lands in the middle.
-  const step = by => onChange(value === null && Math.abs(by) === 1 ? MAX / 2 : within(value + by));
-  const inWords = value === null ? t('checkIn.notChosen') : t('common.ofTen', {value});
+  const step = by => onChange(value === null ? MAX / 2 : within(value + by));
+  const actions = {increment: () => step(1), decrement: () => step(-1), clear: () => onChange(null)};
+  const keys = {
+    ArrowRight: actions.increment,
+    ArrowUp: actions.increment,
+    ArrowLeft: actions.decrement,
+    ArrowDown: actions.decrement,
+    Backspace: actions.clear,
+    Delete: actions.clear,
+    Home: () => onChange(0),
+    End: () => onChange(MAX),
+  };
 
-  function stepByKey(event) {
-    if (!(event.key in KEY_STEPS)) return;
+  function actOnKey(event) {
+    if (!(event.key in keys)) return;
     event.preventDefault();
-    step(KEY_STEPS[event.key]);
+    keys[event.key]();
   }
 
   return (
     <View>
-      <Row>
-        <IconButton
-          repeatable
-          icon="minus"
-          label={t('checkIn.less')}
-          onPress={() => step(-1)}
-          testID={`${testID}.less`}
-        />
-        <Column grow style={styles.reading}>
-          <Text size="button" centered>
-            {t('codes.scale.fatigue')}
-          </Text>
-          <Text
-            size="button"
-            bold={false}
-            centered
-            tone={value === null ? 'muted' : 'accent'}
-            testID={`${testID}.value`}>
-            {value === null ? t('checkIn.scale') : inWords}
-          </Text>
-        </Column>
-        <IconButton
-          repeatable
-          icon="plus"
-          label={t('checkIn.more')}
-          onPress={() => step(1)}
-          testID={`${testID}.more`}
-        />
-      </Row>
+      <Reading value={value} testID={`${testID}.value`} />
       <View
         accessible
         role="slider"
         tabIndex={0}
-        aria-label={t('codes.scale.fatigue')}
+        aria-label={label}
         aria-valuemin={0}
         aria-valuemax={MAX}
         aria-valuenow={value ?? 0}
-        aria-valuetext={inWords}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({nativeEvent}) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
-        onKeyDown={stepByKey}
+        aria-valuetext={value === null ? t('checkIn.notChosen') : t('common.ofTen', {value})}
+        accessibilityActions={[
+          {name: 'increment'},
+          {name: 'decrement'},
+          {name: 'clear', label: t('common.clear', {field: label})},
+        ]}
+        onAccessibilityAction={({nativeEvent}) => actions[nativeEvent.actionName]?.()}
+        onKeyDown={actOnKey}
         style={styles.track}
         testID={testID}
         {...dragging}>
@@ -95,75 +135,49 @@ export function FatigueSlider({value, onChange, testID}) {
           <View style={[styles.filled, {width: `${(value ?? 0) * MAX}%`}]} />
         </View>
         {STOPS.map(stop => (
-          <Touch
+          <Stop
             key={stop}
-            role="none"
-            accessible={false}
-            tabIndex={null}
-            onPress={() => onChange(stop)}
-            style={styles.stop}
-            testID={`${testID}.${stop}`}>
-            <View style={styles.markRoom}>
-              <View style={[styles.mark, stop === value && styles.thumb]} />
-            </View>
-            <Text size="bar" bold tone={stop === value ? 'accent' : 'text'} style={styles.number}>
-              {stop}
-            </Text>
-          </Touch>
+            number={stop}
+            isChosen={stop === value}
+            onPress={() => onChange(stop === value ? null : stop)}
+            testID={`${testID}.${stop}`}
+          />
         ))}
       </View>
-      <Row style={styles.ends}>
-        <Text size="small" tone="muted">
-          {t('checkIn.none')}
-        </Text>
-        <Text size="small" tone="muted" style={styles.lastEnd}>
-          {t('checkIn.most')}
-        </Text>
-      </Row>
     </View>
   );
 }
 
 const useStyles = makeStyles(({colors, scale, size, space}) => ({
-  reading: {gap: 0},
   // Without `touchAction`, a browser takes a drag to the right for its own back gesture.
-  track: {
-    flexDirection: 'row',
-    marginTop: space.s,
-    marginHorizontal: -space.m,
-    userSelect: 'none',
-    touchAction: 'pan-y',
-  },
+  track: {height: 2 * size.touch, marginHorizontal: -space.m, userSelect: 'none', touchAction: 'pan-y'},
   rail: {
     position: 'absolute',
-    top: 15,
-    left: '4.5%',
-    right: '4.5%',
-    height: 6,
-    borderRadius: 3,
-    backgroundColor: colors.border,
+    top: size.touch - 2,
+    left: across(1),
+    right: across(1),
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.rule,
   },
-  filled: {height: 6, borderRadius: 3, backgroundColor: colors.outline},
-  stop: {flex: 1, minHeight: size.control, alignItems: 'center'},
-  markRoom: {height: 36, justifyContent: 'center'},
-  mark: {
-    width: 14,
-    height: 14,
-    borderRadius: 7,
-    borderWidth: size.outline,
-    borderColor: colors.muted,
+  filled: {height: 4, borderRadius: 2, backgroundColor: colors.outline},
+  stop: {position: 'absolute', width: across(2), height: size.touch, alignItems: 'center', justifyContent: 'flex-end'},
+  above: {top: 0},
+  below: {bottom: 0, flexDirection: 'column-reverse'},
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: size.touch,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.tile,
   },
-  thumb: {
-    width: 30,
-    height: 30,
-    borderRadius: 15,
-    borderWidth: 4,
-    borderColor: colors.accent,
-    backgroundColor: colors.fill,
-  },
-  // Eleven numbers share one line, so they can grow only a little. The reading above grows in full.
-  number: {fontSize: 17 * Math.min(scale, 1.15), lineHeight: 22},
-  ends: {justifyContent: 'space-between', alignItems: 'flex-start'},
-  lastEnd: {flexShrink: 1, textAlign: 'right'},
+  chosenDisc: {width: 42, height: 42, borderWidth: 3, borderColor: colors.accent, backgroundColor: colors.fill},
+  stem: {width: 2, height: 7, backgroundColor: colors.rule},
+  chosenStem: {width: 4, height: 4, backgroundColor: colors.outline},
+  ends: {justifyContent: 'space-between', gap: 0},
+  end: {minWidth: 66 * scale},
+  lastEnd: {textAlign: 'right'},
 }));

@@ -72,14 +72,17 @@ test('a draft whose doctor has been deleted is saved without one', async () => {
   expect(await journal.list('appointment', {to: '2027-01-08'})).toMatchObject([{doctorId: null}]);
 });
 
-test('Today shows an appointment until an hour after it starts, and the list then has it as earlier', async () => {
-  await openApp({seed});
-  setNow('2027-01-12T10:30:00+01:00');
-  await setAppState('active');
-  expect(textsOf('today.nextAppointment')).toHaveLength(1);
-  setNow('2027-01-12T10:31:00+01:00');
-  await setAppState('active');
-  expect(screen.queryByText('Next appointment')).toBeNull();
+test('Today shows a visit all its day, beside the next one, and the list then has it as earlier', async () => {
+  const {journal} = await openApp({seed});
+  await journal.save('appointment', {id: 'scan', startsAt: '2027-03-01T08:00:00+01:00', type: 'MRI'});
+  for (const clock of ['00:00', '23:59']) {
+    setNow(`2027-01-12T${clock}:00+01:00`);
+    await setAppState('background');
+    await setAppState('active');
+    expect(textsOf('today.visit')).toEqual(['Today at 09:30: Check-up | Dr Weber\n2 open questions']);
+    expect(textsOf('today.nextAppointment')).toEqual(['MRI | 1 Mar · 08:00']);
+  }
+  await journal.remove('appointment', 'scan');
   setNow('2027-01-13T08:00:00+01:00');
   await press('tab.more', 'more.appointments');
   expect(screen.getByText('Earlier')).toBeOnTheScreen();

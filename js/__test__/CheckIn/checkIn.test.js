@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {openApp, press, setAppState, setNow, textsOf, type} from '../support';
+import {openApp, press, relaunch, setAppState, setNow, textsOf, type} from '../support';
 
 test('nothing is preselected, and an empty Save says what is missing', async () => {
   const {journal} = await openApp();
@@ -11,15 +11,28 @@ test('nothing is preselected, and an empty Save says what is missing', async () 
   expect(await journal.list('checkIn')).toMatchObject([{fatigue: null, mood: 4}]);
 });
 
-test('the buttons and a screen reader step the slider, which stops at its ends', async () => {
+test('a screen reader steps the slider, which stops at its ends, and clears it', async () => {
   await openApp();
-  await press('checkIn.fatigue.9', 'checkIn.fatigue.more', 'checkIn.fatigue.more');
-  expect(textsOf('checkIn.fatigue.value')).toEqual(['10 of 10']);
-  await act(() =>
-    screen.getByTestId('checkIn.fatigue').props.onAccessibilityAction({nativeEvent: {actionName: 'decrement'}}),
-  );
-  await press('checkIn.fatigue.less');
-  expect(screen.getByTestId('checkIn.fatigue')).toHaveAccessibilityValue({text: '8 of 10'});
+  await press('checkIn.fatigue.9');
+  for (const [actionName, text] of [
+    ['increment', '10 of 10'],
+    ['increment', '10 of 10'],
+    ['decrement', '9 of 10'],
+    ['clear', 'not chosen'],
+  ]) {
+    await act(() => screen.getByTestId('checkIn.fatigue').props.onAccessibilityAction({nativeEvent: {actionName}}));
+    expect(screen.getByTestId('checkIn.fatigue')).toHaveAccessibilityValue({text});
+  }
+});
+
+test('a stray choice is cleared by tapping it again, before saving or after', async () => {
+  const {journal} = await openApp();
+  await press('checkIn.fatigue.0', 'checkIn.mood.2', 'checkIn.mood.2', 'checkIn.save');
+  expect(await journal.list('checkIn')).toMatchObject([{fatigue: 0, mood: null}]);
+  await press('checkIn.fatigue.0', 'checkIn.save');
+  expect(textsOf('checkIn.problem')).toEqual(['Choose your fatigue, your mood or both.']);
+  await press('checkIn.mood.4', 'checkIn.save');
+  expect(await journal.list('checkIn')).toMatchObject([{fatigue: null, mood: 4}]);
 });
 
 test('Undo brings back the check-in as it was', async () => {
@@ -101,4 +114,24 @@ test("unsaved choices come along to the day's editor, and Today then shows what 
   await press('checkInEditor.save', 'screen.back');
   expect(await journal.list('checkIn')).toMatchObject([{fatigue: 7, mood: 2}]);
   expect([...textsOf('checkIn.fatigue.value'), ...textsOf('checkIn.save')]).toEqual(['7 of 10', 'Saved']);
+});
+
+describe('with a draft of fatigue 2 and a note left over in the editor', () => {
+  async function openWithDraft() {
+    const app = await openApp();
+    await press('checkIn.otherDays', 'checkIns.day', 'checkInEditor.fatigue.2');
+    await type('checkInEditor.note', 'Begun');
+    return relaunch(app);
+  }
+
+  test.each([
+    ['saved', ['checkIn.save']],
+    ['chosen', []],
+  ])('what is then %s on Today stays, and so does the note', async (_, saving) => {
+    const {journal} = await openWithDraft();
+    await press('checkIn.fatigue.9', 'checkIn.mood.2', ...saving, 'checkIn.otherDays', 'checkIns.day');
+    expect(textsOf('checkInEditor.fatigue.value')).toEqual(['9 of 10']);
+    await press('checkInEditor.save');
+    expect(await journal.list('checkIn')).toMatchObject([{fatigue: 9, mood: 2, note: 'Begun'}]);
+  });
 });

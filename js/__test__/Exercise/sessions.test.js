@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {newDevice, openApp, press, relaunch, textsOf, type} from '../support';
+import {newDevice, openApp, press, relaunch, setNow, textsOf, type} from '../support';
 
 const LEG_PRESS = {id: 'legPress', name: 'Leg press', category: 'strength', machine: 'Machine 4'};
 
@@ -22,7 +22,6 @@ test.each([
   ['en-GB', '10', '32,5', 'Latest: 325 kg', '32.5'],
   ['en-GB', '3', '20,4', 'Latest: 61.2 kg', '20.4'],
   ['de-DE', ' 3 ', '20.4 kg', 'Zuletzt: 61,2 kg', '20,4'],
-  ['en-GB', '12', '0', 'Latest: 0 kg', '0'],
 ])('in %s, "%s" × "%s" gives "%s", and reopens as typed', async (locale, reps, weight, volume, reopened) => {
   await openExercise({locales: [locale]});
   await press('exercise.log');
@@ -31,6 +30,47 @@ test.each([
   expect(textsOf('exercise.volume.latest')).toEqual([volume]);
   await press('session.row');
   expect(screen.getByTestId('session.set.1.weightKg')).toHaveDisplayValue(reopened);
+});
+
+test('sessions without weight have their repetitions charted, apart from those with weight', async () => {
+  const sessions = [5, 8].map((reps, index) => ({
+    date: `2027-01-0${index + 1}T09:00:00+01:00`,
+    sets: [{reps, weightKg: 0}],
+  }));
+  await openExercise({sessions});
+  await press('exercise.log');
+  await typeSet(1, '12', '0');
+  await press('session.save', screen.getByText('Show as text', {includeHiddenElements: true}));
+  expect(textsOf('exercise.repetitions.latest')).toEqual(['Latest: 12 repetitions']);
+  for (const reps of [5, 8]) expect(screen.getByText(new RegExp(`\\b${reps} repetitions`))).toBeOnTheScreen();
+  expect(textsOf('exercise.volume.latest')).toEqual([]);
+
+  await press('exercise.log');
+  await typeSet(1, '6', '5');
+  await press('session.save');
+  expect(textsOf('exercise.volume.latest')).toEqual(['Latest: 30 kg']);
+  expect(textsOf('exercise.repetitions.latest')).toEqual(['Latest: 12 repetitions']);
+});
+
+test('the session just saved stands above the instructions and their photo', async () => {
+  await openExercise({exercise: {id: 'calf', name: 'Calf stretch', category: 'physio', instructions: 'Heel down'}});
+  await press('exercise.log', 'session.save');
+  expect(textsOf(/session\.row|exercise\.howTo/)).toEqual(['6 Jan, 10:00 | Completed', 'Heel down']);
+});
+
+test('a session begun five days ago says its date at the top, and can be moved to today', async () => {
+  setNow('2027-01-07T18:00:00+01:00');
+  const app = await openExercise();
+  await press('exercise.log');
+  await typeSet(1, '10', '30');
+  setNow('2027-01-12T09:15:00+01:00');
+  const {journal} = await relaunch(app);
+  await press('tab.exercises', 'exercise.row', 'exercise.log');
+  expect(textsOf(/editor\.begunEarlier|session\.addSet/)[0]).toContain('It is dated 7 Jan');
+  await press('editor.useToday', 'session.save');
+  expect(await journal.list('exerciseSession')).toMatchObject([
+    {date: '2027-01-12T09:15:00+01:00', sets: [{reps: 10}]},
+  ]);
 });
 
 test('a set that cannot be read is refused beside its field, and the input is kept', async () => {

@@ -43,10 +43,10 @@ export function ThemeProvider({children}) {
   );
 }
 
-/** Turns the one scale factor up for all that is inside. */
+/** Multiplies the one scale factor for all that is inside. */
 export function LargerText({by, children}) {
   const outer = useTheme();
-  const theme = useMemo(() => themeFor({...outer, scale: outer.scale * by}), [outer, by]);
+  const theme = useMemo(() => (by === 1 ? outer : themeFor({...outer, scale: outer.scale * by})), [outer, by]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -7,7 +7,7 @@ import {problem} from '../problems';
 
 export const checkInId = date => `checkIn-${date}`;
 
-export const checkInInWords = ({fatigue, mood}, {t}) =>
+const checkInInWords = ({fatigue, mood}, {t}) =>
   joinFilled([
     fatigue !== null && t('checkIn.fatigueIs', {value: fatigue}),
     mood !== null && t('checkIn.moodIs', {mood: t(`codes.mood.${mood}`), value: mood}),

@@ -1,4 +1,5 @@
 import {EXERCISE_CATEGORIES} from '../../codes/exerciseCategories';
+import {joinFilled} from '../../utilities/text';
 import {fileName, flag, freeText, name, oneOf, optional, record, shortText} from '../fields';
 
 export const exercise = {
@@ -15,5 +16,8 @@ export const exercise = {
   // Not its machine: that is only the default for a new session, and search finds each session by its own.
   words: entry => [entry.name],
   codes: ({category}) => [`exerciseCategory.${category}`],
-  summary: ({record: entry}) => ({title: entry.name, detail: entry.machine}),
+  summary: ({record: entry}, {t}) => ({
+    title: entry.name,
+    detail: joinFilled([entry.isDaily && t('exercise.isDaily'), entry.machine]),
+  }),
 };
