@@ -8,6 +8,7 @@ import {createSettings} from '../js/services/settings';
 import {clockOf, dayOf, now} from '../js/utilities/moments';
 import {camera} from '../src/components/Camera/index.web';
 import {locales} from '../src/components/Locale/index.web';
+import {pdfReader} from '../src/components/PdfReader/index.web';
 import {pictures} from '../src/components/Pictures/index.web';
 import {printer} from '../src/components/Printer/index.web';
 import {randomBytes} from '../src/components/Random/index.web';
@@ -37,7 +38,8 @@ async function fillJournal(device, language) {
 
 initSqlite().then(async sqlite => {
   // What a browser can really do needs no stand-in.
-  const device = {...createStandInDevice({sqlite, locales, randomBytes}), camera, pictures, printer, sharing};
+  const real = {camera, pdfReader, pictures, printer, sharing};
+  const device = {...createStandInDevice({sqlite, locales, randomBytes}), ...real};
   await fillJournal(device, await skipFirstLaunch(device));
   // For trying refusals, by hand or from a browser test: standIns.biometrics.outcome = 'failed'
   window.standIns = device;

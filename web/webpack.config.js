@@ -5,6 +5,11 @@ const webpack = require('webpack');
 
 const root = path.join(__dirname, '..');
 const ICONS = '@react-native-vector-icons/material-design-icons';
+const PDFJS = {
+  context: path.dirname(require.resolve('pdfjs-dist/package.json')),
+  to: `pdfjs-${require('pdfjs-dist/package.json').version}`,
+  info: {minimized: true},
+};
 
 module.exports = ({entry = './index.web.js', folder = 'dist'}, {mode}) => ({
   name: `${path.normalize(entry).replace(/\W/g, '-')}-${mode}`,
@@ -15,6 +20,11 @@ module.exports = ({entry = './index.web.js', folder = 'dist'}, {mode}) => ({
     filename: '[name].[contenthash:8].js',
     assetModuleFilename: '[name].[contenthash:8][ext]',
     clean: true,
+    // What PDF.js fetches while it reads a file.
+    copy: [
+      {...PDFJS, from: '{cmaps,iccs,standard_fonts,wasm}/*', globOptions: {ignore: ['wasm/quickjs*']}},
+      {...PDFJS, from: 'legacy/build/pdf.worker.min.mjs', filename: 'worker.js'},
+    ],
   },
   cache: {type: 'filesystem', buildDependencies: {config: [__filename]}},
   devtool: mode === 'development' && 'cheap-module-source-map',

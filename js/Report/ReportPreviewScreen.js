@@ -44,10 +44,10 @@ export function ReportPreviewScreen({route}) {
         {report.sections.map(section => (
           <SectionBoard key={section.code} section={section} />
         ))}
-        {report.pages.map(({title, caption, remark, file}, index) => (
+        {report.pages.map(({title, caption, remark, file, part}, index) => (
           <Board key={index} title={title}>
             <Text tone="muted">{caption}</Text>
-            {file ? <StoredPicture name={file} label={title} /> : <Text>{remark}</Text>}
+            {file ? <StoredPicture name={file} label={title} part={part} /> : <Text>{remark}</Text>}
           </Board>
         ))}
       </View>

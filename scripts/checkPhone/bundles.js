@@ -8,7 +8,7 @@ const HERMES_COMPILERS = {
   'win32-x64': 'win64-bin/hermesc.exe',
 };
 const OURS_NOT_FOR_RELEASE = /standIn|__test__|\.web\.js$|^(demo|web|bench|scripts)\//;
-const LIBRARIES_NOT_FOR_PHONES = ['@sqlite.org/sqlite-wasm', 'react-native-web', 'react-dom'];
+const LIBRARIES_NOT_FOR_PHONES = ['@sqlite.org/sqlite-wasm', 'pdfjs-dist', 'react-native-web', 'react-dom'];
 
 const bundleIn = (scratch, platform) => path.join(scratch, `${platform}.bundle`);
 

@@ -7,6 +7,7 @@ import {storage} from './Database';
 import {files} from './Files';
 import {healthStore} from './HealthStore';
 import {locales} from './Locale';
+import {pdfReader} from './PdfReader';
 import {pictures} from './Pictures';
 import {printer} from './Printer';
 import {randomBytes} from './Random';
@@ -23,6 +24,7 @@ export const device = {
   files,
   healthStore,
   locales,
+  pdfReader,
   pictures,
   printer,
   randomBytes,

@@ -76,6 +76,15 @@ inEveryLook(() =>
     await app.tap('result.save');
     await app.expectAccessible('result-problem');
     await app.fill('result.labValue', '31');
+    await app.fill('result.unit', 'ng/ml');
+    await app.fill('result.referenceRange', '30–100');
+    await app.tap('result.saveAndAdd');
+    await app.get('result.entered').waitFor();
+    await app.fill('result.date', '2026-10-01');
+    await app.tap('result.earlier.0');
+    await expect(app.get('result.labValue')).toBeFocused();
+    await page.keyboard.type('28');
+    await app.expectAccessible('result-earlier');
     await app.tap('result.save');
     await app.get('result.row').waitFor();
     await app.expectAccessible('results');
@@ -99,5 +108,14 @@ inEveryLook(() =>
     await app.tapAll('crop.apply', 'sheet.close', 'document.save');
     await app.get('document.row').waitFor();
     await app.expectAccessible('documents');
+
+    await app.tapAll('screen.back', 'more.results', 'result.row');
+    await choose(app, 'result.pages.choose', letter);
+    await app.tap('document.addTo.new');
+    await app.expectAccessible('result-pages');
+    await choose(app, 'document.importPdf', letter);
+    await app.get('picture.notice').waitFor();
+    await app.expectAccessible('pdf-refused');
+    await expect(app.get('picture.notice')).toBeInViewport();
   }),
 );

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Button, Column, Sheet, Text, Tile, TileGrid, useAsk, useServices, useWording} from '../../controls';
+import {ProgressBar} from '../../controls/ProgressBar';
 import {StoredPicture} from '../StoredPicture';
 import {CameraSheet} from './CameraSheet';
 import {Cropper} from './Cropper';
@@ -9,12 +10,33 @@ import {usePictureList} from './usePictureList';
 
 const THUMBNAIL = 88;
 
-/** Up to `limit` pictures, from the camera or the photo library. `noun` is 'page' or 'photo'. */
+/** It covers Save, which would otherwise leave out the pages that are still being read. */
+function AddingSheet({progress, stop}) {
+  const {t} = useWording();
+  return (
+    <Sheet title={t('picture.adding')} onClose={stop}>
+      {progress ? (
+        <ProgressBar
+          label={t('picture.readingPage', {number: progress.done + 1, pages: progress.total})}
+          value={progress.done / progress.total}
+        />
+      ) : (
+        <Text>{t('picture.addingHint')}</Text>
+      )}
+    </Sheet>
+  );
+}
+
+/** Up to `limit` pictures, from the camera or the photo library. `noun` is 'photo', or 'page', which a PDF gives too. */
 export function PictureListInput({value, onChange, limit, noun, testID}) {
   const {t} = useWording();
-  const {camera} = useServices().device;
+  const {camera, files, pictures} = useServices().device;
   const ask = useAsk();
-  const {notice, setNotice, add, addFromLibrary, stopAdding, remove} = usePictureList({value, onChange, limit});
+  const {notice, setNotice, add, addFromLibrary, addFromPdf, adding, move, remove} = usePictureList({
+    value,
+    onChange,
+    limit,
+  });
   // `{sheet, name, isFresh}`: what is open, for which picture, and whether that has just been taken.
   const [step, setStep] = useState({});
   const hasRoom = value.length < limit;
@@ -42,15 +64,29 @@ export function PictureListInput({value, onChange, limit, noun, testID}) {
     if (await ask({title: t('picture.removeTitle'), text: titleOf(step.name), answers})) remove(step.name);
   }
 
+  const rotate = () =>
+    files
+      .uri(step.name)
+      .then(pictures.rotate)
+      .then(
+        bytes => keep(bytes, step.isFresh),
+        () => setNotice({code: 'notRotated'}),
+      );
+
+  const isOneOfSeveral = value.length > 1 && !step.isFresh;
+  const moveButton = (code, by, end) => ({code, disabled: step.name === end, onPress: () => move(step.name, by)});
   const actions = [
+    {code: 'rotate', icon: 'rotate-right', onPress: rotate},
     {code: 'crop', icon: 'crop', onPress: () => go({...step, sheet: 'crop'})},
+    isOneOfSeveral && moveButton('moveEarlier', -1, value[0]),
+    isOneOfSeveral && moveButton('moveLater', 1, value.at(-1)),
     camera.isAvailable && {code: 'retake', icon: 'camera-retake-outline', onPress: () => openCamera(step.name)},
     step.isFresh && hasRoom && {code: 'acceptAndNext', onPress: () => openCamera()},
     step.isFresh
       ? {code: 'accept', look: 'primary', onPress: () => go({})}
       : {code: 'remove', look: 'danger', icon: 'delete-outline', onPress: askToRemove},
   ].filter(Boolean);
-  const turn = by => go({sheet: 'picture', name: value.at((value.indexOf(step.name) + by) % value.length)});
+  const leaf = by => go({sheet: 'picture', name: value.at((value.indexOf(step.name) + by) % value.length)});
   const backToPicture = code => go({...step, sheet: 'picture'}, code);
 
   return (
@@ -86,13 +122,17 @@ export function PictureListInput({value, onChange, limit, noun, testID}) {
           testID={`${testID}.choose`}
         />
       )}
-      {!step.sheet && <PictureNotice notice={notice} />}
-      {/* This covers Save, which would otherwise leave out the pages that are still being read. */}
-      {stopAdding && (
-        <Sheet title={t('picture.adding')} onClose={stopAdding}>
-          <Text>{t('picture.addingHint')}</Text>
-        </Sheet>
+      {hasRoom && noun === 'page' && (
+        <Button
+          look="secondary"
+          icon="file-pdf-box"
+          label={t('picture.importPdf')}
+          onPress={addFromPdf}
+          testID="document.importPdf"
+        />
       )}
+      {!step.sheet && <PictureNotice notice={notice} />}
+      {adding && <AddingSheet {...adding} />}
       {step.sheet === 'camera' && (
         <CameraSheet
           Viewfinder={step.Viewfinder}
@@ -106,7 +146,7 @@ export function PictureListInput({value, onChange, limit, noun, testID}) {
           name={step.name}
           title={titleOf(step.name)}
           notice={notice}
-          onTurn={value.length > 1 && !step.isFresh ? turn : undefined}
+          onLeaf={isOneOfSeveral ? leaf : undefined}
           actions={actions}
           onClose={() => go({})}
         />

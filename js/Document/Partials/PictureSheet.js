@@ -1,21 +1,22 @@
 import {useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {Button, IconButton, makeStyles, Row, Sheet, useTheme, useWording} from '../../controls';
-import {StoredPicture} from '../StoredPicture';
+import {Button, IconButton, makeStyles, Row, Sheet, TileGrid, useTheme, useWording} from '../../controls';
+import {StoredPicture, usePicture} from '../StoredPicture';
 import {PictureNotice} from './PictureNotice';
 
 const SHARE_OF_WINDOW = 0.5;
 const MOST_ZOOM = 4;
 
-/** The whole picture at first, and then wider than the sheet with each step. */
+/** The whole picture at first, or a long one's whole width, and then wider than the sheet with each step. */
 function ZoomedPicture({name, label, zoom}) {
   const styles = useStyles();
   const {boardWidth} = useTheme();
   const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+  const {isLong} = usePicture(name);
   const picture = {name, label, testID: 'picture.shown'};
   return (
     <View style={[styles.window, {height}]}>
-      {zoom === 1 ? (
+      {zoom === 1 && !isLong ? (
         <StoredPicture {...picture} size="100%" />
       ) : (
         <ScrollView nestedScrollEnabled tabIndex={0}>
@@ -30,8 +31,8 @@ function ZoomedPicture({name, label, zoom}) {
   );
 }
 
-/** Shows one picture. `onTurn(step)` is given if there are others; `actions` are its buttons. */
-export function PictureSheet({name, title, notice, onTurn, actions, onClose}) {
+/** Shows one picture. `onLeaf(step)` is given if there are others; `actions` are its buttons. */
+export function PictureSheet({name, title, notice, onLeaf, actions, onClose}) {
   const styles = useStyles();
   const {t} = useWording();
   const [zoom, setZoom] = useState(1);
@@ -48,13 +49,13 @@ export function PictureSheet({name, title, notice, onTurn, actions, onClose}) {
     <Sheet title={title} onClose={onClose} testID="picture.sheet">
       <ZoomedPicture key={name} name={name} label={title} zoom={zoom} />
       <Row style={styles.controls}>
-        {onTurn && control('previous', 'chevron-left', () => onTurn(-1))}
+        {onLeaf && control('previous', 'chevron-left', () => onLeaf(-1))}
         {control('smaller', 'magnify-minus-outline', () => setZoom(zoom - 1), zoom === 1)}
         {control('larger', 'magnify-plus-outline', () => setZoom(zoom + 1), zoom === MOST_ZOOM)}
-        {onTurn && control('next', 'chevron-right', () => onTurn(1))}
+        {onLeaf && control('next', 'chevron-right', () => onLeaf(1))}
       </Row>
       <PictureNotice notice={notice} />
-      <Row wrap>
+      <TileGrid tileWidth={130} columns={2}>
         {actions.map(({code, ...button}) => (
           <Button
             key={code}
@@ -65,7 +66,7 @@ export function PictureSheet({name, title, notice, onTurn, actions, onClose}) {
             {...button}
           />
         ))}
-      </Row>
+      </TileGrid>
     </Sheet>
   );
 }

@@ -1,16 +1,19 @@
 import {useEffect, useRef, useState} from 'react';
 import {useServices} from '../../controls';
+import {storePdfPages} from '../../services/pdfPages';
 
 /**
  * Changes a field's list of pictures. Each is stored at once, so that the editor's draft can hold it. When the editor
  * closes, those that neither a record nor a draft holds are deleted.
- * `stopAdding` is set while the photo library is open, or what was chosen there is being read.
+ * `adding` is `{stop, progress}` while the photo library or a PDF is being opened and read.
  * `notice` is `{code, ...values}` if the last step did not go as planned; the codes are under `picture.notice`.
  */
 export function usePictureList({value, onChange, limit}) {
-  const {pictures, device} = useServices();
+  const services = useServices();
+  const {pictures, device} = services;
   const [notice, setNotice] = useState(null);
   const [adding, setAdding] = useState(null);
+  const [progress, setProgress] = useState(null);
   // Pictures are added one by one, faster than the form shows them.
   const latest = useRef(value);
   const seen = useRef(new Set());
@@ -23,7 +26,7 @@ export function usePictureList({value, onChange, limit}) {
     return () => void pictures.release([...names]);
   }, [pictures]);
 
-  useEffect(() => () => adding?.abort(), [adding]);
+  useEffect(() => () => adding?.job.abort(), [adding]);
 
   function change(names) {
     latest.current = names;
@@ -54,27 +57,48 @@ export function usePictureList({value, onChange, limit}) {
     return code ? {code, count: left[code], max: limit} : null;
   }
 
-  async function addFromLibrary() {
-    const job = new AbortController();
-    setAdding(job);
-    const outcome = await device.pictures.pick(limit - value.length).then(
-      chosen => (chosen.length > 0 ? addAll(chosen, job.signal) : {code: 'cancelled'}),
+  const fromLibrary = signal =>
+    device.pictures.pick(limit - value.length).then(
+      chosen => (chosen.length > 0 ? addAll(chosen, signal) : {code: 'cancelled'}),
       () => ({code: 'libraryFailed'}),
     );
+
+  async function fromPdf(signal) {
+    const room = limit - value.length;
+    const {names, ...refusal} = await storePdfPages(services, {room, signal, onProgress: setProgress});
+    if (!names) return {...refusal, max: limit, context: refusal.pages <= limit ? 'here' : undefined};
+    if (signal.aborted) await pictures.release(names);
+    else change([...latest.current, ...names]);
+    return null;
+  }
+
+  async function addFrom(source, whenStopped) {
+    const job = new AbortController();
+    setAdding({job, whenStopped});
+    const outcome = await source(job.signal);
     if (!job.signal.aborted) endAdding(outcome);
   }
 
   function endAdding(outcome) {
     setAdding(null);
+    setProgress(null);
     setNotice(outcome);
+  }
+
+  function move(name, by) {
+    const others = value.filter(one => one !== name);
+    const place = value.indexOf(name) + by;
+    change([...others.slice(0, place), name, ...others.slice(place)]);
   }
 
   return {
     notice,
     setNotice,
     add,
-    addFromLibrary: () => void addFromLibrary(),
-    stopAdding: adding && (() => endAdding({code: 'stopped'})),
+    addFromLibrary: () => void addFrom(fromLibrary, 'stopped'),
+    addFromPdf: () => void addFrom(fromPdf, 'cancelled'),
+    adding: adding && {progress, stop: () => endAdding({code: adding.whenStopped})},
+    move,
     remove: name => change(value.filter(one => one !== name)),
   };
 }

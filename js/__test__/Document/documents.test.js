@@ -15,13 +15,36 @@ async function openLetter() {
   return app;
 }
 
-test('the viewer turns the pages, and says when one is not on this device', async () => {
+test('the viewer leafs through the pages, and says when one is not on this device', async () => {
   const {journal, device} = await openLetter();
   await press('document.pageFiles.picture', 'picture.next');
   expect(await screen.findByRole('img', {name: 'Page 2'})).toBeOnTheScreen();
   await device.files.remove((await journal.get('document', 'letter')).pageFiles[0]);
   await press('picture.larger', 'picture.previous');
   expect(screen.getByText('This picture is not on this device.')).toBeOnTheScreen();
+});
+
+test('a page is turned and moved, and its earlier picture goes on saving', async () => {
+  const {journal, device} = await openLetter();
+  device.pictures.chosen = [standInJpeg(3)];
+  await press('document.pageFiles.choose', 'document.pageFiles.picture');
+  expect(screen.getByTestId('picture.moveEarlier')).toBeDisabled();
+  await press('picture.rotate', 'picture.moveLater', 'picture.moveLater');
+  expect(screen.getByRole('heading', {name: 'Page 3'})).toBeOnTheScreen();
+  expect(screen.getByTestId('picture.moveLater')).toBeDisabled();
+  await press('picture.previous', 'picture.moveEarlier', 'sheet.close', 'document.save');
+  const {pageFiles} = await journal.get('document', 'letter');
+  expect(pageFiles.map(name => device.files.stored.get(name)[2])).toEqual([3, 2, 51]);
+  expect(await device.files.list()).toHaveLength(3);
+});
+
+test('a page that cannot be turned says so, and stays', async () => {
+  const {device} = await openLetter();
+  device.pictures.rotate = () => Promise.reject(new Error('Out of memory'));
+  await press('document.pageFiles.picture', 'picture.rotate');
+  expect(textsOf('picture.notice')).toEqual(['The picture could not be turned, and stays as it was.']);
+  await press('sheet.close', 'screen.back');
+  expect(screen.getByTestId('document.row')).toBeOnTheScreen();
 });
 
 test('a removed page is deleted on saving, and not before', async () => {

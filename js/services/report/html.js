@@ -35,9 +35,11 @@ function section({title, remark, legend, chart: values, entries}, paper, wording
   </div>${rest}</section>`;
 }
 
-const page = ({title, caption, remark, source}) => markup`<section class="page">
+const partStyle = ({aspectRatio, position}) => `--shape: ${aspectRatio}; object-position: 0 ${position * 100}%`;
+
+const page = ({title, caption, remark, source, part}) => markup`<section class="page">
   <h2>${title}</h2> ${paragraph(caption, 'remark muted')} ${paragraph(remark)}
-  ${source && markup`<img alt="${title}" src="${source}">`}
+  ${source && markup`<img alt="${title}" src="${source}"${part && markup` class="part" style="${partStyle(part)}"`}>`}
 </section>`;
 
 /** A whole page of HTML that runs nothing and loads only local pictures. Each of `pages` has its address in `source`. */

@@ -59,7 +59,8 @@ dd i { display: block; }
 .crowded .line { stroke-width: 0.5; }
 .crowded .dots { stroke-width: 2.2; }
 
-.page { break-before: page; break-inside: avoid; }
+.page { --room: ${height - 2 * margin - 70}pt; break-before: page; break-inside: avoid; }
 .page h2 { margin-top: 0; }
-.page img { display: block; max-width: 100%; max-height: ${height - 2 * margin - 70}pt; margin: 6pt auto 0; }
+.page img { display: block; max-width: 100%; max-height: var(--room); margin: 6pt auto 0; }
+.page .part { width: calc(var(--room) * var(--shape)); aspect-ratio: var(--shape); object-fit: cover; }
 `;

@@ -1,6 +1,7 @@
 import {FileSystem} from 'react-native-file-access';
 
 export const uriOf = path => `file://${encodeURI(path)}`;
+export const pathOfUri = uri => decodeURI(uri.replace(/^file:\/\//, ''));
 
 export const namesIn = async folder => ((await FileSystem.exists(folder)) ? FileSystem.ls(folder) : []);
 

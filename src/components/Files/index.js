@@ -4,9 +4,9 @@ import {ensureFolder, namesIn, removePath, uriOf} from './disk';
 import {PICTURES_FOLDER, TRANSIT_FOLDER} from './folders';
 
 // Where the libraries leave their copies if the app is killed: in iOS's tmp, and in the cache by these names. The file
-// picker's is a folder named by a UUID.
+// picker's is a folder named by a UUID, and the PDF renderer names its pages so.
 const IOS_TEMPORARY_FOLDER = Dirs.LibraryDir?.replace(/Library$/, 'tmp');
-const COPIES = /^rn_image_picker|^react-native-image-crop-picker|^[\da-f-]{36}$|\.pdf$/i;
+const COPIES = /^rn_image_picker|^react-native-image-crop-picker|^[\da-f-]{36}(\.jpg)?$|\.pdf$/i;
 
 const pathOf = name => `${PICTURES_FOLDER}/${name}`;
 

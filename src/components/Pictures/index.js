@@ -1,3 +1,5 @@
+import {Image} from 'react-native';
+
 const photoLibrary = () => import('./photoLibrary');
 
 export const pictures = {
@@ -9,4 +11,10 @@ export const pictures = {
 
   /** Opens the phone's cropper, labelled by `{title, accept, cancel}`. Gives a JPEG, or null if the user cancels. */
   crop: async (uri, words) => (await photoLibrary()).crop(uri, words),
+
+  /** A JPEG of the picture, a quarter turn clockwise. */
+  rotate: async uri => (await photoLibrary()).rotate(uri),
+
+  /** `{width, height}`. Rejects if there is no picture at this address. */
+  measure: uri => Image.getSize(uri),
 };

@@ -2,12 +2,12 @@ import {Image, Platform} from 'react-native';
 import {openCropper} from 'react-native-image-crop-picker';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {Images} from 'react-native-nitro-image';
-import {removePath} from '../Files/disk';
+import {pathOfUri, removePath} from '../Files/disk';
 import {encodeJpeg} from './encode';
 
 /** The picker and the cropper each hand over a temporary copy. */
 async function readOnce(uri) {
-  const path = decodeURI(uri.replace(/^file:\/\//, ''));
+  const path = pathOfUri(uri);
   try {
     return await encodeJpeg(await Images.loadFromFileAsync(path));
   } finally {
@@ -19,6 +19,11 @@ export async function pick(limit) {
   const {assets = [], errorCode} = await launchImageLibrary({mediaType: 'photo', selectionLimit: limit});
   if (errorCode) throw new Error(errorCode);
   return assets.map(asset => () => readOnce(asset.uri));
+}
+
+export async function rotate(uri) {
+  const image = await Images.loadFromFileAsync(pathOfUri(uri));
+  return encodeJpeg(await image.rotateAsync(90));
 }
 
 export async function crop(uri, words) {

@@ -35,7 +35,7 @@ export const sharing = {
     };
   },
 
-  /** `{size, read(offset, length), close()}`, or null if the user chose none. */
+  /** `{path, size, read(offset, length), close()}`, or null if the user chose none. */
   async chooseFile() {
     let chosen;
     try {
@@ -47,6 +47,7 @@ export const sharing = {
     }
     const path = await copyToTransit(chosen.uri);
     return {
+      path,
       size: (await FileSystem.stat(path)).size,
       read: async (offset, length) => fromBase64(await FileSystem.readFileChunk(path, offset, length, 'base64')),
       close: () => removePath(path),

@@ -27,9 +27,9 @@ export const sharing = {
     };
   },
 
-  chooseFile: () =>
+  chooseFile: (accept = '.zip,.json') =>
     new Promise(resolve => {
-      const input = Object.assign(document.createElement('input'), {type: 'file', accept: '.zip,.json', hidden: true});
+      const input = Object.assign(document.createElement('input'), {type: 'file', accept, hidden: true});
       function finish() {
         input.remove();
         resolve(input.files.length > 0 ? sourceOf(input.files[0]) : null);

@@ -1,3 +1,5 @@
+const {execFileSync} = require('node:child_process');
+
 /** Taps what opens the file chooser, and answers it. */
 async function choose(app, id, files) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(id)]);
@@ -15,14 +17,31 @@ const storedPictures = page =>
     ),
   );
 
-/** A picture file in one `[red, green, blue]`. */
-async function plainPicture(page, colour) {
-  const bytes = await page.evaluate(async fillStyle => {
-    const canvas = new OffscreenCanvas(700, 990);
-    Object.assign(canvas.getContext('2d'), {fillStyle}).fillRect(0, 0, canvas.width, canvas.height);
-    return [...(await (await canvas.convertToBlob()).bytes())];
-  }, `rgb(${colour})`);
+/** A picture file of equal bands from top to bottom, each a `[red, green, blue]`. */
+async function bandedPicture(page, colours, size = {width: 700, height: 990}) {
+  const bytes = await page.evaluate(
+    async ({bands, width, height}) => {
+      const canvas = new OffscreenCanvas(width, height);
+      const pen = canvas.getContext('2d');
+      for (const [index, colour] of bands.entries()) {
+        pen.fillStyle = `rgb(${colour})`;
+        pen.fillRect(0, (index * height) / bands.length, width, height);
+      }
+      return [...(await (await canvas.convertToBlob()).bytes())];
+    },
+    {bands: colours, ...size},
+  );
   return {name: 'page.png', mimeType: 'image/png', buffer: Buffer.from(bytes)};
+}
+
+const noneOrFull = channels => Array.from(channels, channel => Math.round(channel / 255) * 255);
+
+/** The `colour` in the middle of a PDF's page, and how many `millimetres` wide it runs there. */
+function printedMiddle(path, number) {
+  const row = ['-r', 25.4, '-y', 148, '-W', 210, '-H', 1];
+  const pixels = execFileSync('pdftoppm', ['-f', number, '-l', number, ...row, path].map(String)).subarray(-210 * 3);
+  const colours = Array.from({length: 210}, (_, x) => noneOrFull(pixels.subarray(x * 3, x * 3 + 3)));
+  return {colour: colours[105], millimetres: colours.filter(one => `${one}` === `${colours[105]}`).length};
 }
 
 /** The colour that the screen shows in the middle of each element, with every channel rounded to none or full. */
@@ -36,9 +55,9 @@ async function coloursShown(elements) {
       pen.drawImage(image, -image.width / 2, -image.height / 2);
       return [...pen.getImageData(0, 0, 1, 1).data.slice(0, 3)];
     }, shot);
-    colours.push(middle.map(channel => Math.round(channel / 255) * 255));
+    colours.push(noneOrFull(middle));
   }
   return colours;
 }
 
-module.exports = {choose, coloursShown, plainPicture, storedPictures};
+module.exports = {bandedPicture, choose, coloursShown, printedMiddle, storedPictures};

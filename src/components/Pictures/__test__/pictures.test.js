@@ -65,3 +65,21 @@ test('cancelling the cropper gives null, and any other refusal is an error', asy
   openCropper.mockRejectedValue({code: 'E_NO_IMAGE_DATA_FOUND'});
   await expect(pictures.crop('file:///page.jpg', WORDS)).rejects.toEqual({code: 'E_NO_IMAGE_DATA_FOUND'});
 });
+
+test('a page is turned a quarter clockwise, and the stored picture stays', async () => {
+  leaveCopy('/My App/page.jpg', {width: 2000, height: 1400, shows: 'letter'});
+  const turned = decoded(await pictures.rotate('file:///My%20App/page.jpg'));
+  expect(turned).toMatchObject({width: 1400, height: 2000, shows: 'letter, turned by 90'});
+  expect(disk.size).toBe(1);
+});
+
+test.each([
+  [1080, 12000, {width: 1080, height: 12000}],
+  [1440, 9000, {width: 1200, height: 7500}],
+  [1080, 40000, {width: 442, height: 16384}],
+])('a screenshot of %i by %i stays as wide as it can', async (width, height, kept) => {
+  leaveCopy('/tmp/1.png', {width, height});
+  launchImageLibrary.mockResolvedValue({assets: [{uri: 'file:///tmp/1.png'}]});
+  const [read] = await pictures.pick(1);
+  expect(decoded(await read())).toMatchObject(kept);
+});
