@@ -19,6 +19,7 @@ import {
 import {LockGate} from '../Lock/LockGate';
 import {LockScreen} from '../Lock/LockScreen';
 import {deferred} from './deferredScreens';
+import {MigrationGate} from './MigrationGate';
 import {Navigator} from './Navigator';
 import {usePresence} from './usePresence';
 import {useStart} from './useStart';
@@ -105,7 +106,7 @@ function Locked({isStarted}) {
 function Journal() {
   const {erasing, welcomed} = useSettings();
   if (erasing) return <ErasingScreen />;
-  return welcomed ? <Navigator /> : <FirstLaunch />;
+  return <MigrationGate>{welcomed ? <Navigator /> : <FirstLaunch />}</MigrationGate>;
 }
 
 const useStyles = makeStyles(({colors}) => ({

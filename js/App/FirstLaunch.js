@@ -27,6 +27,8 @@ function WelcomePage() {
   const {t} = useWording();
   const {settings} = useServices();
   const name = useName();
+  // An empty field that is emptied again is untouched, and shows the name that a restore or a sync brings.
+  const typeName = typed => name.setTyped(typed.trim() || name.isStored ? typed : null);
   async function start() {
     if (await name.save()) await settings.set({welcomed: true});
   }
@@ -36,7 +38,7 @@ function WelcomePage() {
       footer={<Button label={t('welcome.start')} onPress={start} testID="welcome.start" />}>
       <PrivacySummary />
       <Board title={t('welcome.optional')}>
-        <NameInput name={name} testID="welcome.name" />
+        <NameInput name={name} onChange={typeName} testID="welcome.name" />
         <OptionalFeatures />
       </Board>
       <RestoreButton />

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Banner, Board, Button, Page, Text, useServices, useWording} from '../controls';
+import {isStorageFull} from '../journal/problems';
 import {NewJournalBoard} from './Partials/NewJournalBoard';
 
 function NewSettingsBoard({onDone}) {
@@ -25,7 +26,9 @@ const WAYS_OUT = {
   settingsUnreadable: NewSettingsBoard,
   openElsewhere: null,
   eraseUnfinished: null,
+  storageFull: null,
 };
+const causeOf = error => (error.code in WAYS_OUT ? error.code : isStorageFull(error) ? 'storageFull' : 'unreadable');
 
 /** Shown in place of the app when it cannot start. Nothing is changed until the user chooses it. */
 export function RecoveryScreen({error, onRetry}) {
@@ -33,7 +36,7 @@ export function RecoveryScreen({error, onRetry}) {
   const [retries, setRetries] = useState(0);
   // If it works, this screen is gone.
   const retry = () => onRetry().then(() => setRetries(retries + 1));
-  const cause = error.code in WAYS_OUT ? error.code : 'unreadable';
+  const cause = causeOf(error);
   const WayOut = WAYS_OUT[cause];
   return (
     <Page

@@ -3,12 +3,12 @@ import {Button, useServices, useWording} from '../controls';
 import {RestoreSheet} from './Partials/RestoreSheet';
 
 /**
- * `beforeWrite` runs once the file is checked and the user has agreed. Until then the journal need not be readable.
+ * With `replacesJournal`, the file goes into a new journal, in the place of one that cannot be read.
  * `onDone` runs when the user closes the sheet after a restore.
  */
-export function RestoreButton({beforeWrite, onDone}) {
+export function RestoreButton({replacesJournal, onDone}) {
   const {t} = useWording();
-  const {device} = useServices();
+  const {backup, device} = useServices();
   const [source, setSource] = useState(null);
 
   function close(isRestored) {
@@ -28,7 +28,14 @@ export function RestoreButton({beforeWrite, onDone}) {
         failure={t('restore.unreadable')}
         testID="settings.restore"
       />
-      {source && <RestoreSheet source={source} beforeWrite={beforeWrite} onClose={close} />}
+      {source && (
+        <RestoreSheet
+          check={onProgress => backup.check(source, onProgress)}
+          write={replacesJournal ? backup.replace : backup.restore}
+          replacesJournal={replacesJournal}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

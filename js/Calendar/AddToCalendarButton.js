@@ -1,4 +1,4 @@
-import {Button, useAsk, useFeedback, useJournal, useServices, useSettings, useWording} from '../controls';
+import {Button, useAsk, useFeedback, useServices, useSettings, useWording} from '../controls';
 import {readMoment, useFormValue} from '../controls/form';
 
 function AllowedButton({id}) {
@@ -9,8 +9,6 @@ function AllowedButton({id}) {
   // Taken from the form and not from the record, so that the calendar gets what the user sees.
   const {value: startsAt} = readMoment(useFormValue('startsAt').value);
   const {value: location} = useFormValue('location');
-  const isAllowed = useJournal(['calendarAllowed'], calendar.isAllowed);
-  if (!isAllowed) return null;
 
   const askToAddAgain = () =>
     ask({
@@ -42,5 +40,5 @@ function AllowedButton({id}) {
   );
 }
 
-/** For the editor of the saved appointment `id`. It shows only while the switch is on and the phone allows it. */
+/** For the editor of the saved appointment `id`. It shows only while the switch is on. */
 export const AddToCalendarButton = ({id}) => (useSettings().calendarOn ? <AllowedButton id={id} /> : null);

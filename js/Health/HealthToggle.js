@@ -1,6 +1,3 @@
-import {useServices, useSettings} from '../controls';
 import {AccessToggle} from '../controls/AccessToggle';
 
-export const HealthToggle = () => (
-  <AccessToggle feature="health" service={useServices().health} value={useSettings().healthOn} />
-);
+export const HealthToggle = () => <AccessToggle feature="health" />;

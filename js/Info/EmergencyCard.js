@@ -33,11 +33,7 @@ export function EmergencyCard() {
         {fact('allergies', 'alert-outline', card.allergies)}
         {fact('contact', 'account-heart-outline', joinFilled([card.contactName, card.contactPhone], '\n'))}
         {card.contactPhone ? (
-          <CallButton
-            name={card.contactName || card.contactPhone}
-            phone={card.contactPhone}
-            testID="emergencyCard.call"
-          />
+          <CallButton name={card.contactName} phone={card.contactPhone} testID="emergencyCard.call" />
         ) : null}
       </Board>
       <Board title={t('emergency.medications')}>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Toggle, useFeedback, useServices, useSettings, useWording} from '../controls';
+import {Banner, Toggle, useFeedback, useServices, useSettings, useWording} from '../controls';
 import {CodeSheet} from './Partials/CodeSheet';
 import {SetupSheet} from './Partials/SetupSheet';
 import {SyncStatus} from './Partials/SyncStatus';
@@ -11,7 +11,7 @@ export function SyncToggle() {
   const {t} = useWording();
   const {device, sync} = useServices();
   const feedback = useFeedback();
-  const {syncOn} = useSettings();
+  const {syncOn, syncLost} = useSettings();
   const {kind, choose} = device.cloudFolder;
   const [place, setPlace] = useState(null);
   const [code, setCode] = useState(null);
@@ -38,6 +38,7 @@ export function SyncToggle() {
         onChange={change}
         testID="sync.toggle"
       />
+      {syncLost && <Banner tone="advice" text={t('safety.syncLost')} testID="sync.lost" />}
       {syncOn && <SyncStatus onShowCode={showCode} />}
       {place && !code && <SetupSheet place={place} onDone={finishSetup} onClose={() => setPlace(null)} />}
       {code && <CodeSheet code={code} onClose={() => setCode(null)} />}

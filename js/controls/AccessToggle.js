@@ -1,12 +1,15 @@
+import {Banner} from './Banner';
 import {useFeedback} from './feedback';
-import {useWording} from './services';
+import {useServices, useSettings, useWording} from './services';
 import {Toggle} from './Toggle';
 
 /**
- * The switch of a feature that needs the phone's permission. `service.turnOn()` gives 'on', or the reason to show.
+ * The switch of a feature that needs the phone's permission. Its service's `turnOn()` gives 'on', or the reason to show.
  * Its texts are `<feature>.toggle`, `<feature>.hint` and `<feature>.outcome.<reason>`.
  */
-export function AccessToggle({feature, service, value}) {
+export function AccessToggle({feature}) {
+  const service = useServices()[feature];
+  const {[`${feature}On`]: value, [`${feature}Lost`]: isLost} = useSettings();
   const {t} = useWording();
   const feedback = useFeedback();
 
@@ -19,13 +22,16 @@ export function AccessToggle({feature, service, value}) {
   }
 
   return (
-    <Toggle
-      label={t(`${feature}.toggle`)}
-      hint={t(`${feature}.hint`)}
-      value={value}
-      onChange={change}
-      failure={t(`${feature}.outcome.failed`)}
-      testID={`${feature}.toggle`}
-    />
+    <>
+      <Toggle
+        label={t(`${feature}.toggle`)}
+        hint={t(`${feature}.hint`)}
+        value={value}
+        onChange={change}
+        failure={t(`${feature}.outcome.failed`)}
+        testID={`${feature}.toggle`}
+      />
+      {isLost && <Banner tone="advice" text={t(`safety.${feature}Lost`)} testID={`${feature}.lost`} />}
+    </>
   );
 }

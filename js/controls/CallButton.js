@@ -1,22 +1,23 @@
 import {Linking} from 'react-native';
-import {dialable} from '../utilities/phoneNumbers';
+import {phoneNumbersIn} from '../utilities/phoneNumbers';
+import {joinFilled} from '../utilities/text';
 import {Button} from './Button';
 import {useWording} from './services';
 
-/** Opens the dialler. Shows nothing if `phone` holds no number. */
+/** Opens the dialler. There is a button for each number that `phone` holds, which may be none. */
 export function CallButton({name, phone, testID}) {
   const {t} = useWording();
-  const number = dialable(phone);
-  if (!number) return null;
-  return (
+  const numbers = phoneNumbersIn(phone);
+  return numbers.map(({typed, number}, index) => (
     <Button
+      key={index}
       compact
       look="secondary"
       icon="phone-outline"
-      label={t('doctor.call', {name})}
+      label={t('doctor.call', {name: joinFilled([name, (!name || numbers.length > 1) && typed], ', ')})}
       onPress={() => Linking.openURL(`tel:${number}`)}
-      failure={t('doctor.cannotCall', {phone})}
+      failure={t('doctor.cannotCall', {phone: typed})}
       testID={testID}
     />
-  );
+  ));
 }

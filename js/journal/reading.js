@@ -48,5 +48,11 @@ export function createReader(query) {
 
     /** A value that belongs to this device alone, such as a draft. It is neither exported nor synced. */
     getLocal: async key => parseRows(await query('SELECT data FROM local_value WHERE key = ?', [key]))[0] ?? null,
+    /** Those whose key fits a pattern with `*`, as `[key, value]`. */
+    listLocal: async pattern =>
+      (await query('SELECT key, data FROM local_value WHERE key GLOB ?', [pattern])).map(({key, data}) => [
+        key,
+        JSON.parse(data),
+      ]),
   };
 }

@@ -1,12 +1,11 @@
 import {Board, Button, Text, useAsk, useServices, useWording} from '../../controls';
 import {RestoreButton} from '../RestoreButton';
 
-/** The ways on from a journal that cannot be read. Both set it aside first. */
+/** The ways on from a journal that cannot be read. Both set it aside, once the new one is whole. */
 export function NewJournalBoard({onDone}) {
   const {t} = useWording();
-  const {device, journal, opened} = useServices();
+  const {backup, opened} = useServices();
   const ask = useAsk();
-  const setAside = () => journal.whileClosed(() => device.storage.setAside());
 
   async function finish() {
     // Screens and reminders that were made from the old journal start again from the new one.
@@ -17,14 +16,14 @@ export function NewJournalBoard({onDone}) {
   async function startEmpty() {
     const answers = [{value: 'startEmpty', label: t('recovery.startEmpty'), look: 'danger'}];
     if (!(await ask({title: t('recovery.startEmptyTitle'), text: t('recovery.startEmptyText'), answers}))) return;
-    await setAside();
+    await backup.replace();
     await finish();
   }
 
   return (
     <Board title={t('recovery.otherWays')}>
       <Text>{t('recovery.restoreText')}</Text>
-      <RestoreButton beforeWrite={setAside} onDone={finish} />
+      <RestoreButton replacesJournal onDone={finish} />
       <Button look="secondary" label={t('recovery.startEmpty')} onPress={startEmpty} testID="recovery.startEmpty" />
     </Board>
   );

@@ -4,6 +4,7 @@ import {ProgressBar} from '../../controls/ProgressBar';
 import {countRecords, Refusal} from '../../journal/exchange/format';
 import {joinFilled} from '../../utilities/text';
 import {refusalInWords} from './refusalInWords';
+import {Returning} from './Returning';
 import {useProgress} from './useProgress';
 
 function Holdings({contents, names}) {
@@ -24,17 +25,18 @@ function Holdings({contents, names}) {
   );
 }
 
-function Question({checked, onConfirm, onCancel}) {
+function Question({say, checked, onConfirm, onCancel}) {
   const {t, format} = useWording();
   const count = countRecords(checked.contents);
   return (
     <>
-      <Text bold>{t('restore.holds', {count, number: format.number(count)})}</Text>
+      <Text bold>{say('holds', {count, number: format.number(count)})}</Text>
       <Text>{t('restore.how')}</Text>
+      {checked.returning.length > 0 && <Returning entries={checked.returning} />}
       {checked.missingPictures > 0 && (
         <Banner
           tone="advice"
-          text={t('restore.missingPictures', {count: checked.missingPictures})}
+          text={say('missingPictures', {count: checked.missingPictures})}
           testID="restore.missing"
         />
       )}
@@ -47,55 +49,62 @@ function Question({checked, onConfirm, onCancel}) {
       )}
       <Button label={t('restore.confirm')} onPress={onConfirm} testID="restore.confirm" />
       <Button look="secondary" label={t('common.cancel')} onPress={onCancel} testID="restore.cancel" />
-      <Text bold>{t('restore.inFile')}</Text>
+      <Text bold>{say('inFile')}</Text>
       <Holdings {...checked} />
     </>
   );
 }
 
-function outcomeInWords({added, changed, orphans}, {t, format}) {
+function outcomeInWords({added, changed, orphans, stopsSync}, {t, format}) {
   const counted = (key, count) => count > 0 && t(`restore.${key}`, {count, number: format.number(count)});
   const news = joinFilled([counted('added', added), counted('changed', changed)], ' ') || t('restore.nothingNew');
-  return joinFilled([t('restore.done'), news, counted('orphans', orphans)], ' ');
+  return joinFilled([t('restore.done'), news, counted('orphans', orphans), stopsSync && t('safety.syncLost')], ' ');
 }
 
-/** Checks `source`, asks, and restores. `onClose` is told whether the journal was written to. */
-export function RestoreSheet({source, beforeWrite, onClose}) {
+/**
+ * Runs `check(onProgress)`, asks, and runs `write(checked, onProgress)`. `onClose` is told whether the journal was written
+ * to. The texts under `subject` replace those that speak of a file.
+ */
+export function RestoreSheet({subject = 'restore', check, write, replacesJournal, onClose}) {
   const wording = useWording();
   const {t} = wording;
+  const say = (key, values) => t([`${subject}.${key}`, `restore.${key}`], values);
   const {backup} = useServices();
   const [progress, setProgress] = useProgress();
   const [{stage, checked, outcome, error}, setStep] = useState({stage: 'checking'});
   const fail = (cause, key) =>
-    setStep({stage: 'failed', error: cause instanceof Refusal ? refusalInWords(cause, wording) : t(key)});
+    setStep({stage: 'failed', error: cause instanceof Refusal ? refusalInWords(cause, wording) : say(key)});
 
-  const check = useEffectEvent(() =>
-    backup.check(source, setProgress).then(
+  async function read() {
+    const result = await check(setProgress);
+    return {...result, returning: replacesJournal ? [] : await backup.returning(result)};
+  }
+  const begin = useEffectEvent(() =>
+    read().then(
       result => setStep({stage: 'asking', checked: result}),
-      cause => fail(cause, 'restore.unreadable'),
+      cause => fail(cause, 'unreadable'),
     ),
   );
-  useEffect(() => void check(), []);
+  useEffect(() => void begin(), []);
 
   async function restore() {
     setProgress(0);
     setStep({stage: 'writing'});
     try {
-      await beforeWrite?.();
-      setStep({stage: 'done', outcome: await backup.restore(checked, setProgress)});
+      setStep({stage: 'done', outcome: await write(checked, setProgress)});
     } catch (cause) {
-      fail(cause, 'restore.notWritten');
+      fail(cause, 'notWritten');
     }
   }
 
   // Writing cannot be called off, and closing would hide how it ends.
   const close = () => stage !== 'writing' && onClose(stage === 'done');
   return (
-    <Sheet title={t('restore.title')} onClose={close} testID="restore.sheet">
+    <Sheet title={say('title')} onClose={close} testID="restore.sheet">
       {['checking', 'writing'].includes(stage) && (
-        <ProgressBar label={t(`restore.${stage}`)} value={progress} testID="restore.progress" />
+        <ProgressBar label={say(stage)} value={progress} testID="restore.progress" />
       )}
-      {stage === 'asking' && <Question checked={checked} onConfirm={restore} onCancel={close} />}
+      {stage === 'asking' && <Question say={say} checked={checked} onConfirm={restore} onCancel={close} />}
       {stage === 'failed' && (
         <>
           <Banner tone="error" text={error} testID="restore.error" />

@@ -14,7 +14,7 @@ export function useName() {
     if (name !== null) await journal.save('profile', {name});
     return true;
   }
-  return {value: typed ?? stored?.name ?? '', setTyped, problem, save};
+  return {value: typed ?? stored?.name ?? '', isStored: Boolean(stored?.name), setTyped, problem, save};
 }
 
 export function NameInput({name, onChange = name.setTyped, testID}) {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {launch, newDevice, openApp, press, relaunch, startServices, textsOf} from '../support';
-import {exportOf} from './support';
+import {addExample, exportOf} from './support';
 
 const at = '2027-01-05T09:00:00+01:00';
 const holds = (bytes, text) => Buffer.from(bytes).includes(text);
@@ -104,6 +104,59 @@ test('someone without an export can start an empty journal, after a question', a
   expect(holds(device.storage.keptAside[0], 'Old note')).toBe(true);
 });
 
+test.each([
+  ['a picture', ({files}) => jest.spyOn(files, 'write')],
+  ['a record', ({storage}) => jest.spyOn(storage, 'beforeStatement')],
+])('a restore that cannot write %s leaves the old journal in use', async (_, spyOnWrite) => {
+  const other = await startServices();
+  await addExample(other, 'document');
+  const {device} = await openBroken(loseKey);
+  device.sharing.chosen = await exportOf(other);
+  const write = spyOnWrite(device).mockImplementation(written => {
+    if (/\.jpg$|INTO record/.test(written)) throw new Error('ENOSPC');
+  });
+  await press('settings.restore', 'restore.confirm');
+  await screen.findByText(/^Not restored/);
+  write.mockRestore();
+  expect([device.storage.keptAside, device.files.stored.size]).toEqual([[], 1]);
+
+  device.storage.openFailure = null;
+  await press('restore.close', 'recovery.retry', 'tab.timeline');
+  expect(await screen.findByText('Old note')).toBeVisible();
+});
+
+test('a journal whose key was unreadable once is merged back, with its pages, draft and recovery code', async () => {
+  let code;
+  const app = await openBroken(async services => {
+    await services.journal.setLocal('draft.note.new', {values: {text: 'Not saved yet'}});
+    await services.sync.turnOn({place: 'standIn'});
+    await services.sync.now();
+    code = await services.sync.code();
+    loseKey(services);
+  });
+  app.device.sharing.chosen = await exportWithNote('Restored note');
+  await press('settings.restore', 'restore.confirm');
+  expect(await screen.findByTestId('restore.done')).toHaveTextContent(/Sync is off, because/);
+  await press('restore.close');
+
+  const {device, journal, sync} = await relaunch(await relaunch(app));
+  await press('tab.more', 'more.settings', 'aside.merge');
+  await screen.findByText(/^It still cannot be opened/);
+  await press('restore.close');
+  expect(screen.getByTestId('sync.toggle')).not.toBeChecked();
+  expect(textsOf('sync.lost')).toHaveLength(1);
+
+  device.storage.asideFailure = null;
+  await press('aside.merge', 'restore.confirm');
+  expect(await screen.findByTestId('restore.done')).toHaveTextContent('Restored. 3 entries were added.');
+  await press('restore.close');
+  expect(screen.queryByTestId('aside.merge')).toBeNull();
+  expect((await journal.list('note')).map(({text}) => text).sort()).toEqual(['Old note', 'Restored note']);
+  expect(await device.files.list()).toEqual((await journal.list('document'))[0].pageFiles);
+  expect(await journal.getLocal('draft.note.new')).toEqual({values: {text: 'Not saved yet'}});
+  expect([await sync.code(), device.storage.keptAside]).toEqual([code, []]);
+});
+
 test('with the lock on, the ways out are behind it', async () => {
   const failPrompts = services => {
     loseKey(services);
@@ -117,10 +170,13 @@ test('with the lock on, the ways out are behind it', async () => {
   expect(await screen.findByTestId('recovery.screen')).toBeVisible();
 });
 
-test('a journal that is open in another tab is healthy, so nothing offers to replace it', async () => {
+test.each([
+  ['Open in another tab', Object.assign(new Error(), {code: 'openElsewhere'})],
+  ['The storage is full', new Error('database or disk is full')],
+])('"%s" is no damage, so nothing offers to replace the journal', async (title, failure) => {
   const device = newDevice();
-  device.storage.openFailure = Object.assign(new Error(), {code: 'openElsewhere'});
+  device.storage.openFailure = failure;
   await launch(device);
-  expect(await screen.findByText('Open in another tab')).toBeVisible();
+  expect(await screen.findByText(title)).toBeVisible();
   expect(screen.getAllByRole('button')).toEqual([screen.getByTestId('recovery.retry')]);
 });

@@ -7,6 +7,8 @@ const checkIn = {id: 'c1', date: '2027-01-05', fatigue: 6, mood: 3, note: 'Müde
 const letter = {id: 'd1', title: 'Letter', pageFiles: ['page.jpg']};
 const good = fileWith({checkIns: [checkIn], documents: [letter]});
 const text = JSON.stringify(good, null, 2);
+const inLines = `{"format": "ms-journal", "version": 1, "documents": ${JSON.stringify([letter])},
+"checkIns": [\n${Array(3).fill(JSON.stringify(checkIn)).join(',\n')}\n]}`;
 const page = Uint8Array.from({length: 300}, (_, index) => index);
 const zipOf = (entries, level = 6) => zipSync({'journal.json': strToU8(text), ...entries}, {level});
 const whole = zipOf({'files/page.jpg': page}, 0);
@@ -56,6 +58,7 @@ test.each([
   ['keys that this version does not know', jsonBytes({...good, later: 1, checkIns: [checkIn]})],
   ['a page named by its path', jsonBytes({...good, documents: [{...letter, pageFiles: ['files/page.jpg']}]})],
   ['the same record twice', jsonBytes({...good, checkIns: [checkIn, checkIn]})],
+  ['one record a line', strToU8(inLines)],
   ['zip64 fields', asZip64(zipOf({}))],
 ])('a file with %s gives the same records', async (_, bytes) => {
   const {records} = await restored(bytes);
@@ -101,6 +104,8 @@ test.each([
   ['a version in quotes', jsonBytes({...good, version: '1'}), 'without quotes'],
   ['a moment with no offset', withCheckIn({updatedAt: '2027-01-05 08:00:00'}), 'Field: Last changed'],
   ['JSON cut short', strToU8(text.slice(0, -20)), 'cut short'],
+  ['lines that end after a whole record', strToU8(inLines.slice(0, inLines.lastIndexOf(',\n') + 2)), 'cut short'],
+  ['a list that stands twice', strToU8(`${inLines.slice(0, -1)}, "checkIns": []}`), 'not valid JSON'],
   ['a zip cut short', whole.subarray(0, -30), 'cut short'],
   ['a page with one wrong bit', edited(whole, (zip, listed) => (zip[listed - 200] ^= 1)), 'damaged'],
   ['a zip with a password', edited(whole, (zip, listed) => (zip[listed + 8] |= 1)), 'password'],

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {launch, openApp, press, setAppState, setNow, setTimeZone, startServices, textsOf} from '../support';
+import {launch, openApp, press, setAppState, setNow, setTimeZone, startServices, textsOf, type} from '../support';
 import {addExample, addOneOfEach, everythingIn, exportOf, fileWith, jsonBytes} from './support';
 
 const textOf = async testID => (await screen.findByTestId(testID)) && textsOf(testID)[0];
@@ -49,6 +49,35 @@ test('at first launch a restore shows what the file holds, asks, and sets the re
   await press('restore.close', 'welcome.start');
   expect(await everythingIn(app)).toEqual(await everythingIn(old));
   expect(await app.device.reminderScheduler.pending()).not.toEqual([]);
+});
+
+test('a name that was typed and cleared at first launch does not erase the restored one', async () => {
+  const app = await launch();
+  app.device.sharing.chosen = jsonBytes(fileWith({name: 'Kim'}));
+  await press('notice.accept');
+  await type('welcome.name', 'K');
+  await type('welcome.name', '');
+  await press('settings.restore', 'restore.confirm', 'restore.close');
+  expect(screen.getByTestId('welcome.name')).toHaveDisplayValue('Kim');
+  await press('welcome.start');
+  expect(await app.journal.list('profile')).toMatchObject([{name: 'Kim'}]);
+});
+
+test('what comes back from deletion is named before the question, medications first', async () => {
+  await openSettings(async app => {
+    const gone = [];
+    for (const kind of ['symptom', ...Array(11).fill('note'), 'medication'])
+      gone.push([kind, await addExample(app, kind)]);
+    await addExample(app, 'doctor');
+    app.device.sharing.chosen = await exportOf(app);
+    for (const [kind, {id}] of gone) await app.journal.remove(kind, id);
+  });
+  await press('settings.restore');
+  const lines = (await textOf('restore.returning')).split(' | ');
+  expect(lines.slice(1, 4)).toEqual(
+    [/^Medication.*Vitamin D$/, /^Symptom.*6 Jan.*Numbness/, /^Note.*Größe$/].map(line => expect.stringMatching(line)),
+  );
+  expect(lines.slice(-2)).toEqual(['and 2 more', 'A medication comes back stopped, with no reminders.']);
 });
 
 test('a bad file and a failed write are both shown, and change nothing', async () => {

@@ -44,13 +44,19 @@ test('a refusal leaves the switch off and the button hidden, and says so', async
   expect(screen.queryByTestId(BUTTON)).toBeNull();
 });
 
-test("the button goes when the permission is taken back in the phone's settings", async () => {
+test("a permission that is taken back in the phone's settings turns the switch off, and that is said", async () => {
   const {phone} = await openAppointment();
   await screen.findByTestId(BUTTON);
   await setAppState('background');
   phone.answer = 'denied';
   await setAppState('active');
   expect(screen.queryByTestId(BUTTON)).toBeNull();
+  await press('screen.back', 'tab.more', 'more.settings');
+  expect(await screen.findByTestId('calendar.toggle')).not.toBeChecked();
+  expect(textsOf('calendar.lost')).toEqual([expect.stringContaining('no longer allows')]);
+  phone.answer = 'granted';
+  await press('calendar.toggle');
+  expect(textsOf('calendar.lost')).toEqual([]);
 });
 
 test('the event holds a neutral title, the time and the place, and nothing else', async () => {

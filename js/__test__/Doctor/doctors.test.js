@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {dialable} from '../../utilities/phoneNumbers';
+import {phoneNumbersIn} from '../../utilities/phoneNumbers';
 import {openApp, press, textsOf, type} from '../support';
 
 test('doctors are listed by name, and a name is required and limited', async () => {
@@ -45,9 +45,24 @@ test.each([
   ['(+49) 30 123', '+4930123'],
   ['+ 49 30 123', '+4930123'],
   ['\u202a+44 20 7946\u202c', '+44207946'],
-  ['Desk: 030 1234 or 0171 5678', '0301234'],
+  ['Desk: 030 1234 or 0171 5678', '0301234 and 01715678'],
   ['Mon 8-12: 030 123456', '030123456'],
+  ['030 23125 001 / 030 23125 002', '03023125001 and 03023125002'],
+  ['030/23125001 / 030/23125002', '03023125001 and 03023125002'],
+  ['+49 30 23125001/+49 30 23125002', '+493023125001 and +493023125002'],
+  ['030 23125001 - 030 23125002', '03023125001 and 03023125002'],
+  ['030 23125001\n030 23125002', '03023125001 and 03023125002'],
+  ['0049 33203 / 2312500', '0049332032312500'],
+  ['030 / 23125 - 001', '03023125001'],
+  ['030/23125/001', '03023125001'],
+  ['030 23125 001 / 002', '03023125001'],
+  ['030 23125 001 (8.00-12.00)', '03023125001'],
+  ['030 23125 001 030 23125 002', ''],
   ['ask at the desk', ''],
-])('"%s" is dialled as "%s"', (typed, number) => {
-  expect(dialable(typed)).toBe(number);
+])('"%s" is dialled as "%s"', (typed, numbers) => {
+  expect(
+    phoneNumbersIn(typed)
+      .map(({number}) => number)
+      .join(' and '),
+  ).toBe(numbers);
 });

@@ -123,3 +123,12 @@ test('a read that ends after the switch was turned off writes nothing', async ()
   await settle();
   expect([settings.get().healthOn, await journal.count('healthSample')]).toEqual([false, 0]);
 });
+
+test('access that is taken back turns the switch off, says so, and keeps the values', async () => {
+  const {device, journal} = await turnOn(phoneWith());
+  device.healthStore.answer = 'denied';
+  await reopen();
+  expect(screen.getByTestId('health.toggle')).not.toBeChecked();
+  expect(textsOf('health.lost')).toEqual([expect.stringContaining('no longer allows')]);
+  expect(await stepsIn(journal)).toHaveLength(3);
+});

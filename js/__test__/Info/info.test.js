@@ -49,3 +49,13 @@ test.each([
     }
   },
 );
+
+test('two numbers in one field get a button each', async () => {
+  const contact = {contactName: 'Alex', contactPhone: '030 23125 001 / 030 23125 002'};
+  await openApp({seed: ({journal}) => journal.save('emergencyInfo', contact)});
+  await press('tab.more', 'more.info', 'info.emergency');
+  const [, second] = await screen.findAllByTestId('emergencyCard.call');
+  expect(textsOf('emergencyCard.call')).toEqual(['Call Alex, 030 23125 001', 'Call Alex, 030 23125 002']);
+  await press(second);
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:03023125002');
+});

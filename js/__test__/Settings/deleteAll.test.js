@@ -3,9 +3,9 @@ import {openApp, press, quickAdd, relaunch, textsOf, type} from '../support';
 
 const at = '2027-01-05T09:00:00+01:00';
 
-async function seed({journal, pictures, device, backup}) {
+async function seed({journal, pictures, backup}) {
   await journal.save('note', {at, text: 'CANARY in a journal that was set aside'});
-  await journal.whileClosed(() => device.storage.setAside());
+  await backup.replace();
   await journal.save('note', {at, text: 'CANARY'});
   await journal.remove('note', (await journal.save('note', {at, text: 'CANARY, deleted'})).id);
   await journal.save('profile', {name: 'CANARY'});

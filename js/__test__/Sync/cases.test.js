@@ -3,9 +3,7 @@ import {readPairing} from '../../services/sync/pairing';
 import {openVault} from '../../services/sync/vault';
 import {addExample, addOneOfEach, everythingIn} from '../Backup/support';
 import {setNow, startServices} from '../support';
-import {deviceBeside, syncAll, twoPhones} from './support';
-
-const namesIn = ({device}, type) => [...device.cloudFolder.stored.keys()].filter(name => name.includes(`-${type}-`));
+import {deviceBeside, namesIn, syncAll, twoPhones} from './support';
 
 test('everything but health values reaches the other phone, and the folder gives nothing away', async () => {
   const [one, other] = await twoPhones();

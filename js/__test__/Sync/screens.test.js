@@ -91,3 +91,11 @@ test('the switch stays off if no folder is picked, the sheet is closed, or the b
   expect(await screen.findByText(/This version of the app has no sync/)).toBeOnTheScreen();
   expect(screen.getByTestId('sync.toggle')).not.toBeChecked();
 });
+
+test('a second "first phone" is told that copies under another code are there', async () => {
+  const [other] = await twoPhones();
+  await openSettings({device: deviceBeside(other.device)});
+  await press('sync.toggle', 'sync.first', 'sync.codeKept');
+  await expectStatus(/Copies under another recovery code are there/);
+  expect(textsOf('sync.status')[0]).not.toContain('No copy from another phone');
+});

@@ -21,3 +21,7 @@ export async function twoPhones({first = newDevice(), second = deviceBeside(firs
 export async function syncAll(phones) {
   for (let round = 0; round < 3; round++) for (const {sync} of phones) await sync.now();
 }
+
+/** The files of this type in the phone's cloud folder. */
+export const namesIn = ({device}, type) =>
+  [...device.cloudFolder.stored.keys()].filter(name => name.includes(`-${type}-`));

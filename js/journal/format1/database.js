@@ -7,12 +7,13 @@ import {upgradeRecords} from '.';
 
 const RECORDS_A_STEP = 250;
 
-async function readAll(query, pace) {
+async function readAll(query, pace, onProgress) {
   const records = Object.fromEntries(Object.keys(KINDS).map(kind => [kind, []]));
   const rowsAfter = position =>
     query('SELECT rowid AS position, kind, data FROM record WHERE rowid > ? ORDER BY rowid LIMIT 1000', [position]);
   for (let rows = await rowsAfter(0); rows.length > 0; rows = await rowsAfter(rows.at(-1).position)) {
     for (const {kind, data} of rows) records[kind].push(JSON.parse(data));
+    onProgress(0);
     await pace();
   }
   return records;
@@ -21,7 +22,7 @@ async function readAll(query, pace) {
 /** Writes every record anew, with today's defaults, columns and search words. */
 export async function upgradeDatabase({query}, onProgress) {
   const pace = createPacer();
-  const records = await upgradeRecords(await readAll(query, pace));
+  const records = await upgradeRecords(await readAll(query, pace, onProgress));
   const total = countRecords({records});
   await query('DELETE FROM record');
   await query('DELETE FROM timeline');

@@ -1,5 +1,6 @@
 import {readContents} from '../../journal/exchange/contents';
 import {pictureNamesIn} from '../../journal/exchange/format';
+import {KINDS, kindsWhere} from '../../journal/kinds';
 import {today} from '../../utilities/days';
 import {now} from '../../utilities/moments';
 import {stretch} from '../../utilities/pacing';
@@ -12,6 +13,9 @@ const AFTER_JOURNAL = 0.3;
 /** Resolves to `{isShared, missingPictures}`. */
 export async function exportJournal({device, journal, settings}, onProgress) {
   const contents = await readContents(journal);
+  for (const kind of kindsWhere(({toFile}) => toFile)) {
+    contents.records[kind] = await KINDS[kind].toFile(journal, contents.records[kind]);
+  }
   onProgress(AFTER_READING);
   const wanted = [...pictureNamesIn(contents)];
   const stored = new Set(await device.files.list());

@@ -1,5 +1,7 @@
 import {pictureNamesIn} from '../../journal/exchange/format';
+import {KINDS} from '../../journal/kinds';
 import {mergeInto} from '../../journal/merging/merge';
+import {readReturning} from '../../journal/merging/returning';
 import {stretch} from '../../utilities/pacing';
 import {inLanes} from './inLanes';
 import {openArchive} from './readArchive';
@@ -11,6 +13,22 @@ export async function checkFile(source, onProgress) {
   const names = wanted.filter(name => pictures.has(name));
   await inLanes(names, stretch(onProgress, 0.5, 1), name => pictures.get(name)());
   return {contents, pictures, names, unknownLists, missingPictures: wanted.length - names.length};
+}
+
+/** Those that return only with their parent are no entries to the user, and are left out. */
+export async function listReturning(journal, {contents}) {
+  const returning = (await readReturning(journal, contents)).filter(({kind}) => !KINDS[kind].returnsOnlyWithParent);
+  const entries = [];
+  for (const {kind, record} of returning) {
+    const {kinds = [], field, whenGone} = KINDS[kind].parent ?? {};
+    let parent = null;
+    for (const above of record[field] ? kinds : []) {
+      parent ??=
+        contents.records[above].find(({id}) => id === record[field]) ?? (await journal.get(above, record[field]));
+    }
+    if (parent || !record[field] || whenGone) entries.push({kind, record, parent});
+  }
+  return entries;
 }
 
 /**

@@ -27,29 +27,48 @@ const run = (command, ...values) =>
     (worker ??= startWorker()).postMessage({id: lastId, command, values});
   });
 
+// A page that the browser keeps for its Back button would go on holding the files.
+addEventListener('pagehide', ({persisted}) => persisted && worker?.terminate());
+addEventListener('pageshow', ({persisted}) => persisted && location.reload());
+
 const asideFolder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(ASIDE, {create: true});
+const namesAside = async () => Array.fromAsync((await asideFolder()).keys());
+
+const connectTo = path => ({
+  query: (sql, values = []) => run('query', path, sql, values.length > 0 ? values : undefined),
+  close: () => run('close', path),
+});
 
 export const storage = {
   async open() {
-    await run('open');
+    const path = await run('open');
     // Otherwise the browser may clear the journal when disk space runs low. Not awaited: it may ask the user.
     navigator.storage.persist();
-    return {
-      query: (sql, values = []) => run('query', sql, values.length > 0 ? values : undefined),
-      close: () => run('close'),
-    };
+    return connectTo(path);
   },
 
-  /** Copies the database out of the way, and leaves the pictures. The next `open` starts an empty one. */
+  /** An empty database beside the one in use. `open` ignores it until `setAside`. */
+  openReplacement: async () => connectTo(await run('openReplacement')),
+
+  /** Copies the database out of its replacement's way, and leaves the pictures. */
   async setAside() {
     const folder = await asideFolder();
     const stamp = Date.now();
-    for (const [name, bytes] of await run('readFiles')) {
+    for (const [name, bytes] of await run('readReplaced')) {
       const copy = await (await folder.getFileHandle(`${stamp}-${name}`, {create: true})).createWritable();
       await copy.write(bytes);
       await copy.close();
     }
-    await run('wipeFiles');
+    await run('removeReplaced');
+  },
+
+  listAside: async () => (await namesAside()).filter(name => name.endsWith('.sqlite')),
+  async removeAside(database) {
+    for (const name of await namesAside()) if (name.startsWith(database)) await (await asideFolder()).removeEntry(name);
+  },
+  async openAside(name) {
+    const file = await (await (await asideFolder()).getFileHandle(name)).getFile();
+    return connectTo(await run('openCopy', await file.arrayBuffer()));
   },
 
   /** Removes the database and all that was set aside. */

@@ -19,6 +19,8 @@ export const createKey = fileName =>
     storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
   });
 
+export const removeKey = fileName => Keychain.resetGenericPassword({service: PREFIX + fileName});
+
 export async function removeKeys() {
   const services = await Keychain.getAllGenericPasswordServices({skipUIAuth: true});
   for (const service of services) if (service.startsWith(PREFIX)) await Keychain.resetGenericPassword({service});

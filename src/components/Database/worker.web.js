@@ -3,14 +3,18 @@
 import initSqlite from '@sqlite.org/sqlite-wasm';
 
 // After a reload, the page before this one may hold the files a moment longer.
-const PATIENCE_MS = 1500;
+const PATIENCE_MS = 3000;
+const RETRY_MS = 100;
+const COPY = '/copy.sqlite';
 const POOL = {name: 'journal', preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true};
 
 // SQLite would print each statement that fails. The failure is thrown anyway.
-self.sqlite3ApiConfig = {warn: () => {}};
+self.sqlite3ApiConfig = {warn: () => {}, error: () => {}};
 const loading = initSqlite();
 let isClaimed = false;
-let database;
+const databases = new Map();
+
+const openElsewhere = () => Object.assign(new Error('Another tab has the journal open'), {code: 'openElsewhere'});
 
 /** Only one tab can have the files open. The claim ends with this worker. */
 const claim = () =>
@@ -18,25 +22,68 @@ const claim = () =>
     const holdForever = () => new Promise(() => resolve(true));
     navigator.locks
       .request(POOL.name, {signal: AbortSignal.timeout(PATIENCE_MS)}, holdForever)
-      .catch(() => reject(Object.assign(new Error('Another tab has the journal open'), {code: 'openElsewhere'})));
+      .catch(() => reject(openElsewhere()));
   });
 
-async function filePool() {
+async function filePool(patience = PATIENCE_MS) {
   isClaimed ||= await claim();
-  return (await loading).installOpfsSAHPoolVfs(POOL);
+  try {
+    return await (await loading).installOpfsSAHPoolVfs(POOL);
+  } catch (error) {
+    // A worker that is being ended lets go of its claim before its files.
+    if (error.name !== 'NoModificationAllowedError') throw error;
+    if (patience <= 0) throw openElsewhere();
+    await new Promise(resolve => setTimeout(resolve, RETRY_MS));
+    return filePool(patience - RETRY_MS);
+  }
+}
+
+/** The one in use comes first. The pool cannot rename, so a replacement keeps its longer name. */
+const journalsIn = pool =>
+  pool
+    .getFileNames()
+    .filter(path => path.endsWith('journal.sqlite'))
+    .sort((one, other) => one.length - other.length);
+
+/** Each database before its rollback file. */
+const filesOf = (pool, paths) =>
+  pool
+    .getFileNames()
+    .filter(file => paths.some(path => file.startsWith(path)))
+    .sort();
+
+const remove = (pool, paths) => filesOf(pool, paths).forEach(file => pool.unlink(file));
+const withPool =
+  command =>
+  async (...values) =>
+    command(await filePool(), ...values);
+
+function open(pool, path) {
+  databases.set(path, new pool.OpfsSAHPoolDb(path));
+  return path;
 }
 
 const COMMANDS = {
-  async open() {
-    const {OpfsSAHPoolDb} = await filePool();
-    database = new OpfsSAHPoolDb('/journal.sqlite');
-  },
-  query: (sql, values) => database.selectObjects(sql, values),
-  close: () => database.close(),
-  async readFiles() {
-    const pool = await filePool();
-    return pool.getFileNames().map(path => [path.slice(1), pool.exportFile(path)]);
-  },
+  open: withPool(pool => open(pool, journalsIn(pool)[0] ?? '/journal.sqlite')),
+  openReplacement: withPool(pool => {
+    const [inUse = '/journal.sqlite', ...abandoned] = journalsIn(pool);
+    remove(pool, abandoned);
+    return open(pool, inUse.replace('/', '/0'));
+  }),
+  openCopy: withPool((pool, bytes) => {
+    remove(pool, [COPY]);
+    pool.importDb(COPY, bytes);
+    return open(pool, COPY);
+  }),
+  query: (path, sql, values) => databases.get(path).selectObjects(sql, values),
+  close: withPool((pool, path) => {
+    databases.get(path).close();
+    if (path === COPY) remove(pool, [COPY]);
+  }),
+  readReplaced: withPool(pool =>
+    filesOf(pool, journalsIn(pool).slice(0, -1)).map(path => [path.slice(1), pool.exportFile(path)]),
+  ),
+  removeReplaced: withPool(pool => remove(pool, journalsIn(pool).slice(0, -1))),
   wipeFiles: async () => void (await (await filePool()).wipeFiles()),
 };
 

@@ -58,6 +58,10 @@ export const healthStore = {
     const wanted = Object.values(RECORD_TYPES).map(recordType => ({accessType: 'read', recordType}));
     return (await requestPermission(wanted)).length > 0 ? 'granted' : 'denied';
   },
+  async isAllowed() {
+    await initialize();
+    return (await getGrantedPermissions()).length > 0;
+  },
   /** The user may allow only some kinds. The others have no values. */
   async read(kind, range) {
     await initialize();

@@ -50,5 +50,6 @@ export const healthStore = {
     const toRead = [...Object.values(QUANTITIES).map(({type}) => type), SLEEP];
     return (await requestAuthorization({toRead})) ? 'granted' : 'denied';
   },
+  isAllowed: async () => isHealthDataAvailable(),
   read: (kind, range) => (kind === 'sleepMinutes' ? readSleep(range) : readQuantity(QUANTITIES[kind], range)),
 };

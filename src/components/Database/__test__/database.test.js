@@ -37,6 +37,11 @@ async function writeJournal() {
   return [...disk.keys()].at(-1);
 }
 
+async function replace(...rows) {
+  await (await storage.openReplacement()).query('INSERT', rows);
+  await storage.setAside();
+}
+
 beforeEach(() => {
   wipeDisk();
   phone.reset('android');
@@ -80,7 +85,7 @@ test('setting aside keeps the old file, its rollback file, its key and the pictu
   const path = await writeJournal();
   const old = disk.get(path);
   disk.set(`${path}-journal`, 'rollback').set(`${FOLDER}/files/a.jpg`, 'picture');
-  await storage.setAside();
+  await replace();
   expect(await readAll()).toEqual([]);
 
   const kept = path.replace(FOLDER, `${FOLDER}/aside`);
@@ -98,16 +103,38 @@ test('if setting aside fails, the journal is still there with its rollback file'
   const path = await writeJournal();
   disk.set(`${path}-journal`, 'rollback');
   jest.spyOn(FileSystem, 'mv').mockRejectedValueOnce(new Error('No space left'));
-  await expect(storage.setAside()).rejects.toThrow();
+  await expect(replace()).rejects.toThrow();
   expect(disk.has(`${path}-journal`)).toBe(true);
   expect(await readAll()).toEqual([{text: 'first'}]);
+});
+
+test('a replacement is not used until the old database is set aside, and an abandoned one leaves nothing', async () => {
+  await writeJournal();
+  await (await storage.openReplacement()).query('INSERT', ['abandoned']);
+  expect(await readAll()).toEqual([{text: 'first'}]);
+  for (const text of ['second', 'third']) {
+    await replace(text);
+    expect(await readAll()).toEqual([{text}]);
+  }
+  expect([disk.size, phone.items.size]).toEqual([3, 3]);
+});
+
+test('a database that was set aside opens with its key and its rollback file, and goes with both', async () => {
+  const path = await writeJournal();
+  await replace('second');
+  disk.set(`${path}-journal`, 'left behind');
+  const [name] = await storage.listAside();
+  expect(await (await storage.openAside(name)).query('SELECT')).toEqual([{text: 'first'}]);
+  expect(disk.get(`${FOLDER}/aside/${name}-journal`)).toBe('left behind');
+  await storage.removeAside(name);
+  expect([disk.size, phone.items.size, await readAll()]).toEqual([1, 1, [{text: 'second'}]]);
 });
 
 test('erasing removes every database and its key, and keeps the folder itself', async () => {
   disk.set(FOLDER, 'left out of backups');
   phone.items.set('lock.on', {options: {}});
   await writeJournal();
-  await storage.setAside();
+  await replace();
   await writeJournal();
   await storage.erase();
   await storage.erase();

@@ -113,3 +113,10 @@ test('a night counts whole for the day of waking, with naps and without time awa
     {date: '2027-03-28', value: 480},
   ]);
 });
+
+test('access counts as taken back once no type is allowed', async () => {
+  phone.granted = ['Steps'];
+  expect(await healthStore.isAllowed()).toBe(true);
+  phone.granted = [];
+  expect(await healthStore.isAllowed()).toBe(false);
+});
