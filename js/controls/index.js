@@ -5,6 +5,7 @@ export {Card, RecordCard} from './Card';
 export {ChartValues, RangeAxis} from './charts/ChartText';
 export {TimeChart} from './charts/TimeChart';
 export {QuestionProvider, useAsk} from './confirm';
+export {deferred, usePreloaded} from './deferred';
 export {EmptyState} from './EmptyState';
 export {FeedbackProvider, useFeedback} from './feedback';
 export {DoneLine, FoldingBoard, useFolded} from './folding';

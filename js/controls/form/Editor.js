@@ -3,6 +3,7 @@ import {FormikProvider} from 'formik';
 import {useRef, useState} from 'react';
 import {draftKey} from '../../journal/drafts';
 import {withParents} from '../../journal/entries';
+import {withUndo} from '../../journal/undo';
 import {Board} from '../Board';
 import {Button} from '../Button';
 import {useFeedback} from '../feedback';
@@ -37,7 +38,7 @@ function LoadedEditor(props) {
   const finished = useDraft(storageKey, draft, onDiscard);
 
   async function commit(record, seen, values) {
-    const saved = await journal.transaction(async writer => {
+    const {result: saved, undo} = await withUndo(journal, async writer => {
       await writer.setLocal(storageKey, null);
       writer.editFrom(kind, record.id, seen);
       return save(writer, record);
@@ -45,7 +46,7 @@ function LoadedEditor(props) {
     finished.current = true;
     feedback.say(t('common.saved'));
     if (wantsAnother.current) onAnother(addAnother.keep(values, saved));
-    else await (onSaved ? onSaved(saved) : navigation.goBack());
+    else await (onSaved ? onSaved(saved, undo) : navigation.goBack());
   }
 
   function submit(thenAnother) {
