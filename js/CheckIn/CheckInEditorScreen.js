@@ -4,6 +4,7 @@ import {Board, useWording} from '../controls';
 import {Editor, FIELD_TYPES, Fields} from '../controls/form';
 import {wasMadeAfterMidnight} from '../journal/checkIns';
 import {checkInId} from '../journal/kinds/checkIn';
+import {circumstancesField} from '../Symptom/CircumstanceTiles';
 import {FatigueSlider} from './Partials/FatigueSlider';
 import {LaterRatings} from './Partials/LaterRatings';
 import {MoodTiles} from './Partials/MoodTiles';
@@ -38,6 +39,7 @@ export function CheckInEditorScreen({route}) {
   const fields = [
     {name: 'fatigue', type: FATIGUE},
     {name: 'mood', type: MOOD, label: t('codes.scale.mood')},
+    circumstancesField(t),
     {name: 'note', type: 'longText', label: t('common.optionalNote')},
   ];
   return (

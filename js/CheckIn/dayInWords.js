@@ -1,3 +1,4 @@
+import {circumstancesInWords} from '../journal/symptoms/circumstances';
 import {joinFilled} from '../utilities/text';
 
 /** 'Fatigue 3, then 8', or nothing. */
@@ -7,12 +8,13 @@ export function fatigueInWords({checkIn, later}, {t}) {
   return ratings.length > 0 && t('checkIn.fatigueWas', {values: ratings.join(t('checkIn.then'))});
 }
 
-/** A day's fatigue and mood, on a line each. */
-export const dayInWords = (day, {t}) =>
-  joinFilled(
-    [
-      fatigueInWords(day, {t}),
-      day.checkIn?.mood && t('checkIn.moodNamed', {mood: t(`codes.mood.${day.checkIn.mood}`)}),
-    ],
+export const moodInWords = (mood, {t}) => mood && t('checkIn.moodNamed', {mood: t(`codes.mood.${mood}`)});
+
+/** A day's fatigue, mood and circumstances, on a line each. */
+export function dayInWords(day, wording) {
+  const {mood, circumstances = []} = day.checkIn ?? {};
+  return joinFilled(
+    [fatigueInWords(day, wording), moodInWords(mood, wording), circumstancesInWords(circumstances, wording)],
     '\n',
   );
+}

@@ -1,3 +1,4 @@
+import {areCompatible} from '../codes/circumstances';
 import {addDays} from '../utilities/days';
 import {unique} from '../utilities/lists';
 import {clockOf, dayOf} from '../utilities/moments';
@@ -28,19 +29,24 @@ export async function saveCheckIn(writer, date, chosen) {
 const isInTheNight = (moment, date) => dayOf(moment) === date && clockOf(moment) < NIGHT_ENDS;
 export const wasMadeAfterMidnight = checkIn => Boolean(checkIn) && isInTheNight(checkIn.createdAt, checkIn.date);
 
-/** Whether the day before has another mood, which moving this check-in there would leave as it is. */
-export const losesMood = (checkIn, earlier) => Boolean(checkIn.mood && earlier?.mood && earlier.mood !== checkIn.mood);
+/** The `mood` and `circumstances` of a check-in that cannot join an earlier one without overwriting it. */
+export const clashesOf = ({mood, circumstances}, earlier) => ({
+  mood: earlier?.mood && earlier.mood !== mood ? mood : null,
+  circumstances: circumstances.filter(code => earlier && !areCompatible([...earlier.circumstances, code])),
+});
 
 /** Adds a check-in, and that night's later ratings, to the day before. What that day holds stays. */
 export async function moveToDayBefore(writer, from) {
   const {checkIn, later} = await readCheckInDay(writer, from);
   const date = addDays(from, -1);
   const earlier = await writer.get('checkIn', checkInId(date));
+  const clashes = clashesOf(checkIn, earlier);
+  const added = checkIn.circumstances.filter(code => !clashes.circumstances.includes(code));
   await writer.save('checkIn', {
     date,
     fatigue: earlier?.fatigue ?? checkIn.fatigue,
     mood: earlier?.mood ?? checkIn.mood,
-    circumstances: unique([...(earlier?.circumstances ?? []), ...checkIn.circumstances]),
+    circumstances: unique([...(earlier?.circumstances ?? []), ...added]),
     note: joinFilled([earlier?.note, checkIn.note], '\n'),
   });
   if (earlier?.fatigue != null && checkIn.fatigue !== null) {

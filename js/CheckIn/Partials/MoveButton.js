@@ -1,8 +1,11 @@
 import {Button, useAsk, useFeedback, useServices, useWording} from '../../controls';
-import {losesMood, moveToDayBefore} from '../../journal/checkIns';
+import {clashesOf, moveToDayBefore} from '../../journal/checkIns';
 import {checkInId} from '../../journal/kinds/checkIn';
+import {circumstancesInWords} from '../../journal/symptoms/circumstances';
 import {withUndo} from '../../journal/undo';
 import {addDays} from '../../utilities/days';
+import {joinFilled} from '../../utilities/text';
+import {moodInWords} from '../dayInWords';
 
 /** Moves a check-in that was made after midnight to the day before. */
 export function MoveButton({checkIn, onMoved, ...button}) {
@@ -14,13 +17,13 @@ export function MoveButton({checkIn, onMoved, ...button}) {
   const day = format.day(date);
 
   async function move() {
-    const earlier = await journal.get('checkIn', checkInId(date));
-    if (losesMood(checkIn, earlier)) {
-      const [kept, dropped] = [earlier, checkIn].map(({mood}) => t(`codes.mood.${mood}`));
+    const {mood, circumstances} = clashesOf(checkIn, await journal.get('checkIn', checkInId(date)));
+    const clashes = joinFilled([moodInWords(mood, {t}), circumstancesInWords(circumstances, {t})], '\n');
+    if (clashes) {
       const answer = await ask({
-        title: t('checkIn.hasMood', {day}),
-        text: t('checkIn.moodStays', {kept, dropped}),
-        answers: [{value: 'move', label: t('checkIn.moveWithoutMood')}],
+        title: t('checkIn.hasItsOwn', {day}),
+        text: `${t('checkIn.cannotMove')}\n\n${clashes}`,
+        answers: [{value: 'move', label: t('checkIn.moveTheRest')}],
       });
       if (!answer) return;
     }

@@ -116,6 +116,15 @@ test("unsaved choices come along to the day's editor, and Today then shows what 
   expect([...textsOf('checkIn.fatigue.value'), ...textsOf('checkIn.save')]).toEqual(['7 of 10', 'Saved']);
 });
 
+test("circumstances are noted in the day's editor, shown in the timeline and found there", async () => {
+  await openApp();
+  await press('checkIn.fatigue.9', 'checkIn.otherDays', 'checkIns.day');
+  await press(...['noInfection', 'fever', 'poorSleep'].map(code => `checkInEditor.circumstances.${code}`));
+  await press('checkInEditor.save', 'tab.timeline');
+  await type('timeline.search', 'fever');
+  expect(textsOf('timeline.row')).toEqual(['Check-in | Fatigue 9 of 10\nPoor sleep, Fever']);
+});
+
 describe('with a draft of fatigue 2 and a note left over in the editor', () => {
   async function openWithDraft() {
     const app = await openApp();

@@ -1,5 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
-import {openApp, press, relaunch, setNow, textsOf, type} from '../support';
+import {openApp, press, relaunch, setNow, settle, textsOf, type} from '../support';
 
 const checkInOn = (date, values) => app => app.journal.save('checkIn', {date, ...values});
 
@@ -103,14 +103,18 @@ describe('a check-in made at 00:30', () => {
     expect(await journal.list('fatigueRating')).toMatchObject([{date: '2027-01-06', fatigue: 7}]);
   });
 
-  test('asks first if that day has another mood', async () => {
-    const {journal} = await checkInAfterMidnight({mood: 4});
+  test('first names what contradicts that day', async () => {
+    const {journal} = await checkInAfterMidnight({mood: 4, circumstances: ['noInfection']});
+    await journal.save('checkIn', {date: '2027-01-07', circumstances: ['heat', 'fever']});
+    await settle();
     await press('checkIn.move');
-    expect(textsOf('confirm.sheet')[0]).toContain('“Good” stays, and “Low” is not kept');
+    expect(textsOf('confirm.sheet')[0]).toContain('would not be kept:\n\nMood: Low\nFever |');
     await press('confirm.cancel');
     expect(await journal.count('checkIn')).toBe(2);
     await press('checkIn.move', 'confirm.move');
-    expect(await journal.list('checkIn')).toMatchObject([{date: '2027-01-06', fatigue: 8, mood: 4}]);
+    expect(await journal.list('checkIn')).toMatchObject([
+      {date: '2027-01-06', fatigue: 8, mood: 4, circumstances: ['noInfection', 'heat']},
+    ]);
   });
 
   test('can still be moved from its editor in the morning, and the next one cannot', async () => {

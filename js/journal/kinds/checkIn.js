@@ -1,9 +1,8 @@
-import * as z from 'zod';
-import {CIRCUMSTANCES} from '../../codes/circumstances';
 import {MOOD_FACES} from '../../codes/moods';
 import {joinFilled} from '../../utilities/text';
-import {day, freeText, oneOf, optional, rating, record, wholeNumber} from '../fields';
+import {day, freeText, optional, rating, record, wholeNumber} from '../fields';
 import {problem} from '../problems';
+import {circumstanceCodes, circumstances, circumstancesInWords} from '../symptoms/circumstances';
 
 export const checkInId = date => `checkIn-${date}`;
 
@@ -19,7 +18,7 @@ export const checkIn = {
     date: day,
     fatigue: optional(rating),
     mood: optional(wholeNumber(1, 5)),
-    circumstances: z.array(oneOf(CIRCUMSTANCES)).default([]),
+    circumstances,
     note: freeText,
   }).refine(({fatigue, mood}) => fatigue !== null || mood !== null, {
     path: ['mood'],
@@ -28,16 +27,16 @@ export const checkIn = {
   naturalId: ({date}) => checkInId(date),
   when: ({date}) => date,
   words: ({note}) => [note],
-  codes: ({fatigue, mood, circumstances}) => [
+  codes: ({fatigue, mood, ...entry}) => [
     ...(fatigue === null ? [] : ['scale.fatigue']),
     ...(mood === null ? [] : ['scale.mood', `mood.${mood}`]),
-    ...circumstances.map(code => `circumstance.${code}`),
+    ...circumstanceCodes(entry.circumstances),
   ],
   timeline: {type: 'checkIns'},
   summary: ({record: entry}, wording) => ({
     icon: MOOD_FACES[entry.mood] ?? 'gauge',
     title: wording.t('codes.kind.checkIn'),
-    detail: checkInInWords(entry, wording),
+    detail: joinFilled([checkInInWords(entry, wording), circumstancesInWords(entry.circumstances, wording)], '\n'),
     text: entry.note,
   }),
 };

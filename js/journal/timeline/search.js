@@ -27,7 +27,9 @@ function termsOf(words, labels) {
   if (words.length === 0) return [];
   const labelsFor = length => {
     const phrase = words.slice(0, length).join(' ');
-    return labels.filter(({label}) => label.includes(phrase));
+    return labels.filter(({label, onlyFromStart}) =>
+      onlyFromStart ? label.startsWith(phrase) : label.includes(phrase),
+    );
   };
   let length = words.length;
   while (length > 1 && labelsFor(length).length === 0) length--;
@@ -41,9 +43,9 @@ function termsOf(words, labels) {
 
 /**
  * A condition on a row's `words` and `codes`: every word stands in the user's text or in a label. Only codes are stored,
- * so `labels` are `{label, codes}` in the language shown, and a row has a label if it holds all of its codes.
+ * so `labels` are `{label, codes, onlyFromStart}` in the language shown. A row has a label if it holds all of its codes.
  */
 export function searchCondition(search, labels) {
-  const folded = labels.map(({label, codes}) => ({label: foldForSearch(label), codes}));
+  const folded = labels.map(entry => ({...entry, label: foldForSearch(entry.label)}));
   return every(termsOf(wordsOf(search), folded));
 }
