@@ -1,4 +1,5 @@
 import {NextVisitBoard, TodaysVisitsBoard} from '../Appointment/VisitBoards';
+import {SafetyLine} from '../Backup/SafetyLine';
 import {CheckInBoard} from '../CheckIn/CheckInBoard';
 import {Column, Row, Screen, useToday, useWording} from '../controls';
 import {DailyExercisesBoard} from '../Exercise/DailyExercisesBoard';
@@ -30,6 +31,7 @@ export function TodayScreen({navigation}) {
       <DailyExercisesBoard />
       <NextVisitBoard />
       <FirstSteps />
+      <SafetyLine />
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ export function GroupCard({entry: {kind, members}, isOpen, onPress}) {
     <Card
       icon={ICONS[kind]}
       {...(kind === 'appointment' ? visitsInWords(members, wording) : roundInWords(kind, members, wording))}
-      extra={members.some(({record}) => record.isNewOrWorse) && <AdviceLine />}
+      extra={members.some(({record}) => record.isNewOrWorse && !record.toldDoctorOn) && <AdviceLine />}
       aria-expanded={isOpen}
       onPress={onPress}
       testID="timeline.row"
