@@ -12,8 +12,8 @@ test('the same seed gives the same journal, and another seed another', () => {
 
 test.each(['en', 'de'])('it passes as an export, and nothing was entered in the future (%s)', async language => {
   const sample = sampleJournal({today, years: 2, clock: '10:00', language});
-  // The name and the emergency card are records too.
-  expect(countRecords(await readExport(sample))).toBe(recordsOf(sample).length + 2);
+  // The name, the emergency card and each medication's first plan are records too.
+  expect(countRecords(await readExport(sample))).toBe(recordsOf(sample).length + 2 + sample.medications.length);
   expect(recordsOf(sample).filter(({createdAt}) => Date.parse(createdAt) > Date.now())).toEqual([]);
 });
 

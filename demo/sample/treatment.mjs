@@ -42,15 +42,15 @@ function medications(life) {
 function dose(life, {id: medicationId, doseText}, ago, time) {
   const scheduledAt = life.moment(ago, time);
   const status = ago < 2 || life.chance(0.93) ? 'taken' : life.pick(['skipped', 'missed', 'missed']);
-  const [actedAt, origin] = status === 'missed' ? [null, 'schedule'] : [scheduledAt, 'user'];
-  return life.record(scheduledAt, {medicationId, scheduledAt, status, actedAt, doseText, origin});
+  const recorded = life.record(scheduledAt, {medicationId, scheduledAt, status, actedAt: scheduledAt, doseText});
+  return status === 'missed' ? [] : recorded;
 }
 
 const dosesOf = (life, medication) =>
   [...life.pastDays, 0]
     .filter(ago => medication.scheduleType === 'daily' || medication.weekdays.includes(life.weekday(ago)))
     .flatMap(ago =>
-      medication.times.filter(time => ago > 0 || time < life.clock).map(time => dose(life, medication, ago, time)),
+      medication.times.filter(time => ago > 0 || time < life.clock).flatMap(time => dose(life, medication, ago, time)),
     );
 
 function courses(life) {

@@ -1,24 +1,23 @@
-import {Card, Column, RecordCard, Text, useJournal, useToday, useWording} from '../controls';
+import {Column, Text, useJournal, useMinute, useWording} from '../controls';
 import {currentMedications} from '../journal/doses/current';
-import {currentCourseInWords} from '../journal/kinds/therapyCourse';
+import {isEmptyList, MedicationList} from './Partials/MedicationList';
 
-/** Read-only cards of what is being taken today. The lock screen shows them, so they need no navigation and hold no notes. */
+/** What is being taken, read-only. The lock screen shows it, so it needs no navigation and holds no notes. */
 export function CurrentMedications() {
-  const wording = useWording();
-  const {t} = wording;
-  const day = useToday();
-  const current = useJournal(['currentMedications', day], journal => currentMedications(journal, day));
+  const {t} = useWording();
+  const current = useJournal(['currentMedications', useMinute()], currentMedications);
   if (!current) return null;
-  const {medications, courses} = current;
-  if (medications.length + courses.length === 0) return <Text tone="muted">{t('medication.noneCurrent')}</Text>;
   return (
-    <Column>
-      {medications.map(record => (
-        <RecordCard key={record.id} kind="medication" record={record} icon="pill" testID="medication.current" />
-      ))}
-      {courses.map(record => (
-        <Card key={record.id} icon="iv-bag" {...currentCourseInWords(record, wording)} testID="medication.current" />
-      ))}
+    <Column testID="currentMedications">
+      {isEmptyList(current) ? <Text tone="muted">{t('medication.noneCurrent')}</Text> : <MedicationList {...current} />}
+      {current.earlier.length > 0 && (
+        <>
+          <Text role="heading" aria-level={3} bold tone="accent">
+            {t('medication.earlier')}
+          </Text>
+          <MedicationList courses={current.earlier} />
+        </>
+      )}
     </Column>
   );
 }

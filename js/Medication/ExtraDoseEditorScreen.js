@@ -1,31 +1,32 @@
 import {Screen, useJournal, useToday, useWording} from '../controls';
 import {Editor} from '../controls/form';
-import {byName} from '../journal/doses/current';
-import {isRunning} from '../journal/doses/schedule';
+import {isCurrent} from '../journal/doses/plans';
+import {readMedications} from '../journal/doses/stored';
+import {nameInWords} from '../journal/doses/wording';
 import {futureProblem} from '../journal/fields';
 import {problem} from '../journal/problems';
 import {now} from '../utilities/moments';
 import {doseTextField} from './Partials/doseTextField';
 
 export function ExtraDoseEditorScreen({route}) {
-  const {t} = useWording();
+  const wording = useWording();
+  const {t} = wording;
   const day = useToday();
-  const medications = useJournal(['medications'], journal => journal.list('medication'));
-  if (!medications) return <Screen title={t('dose.extra')} />;
+  const medications = useJournal(['medications', day], journal => readMedications(journal, day));
+  const title = t(route.params?.id ? 'dose.recorded' : 'dose.outcome.extra');
+  if (!medications) return <Screen title={title} />;
 
-  const runningFirst = (one, other) => isRunning(other, day) - isRunning(one, day) || byName(one, other);
   const options = [...medications]
-    .sort(runningFirst)
-    .map(({id, name, doseText}) => ({value: id, label: name, caption: doseText}));
+    .sort((one, other) => isCurrent(other) - isCurrent(one))
+    .map(medication => ({value: medication.id, label: nameInWords(medication, wording)}));
   const isListed = id => medications.some(medication => medication.id === id);
   return (
     <Editor
       kind="doseEvent"
       id={route.params?.id}
-      title={t('dose.extra')}
+      title={title}
       defaults={{
         status: 'taken',
-        origin: 'user',
         actedAt: now(),
         medicationId: options.length === 1 ? options[0].value : null,
       }}

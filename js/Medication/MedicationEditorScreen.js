@@ -1,100 +1,107 @@
-import {MEDICATION_FORMS} from '../codes/medicationForms';
 import {Board, openTab, useServices, useSettings, useWording} from '../controls';
 import {Editor, Fields} from '../controls/form';
-import {saveMedication} from '../journal/doses/editing';
-import {wantsReminders} from '../journal/doses/reminderPlan';
-import {weekdayInWords} from '../journal/doses/wording';
-import {SCHEDULE_TYPES} from '../journal/kinds/medication';
-import {reminderSettings} from '../services/reminders';
-import {today} from '../utilities/days';
-import {countUpTo} from '../utilities/numbers';
+import {firstPlanOf, withPlans} from '../journal/doses/plans';
+import {hasPassedToday, withPlanSaved} from '../journal/doses/proposals';
+import {typeOf} from '../journal/doses/scheduleTypes';
+import {firstSlotOf} from '../journal/doses/slots';
+import {day} from '../journal/fields';
+import {KINDS} from '../journal/kinds';
+import {problem, problemsByField} from '../journal/problems';
+import {laterDay, today} from '../utilities/days';
+import {now} from '../utilities/moments';
+import {detailFields} from './Partials/detailFields';
+import {PreviewBoard, PreviewLine} from './Partials/DosePreview';
 import {doseTextField} from './Partials/doseTextField';
-import {EditPreview} from './Partials/EditPreview';
-import {listedOrOwn} from './Partials/listedOrOwn';
-import {timesOfDay} from './Partials/timesOfDay';
-import {useStopOrDelete} from './Partials/useStopOrDelete';
+import {scheduleIn, timingFields} from './Partials/scheduleForm';
 
-const whatFields = ({t}, isSaved) => [
-  {
-    name: 'name',
-    label: t('medication.name'),
-    hint: isSaved ? t('medication.renameHint') : undefined,
-    autoCorrect: false,
-  },
-  {name: 'substance', label: t('medication.substance'), autoCorrect: false},
-  doseTextField(t),
-  {name: 'form', type: listedOrOwn('medicationForm', MEDICATION_FORMS, t), label: t('medication.form')},
-];
+const UNSAVED = withPlans({id: 'new', endDate: null}, []);
 
-function whenFields(wording, isSaved) {
-  const {t} = wording;
-  return [
-    {
-      name: 'scheduleType',
-      type: 'choice',
-      label: t('medication.scheduleType'),
-      options: SCHEDULE_TYPES.map(value => ({value, label: t(`medication.scheduleTypes.${value}`)})),
-    },
-    {
-      name: 'weekdays',
-      type: 'choices',
-      label: t('medication.weekdays'),
-      options: countUpTo(1, 7).map(value => ({
-        value,
-        label: weekdayInWords(value, wording),
-        'aria-label': weekdayInWords(value, wording, 'long'),
-      })),
-      tileWidth: 64,
-      when: ({scheduleType}) => scheduleType === 'weekdays',
-    },
-    {
-      name: 'intervalDays',
-      type: 'wholeNumber',
-      label: t('medication.intervalDays'),
-      hint: t(isSaved ? 'medication.changedIntervalHint' : 'medication.intervalHint'),
-      when: ({scheduleType}) => scheduleType === 'interval',
-    },
-    {name: 'times', type: timesOfDay, label: t('medication.times')},
-    {name: 'startDate', type: 'day', label: t('medication.startDate')},
-    {name: 'endDate', type: 'day', label: t('medication.endDate'), clearable: true},
-    {name: 'remindersOn', type: 'toggle', label: t('medication.remindersOn')},
-  ];
+/** The first plan, and whether one of its times has passed today. */
+function planIn(values, wording) {
+  const {startDate, firstDose, includesToday} = values;
+  const schedule = scheduleIn(values, wording);
+  const plan = firstPlanOf({...schedule, id: UNSAVED.id, startDate, createdAt: now()});
+  if (firstDose && typeOf(plan).isCounted) plan.firstDose = firstDose;
+  const allDay = {...plan, from: firstSlotOf(today())};
+  const hasPassed = startDate <= today() && hasPassedToday(withPlanSaved(UNSAVED, allDay));
+  return {plan: hasPassed && includesToday ? allDay : plan, hasPassed};
 }
 
-export function MedicationEditorScreen({route, navigation}) {
+function problemsOf(plan, {startDate, firstDose}) {
+  const {error} = KINDS.medicationPlan.schema.safeParse({...plan, createdAt: now(), updatedAt: now()});
+  const found = error ? problemsByField(error) : {};
+  const isEarly = typeOf(plan).isCounted && firstDose < laterDay(startDate, today());
+  return {...found, firstDose: firstDose && (found.firstDose ?? (isEarly && problem('plan.problem.nextTooEarly')))};
+}
+
+async function save(writer, {plan, ...values}) {
+  const medication = await writer.save('medication', values);
+  const {id, medicationId} = firstPlanOf(medication);
+  await writer.save('medicationPlan', {...plan, id, medicationId});
+  return medication;
+}
+
+/** A new medication, with its first plan. */
+export function MedicationEditorScreen({navigation}) {
   const wording = useWording();
   const {t} = wording;
   const {reminders} = useServices();
-  const {remindByDefault, defaultDoseTime} = reminderSettings(useSettings());
-  const stopOrDelete = useStopOrDelete();
-  const id = route.params?.id;
-  const what = whatFields(wording, Boolean(id));
-  const when = whenFields(wording, Boolean(id));
-  if (id) when.push({name: 'active', type: 'toggle', label: t('medication.active'), hint: t('medication.activeHint')});
-  const fields = [...what, ...when];
+  const {remindByDefault, defaultDoseTime} = useSettings();
+  const {name, substance, form, startDate, endDate, remindersOn} = detailFields(t);
+  const what = [name, substance, doseTextField(t), form];
+  const when = [
+    ...timingFields(wording),
+    startDate,
+    {
+      name: 'firstDose',
+      type: 'day',
+      label: t('medication.firstDose'),
+      hint: t('medication.firstDoseHint'),
+      clearable: true,
+      when: values => Boolean(typeOf(values).isCounted),
+    },
+    endDate,
+    remindersOn,
+    {
+      name: 'includesToday',
+      type: 'toggle',
+      label: t('medication.includesToday'),
+      hint: t('medication.includesTodayHint'),
+      when: values => planIn(values, wording).hasPassed,
+    },
+  ];
 
+  function toRecord(values, typed) {
+    const {plan} = planIn(values, wording);
+    return {record: {...typed, plan}, problems: problemsOf(plan, values)};
+  }
+  function propose(values) {
+    const ending = {...UNSAVED, endDate: day.safeParse(values.endDate).data ?? null};
+    const after = withPlanSaved(ending, planIn(values, wording).plan);
+    return {before: UNSAVED, after};
+  }
   function showList(saved) {
     openTab(navigation, 'Medications');
-    if (wantsReminders(saved)) reminders.requestPermission();
+    if (saved.remindersOn) reminders.requestPermission();
   }
 
   return (
     <Editor
       kind="medication"
-      id={id}
       title={t('codes.kind.medication')}
       defaults={{scheduleType: 'daily', times: [defaultDoseTime], startDate: today(), remindersOn: remindByDefault}}
-      fields={fields}
-      save={saveMedication}
+      fields={[...what, ...when]}
+      toRecord={toRecord}
+      save={save}
       onSaved={showList}
-      onDelete={stopOrDelete}
-      summary={<EditPreview id={id} fields={fields} />}>
+      summary={<PreviewLine propose={propose} />}>
       <Board>
         <Fields fields={what} />
       </Board>
       <Board title={t('medication.schedule')}>
         <Fields fields={when} />
       </Board>
+      <PreviewBoard propose={propose} />
     </Editor>
   );
 }

@@ -1,48 +1,42 @@
-import {Board, Button, RecordCard, Screen, useJournal, useToday, useWording} from '../controls';
-import {readMedicationList} from '../journal/doses/current';
+import {Board, Button, Screen, useJournal, useMinute, useWording} from '../controls';
+import {currentMedications, pastMedications} from '../journal/doses/current';
 import {DoseHistoryButton} from './Partials/DoseHistoryButton';
+import {isEmptyList, MedicationList} from './Partials/MedicationList';
 import {AddMedicationButton, NoMedications} from './Partials/NoMedications';
-import {ReminderNotice} from './ReminderNotice';
+import {ReminderNotice, RemindersSetUntil} from './ReminderNotice';
+
+async function readLists(journal) {
+  const [{earlier, ...current}, past] = await Promise.all([currentMedications(journal), pastMedications(journal)]);
+  const courses = past.courses.filter(course => !earlier.some(({id}) => id === course.id));
+  return {current, earlier: {courses: earlier}, past: {...past, courses}};
+}
 
 export function MedicationsScreen({navigation}) {
   const {t} = useWording();
-  const day = useToday();
-  const list = useJournal(['medicationList', day], journal => readMedicationList(journal, day));
-  if (!list) return <Screen isTab title={t('medication.title')} />;
+  const lists = useJournal(['medicationLists', useMinute()], readLists);
+  if (!lists) return <Screen isTab title={t('medication.title')} />;
 
-  const {current, past} = list;
-  const hasMedications = current.medications.length + past.medications.length > 0;
-  const isEmpty = !hasMedications && current.courses.length + past.courses.length === 0;
-  const board = (title, {medications, courses}) =>
-    medications.length + courses.length > 0 && (
-      <Board title={title}>
-        {medications.map(record => (
-          <RecordCard
-            key={record.id}
-            kind="medication"
-            record={record}
-            icon="pill"
-            onPress={() => navigation.navigate('MedicationEditor', {id: record.id})}
-            testID="medication.row"
-          />
-        ))}
-        {courses.map(record => (
-          <RecordCard
-            key={record.id}
-            kind="therapyCourse"
-            record={record}
-            onPress={() => navigation.navigate('CourseEditor', {id: record.id})}
-            testID="course.row"
-          />
-        ))}
+  const isEmpty = Object.values(lists).every(isEmptyList);
+  const hasMedications = lists.current.medications.length + lists.past.medications.length > 0;
+  const reminded = lists.current.medications.filter(medication => medication.remindersOn);
+  const board = name =>
+    !isEmptyList(lists[name]) && (
+      <Board title={t(`medication.${name}`)} testID={`medications.${name}`}>
+        <MedicationList {...lists[name]} navigation={navigation} />
       </Board>
     );
 
   return (
-    <Screen isTab title={t('medication.title')} footer={!isEmpty && <AddMedicationButton />}>
-      {current.medications.some(medication => medication.remindersOn) && <ReminderNotice />}
+    <Screen
+      // Saving one with reminders shows the page from its top again, where it says if they cannot come.
+      key={reminded.map(({updatedAt}) => updatedAt).join()}
+      isTab
+      title={t('medication.title')}
+      footer={!isEmpty && <AddMedicationButton />}>
+      {reminded.length > 0 && <ReminderNotice />}
       {isEmpty && <NoMedications />}
-      {board(t('medication.current'), current)}
+      {board('current')}
+      {reminded.length > 0 && <RemindersSetUntil />}
       {hasMedications && <DoseHistoryButton testID="medication.history" />}
       <Button
         look="secondary"
@@ -51,7 +45,8 @@ export function MedicationsScreen({navigation}) {
         onPress={() => navigation.navigate('CourseEditor')}
         testID="course.add"
       />
-      {board(t('medication.past'), past)}
+      {board('earlier')}
+      {board('past')}
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
-import {Board, Button, Screen, Text, useJournal, useWording} from '../controls';
-import {DoseCard} from './DoseCard';
+import {Board, Button, Screen, Text, useWording} from '../controls';
+import {DayOfDoses, useDayOfDoses} from './Partials/DayOfDoses';
 import {DoseHistoryButton} from './Partials/DoseHistoryButton';
 import {NoMedications} from './Partials/NoMedications';
-import {useTodaysDoses} from './useTodaysDoses';
 
 export function QuickDoseScreen({navigation}) {
   const {t} = useWording();
-  const {day, doses} = useTodaysDoses();
-  const medicationCount = useJournal(['medicationCount'], journal => journal.count('medication'));
-  const footer = medicationCount > 0 && (
+  const day = useDayOfDoses();
+  if (!day?.hasMedications) return <Screen title={t('dose.today')}>{day && <NoMedications />}</Screen>;
+  const footer = (
     <Button
       look="secondary"
       icon="plus"
@@ -19,21 +18,11 @@ export function QuickDoseScreen({navigation}) {
   );
   return (
     <Screen title={t('dose.today')} footer={footer}>
-      {medicationCount === 0 && <NoMedications />}
-      {medicationCount > 0 && doses && (
-        <>
-          <Board>
-            {doses.length === 0 && <Text centered>{t('dose.noneToday')}</Text>}
-            {doses.map(dose => (
-              <DoseCard key={dose.id} dose={dose} day={day} />
-            ))}
-          </Board>
-          <Text tone="muted" centered>
-            {t('dose.lateHint')}
-          </Text>
-          <DoseHistoryButton testID="dose.history" />
-        </>
-      )}
+      <Board>{day.isEmpty ? <Text centered>{t('dose.noneToday')}</Text> : <DayOfDoses day={day} inFull />}</Board>
+      <Text tone="muted" centered>
+        {t('dose.lateHint')}
+      </Text>
+      <DoseHistoryButton testID="dose.history" />
     </Screen>
   );
 }

@@ -1,44 +1,60 @@
 import {useState} from 'react';
 import {Board, ClockInput, Labelled, Toggle, useFeedback, useServices, useSettings, useWording} from '../controls';
-import {reminderSettings} from '../services/reminders';
 import {ReminderNotice} from './ReminderNotice';
+
+function TimeSetting({name, label, testID}) {
+  const {t} = useWording();
+  const {reminders} = useServices();
+  const feedback = useFeedback();
+  const [typed, setTyped] = useState(useSettings()[name]);
+
+  function change(time) {
+    setTyped(time);
+    // A browser reports a half-typed time as empty.
+    if (time) reminders.configure({[name]: time}).catch(() => feedback.fail(t('common.notSaved')));
+  }
+  return (
+    <Labelled label={label}>
+      <ClockInput label={label} value={typed} onChange={change} testID={testID} />
+    </Labelled>
+  );
+}
 
 export function ReminderDefaultsBoard() {
   const {t} = useWording();
-  const {settings, reminders} = useServices();
-  const feedback = useFeedback();
-  const {remindByDefault, defaultDoseTime, fullNames} = reminderSettings(useSettings());
-  const [typedTime, setTypedTime] = useState(defaultDoseTime);
+  const {reminders} = useServices();
+  const {remindByDefault, fullNames, checkInReminderOn} = useSettings();
 
-  function changeTime(time) {
-    setTypedTime(time);
-    // A browser reports a half-typed time as empty.
-    if (time) settings.set({defaultDoseTime: time}).catch(() => feedback.fail(t('common.notSaved')));
+  async function remindOfCheckIn(isOn) {
+    await reminders.configure({checkInReminderOn: isOn});
+    if (isOn) reminders.requestPermission();
   }
-
   return (
     <Board title={t('reminder.settings')}>
       <Toggle
         label={t('reminder.byDefault')}
         value={remindByDefault}
-        onChange={value => settings.set({remindByDefault: value})}
+        onChange={value => reminders.configure({remindByDefault: value})}
         testID="reminder.byDefault"
       />
-      <Labelled label={t('reminder.defaultTime')}>
-        <ClockInput
-          label={t('reminder.defaultTime')}
-          value={typedTime}
-          onChange={changeTime}
-          testID="reminder.defaultTime"
-        />
-      </Labelled>
+      <TimeSetting name="defaultDoseTime" label={t('reminder.defaultTime')} testID="reminder.defaultTime" />
       <Toggle
         label={t('reminder.fullNames')}
         hint={t('reminder.fullNamesHint')}
         value={fullNames}
-        onChange={reminders.showFullNames}
+        onChange={value => reminders.configure({fullNames: value})}
         testID="reminder.fullNames"
       />
+      <Toggle
+        label={t('reminder.checkIn')}
+        hint={t('reminder.checkInHint')}
+        value={checkInReminderOn}
+        onChange={remindOfCheckIn}
+        testID="reminder.checkIn"
+      />
+      {checkInReminderOn && (
+        <TimeSetting name="checkInReminderTime" label={t('reminder.checkInTime')} testID="reminder.checkInTime" />
+      )}
       <ReminderNotice />
     </Board>
   );

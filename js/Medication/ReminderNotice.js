@@ -1,5 +1,6 @@
 import {useSyncExternalStore} from 'react';
-import {Banner, Button, useServices, useWording} from '../controls';
+import {Banner, Button, Text, useServices, useWording} from '../controls';
+import {dayOf} from '../utilities/moments';
 
 const SETTINGS = {label: 'reminder.openSettings', action: 'openSettings'};
 const REMEDIES = {
@@ -28,5 +29,17 @@ export function ReminderNotice() {
         />
       )}
     </Banner>
+  );
+}
+
+export function RemindersSetUntil() {
+  const {t, format} = useWording();
+  const {reminders} = useServices();
+  const until = useSyncExternalStore(reminders.subscribe, reminders.setUntil);
+  if (!until) return null;
+  return (
+    <Text size="small" tone="muted" centered testID="reminder.setUntil">
+      {t('reminder.setUntil', {when: until === dayOf(until) ? format.day(until) : format.moment(until)})}
+    </Text>
   );
 }

@@ -1,17 +1,14 @@
 import {Board, useWording} from '../controls';
-import {DoseCard} from './DoseCard';
-import {useTodaysDoses} from './useTodaysDoses';
+import {DayOfDoses, useDayOfDoses} from './Partials/DayOfDoses';
 
 /** Shows nothing on a day without doses. */
 export function TodayDosesBoard() {
   const {t} = useWording();
-  const {day, doses} = useTodaysDoses();
-  if (!doses?.length) return null;
+  const day = useDayOfDoses();
+  if (!day || day.isEmpty) return null;
   return (
-    <Board title={t('dose.today')}>
-      {doses.map(dose => (
-        <DoseCard key={dose.id} dose={dose} day={day} />
-      ))}
+    <Board title={t('dose.today')} testID="today.doses">
+      <DayOfDoses day={day} />
     </Board>
   );
 }

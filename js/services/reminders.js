@@ -2,35 +2,27 @@ import {recordDose} from '../journal/doses/recording';
 import {createQueue} from '../utilities/queue';
 import {createSignal} from '../utilities/signal';
 
-/** The settings that belong to reminders, with their defaults. */
-export const reminderSettings = ({remindByDefault = true, defaultDoseTime = '08:00', fullNames = false}) => ({
-  remindByDefault,
-  defaultDoseTime,
-  fullNames,
-});
+const REMINDED_KINDS = ['medication', 'medicationPlan', 'doseEvent', 'checkIn'];
 
-/** Keeps the stored doses and the phone's reminders up to date, and hears "Taken" on a notification. */
+/** Keeps the phone's reminders up to date, and hears "Taken" and "Later" on a notification. */
 export function createReminders(services) {
   const {journal, settings, language} = services;
   const scheduler = services.device.reminderScheduler;
   const enqueue = createQueue();
   const changes = createSignal();
   let state = null;
+  let setUntil = null;
   let waiting = null;
 
   async function run({anew}) {
-    const {fillInDoses} = await import('../journal/doses/filling');
-    // A full disk must not stop the reminders. Screens derive what is not stored, and the next run stores it.
-    await journal.transaction(fillInDoses).catch(() => {});
     const permission = await scheduler.permission();
     if (permission === 'unavailable') return permission;
     const [{setReminders}] = await Promise.all([import('./reminderSetting'), language.apply()]);
-    const {fullNames} = reminderSettings(settings.get());
-    await setReminders({journal, scheduler, wording: language.wording(), fullNames, anew});
+    setUntil = await setReminders({journal, scheduler, settings: settings.get(), wording: language.wording(), anew});
     return permission;
   }
 
-  /** Calls that come while one is waiting share its run. What a run writes causes one more, which writes nothing. */
+  /** Calls that come while one is waiting share its run. */
   async function refresh({anew = false} = {}) {
     // Outside the queue, because starting may finish a "Delete all", which waits for `cancelAll`.
     await services.start();
@@ -58,9 +50,14 @@ export function createReminders(services) {
     return refresh();
   }
 
-  scheduler.onTaken(take);
+  async function later(reminder) {
+    const {remindLater} = await import('./reminderSetting');
+    if (await remindLater(services, scheduler, reminder)) await refresh();
+  }
+
+  scheduler.onActions({taken: take, later});
   services.opened.subscribe(() => refresh({anew: true}));
-  journal.subscribe(({kinds}) => (kinds.has('medication') || kinds.has('doseEvent')) && refresh());
+  journal.subscribe(({kinds}) => REMINDED_KINDS.some(kind => kinds.has(kind)) && refresh());
   // Not awaited: a setting is saved without waiting for the reminders.
   const refreshBehind = () => void refresh().catch(() => {});
   language.i18n.on('languageChanged', () => state && refreshBehind());
@@ -69,14 +66,17 @@ export function createReminders(services) {
     refresh,
     /** The scheduler's permission, 'failed', or null before the first run. */
     state: () => state,
+    /** The day or moment up to which the reminders are set, or null. */
+    setUntil: () => setUntil,
     subscribe: changes.subscribe,
     async requestPermission() {
       // If the question cannot be put, the state that follows says that reminders are not allowed.
       await scheduler.requestPermission().catch(() => {});
       await refresh();
     },
-    async showFullNames(fullNames) {
-      await settings.set({fullNames});
+    /** Saves settings on which the reminders depend. */
+    async configure(changed) {
+      await settings.set(changed);
       refreshBehind();
     },
     openSettings: () => scheduler.openSettings(),

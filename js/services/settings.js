@@ -14,6 +14,8 @@ const schema = z.looseObject({
   remindByDefault: z.boolean().default(true),
   defaultDoseTime: clock.default('08:00'),
   fullNames: flag,
+  checkInReminderOn: flag,
+  checkInReminderTime: clock.default('19:00'),
 
   healthOn: flag,
   calendarOn: flag,

@@ -10,6 +10,9 @@ export const today = () => dayjs().format('YYYY-MM-DD');
 export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 export const addMonths = (day, count) => dayjs(`${day}T12:00`).add(count, 'month').format('YYYY-MM-DD');
 export const daysBetween = (first, last) => (Date.parse(last) - Date.parse(first)) / DAY_MS;
+/** From the one's calendar month to the other's. */
+export const monthsBetween = (first, last) =>
+  (last.slice(0, 4) - first.slice(0, 4)) * 12 + (last.slice(5, 7) - first.slice(5, 7));
 
 /** 1 is Monday, 7 is Sunday. */
 export const weekdayOf = day => new Date(day).getUTCDay() || 7;

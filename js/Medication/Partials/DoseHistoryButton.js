@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button, useWording} from '../../controls';
 
-export function DoseHistoryButton({testID}) {
+export function DoseHistoryButton({medicationId, testID}) {
   const {t} = useWording();
   const navigation = useNavigation();
   return (
@@ -9,7 +9,7 @@ export function DoseHistoryButton({testID}) {
       look="secondary"
       icon="history"
       label={t('dose.history')}
-      onPress={() => navigation.navigate('DoseHistory')}
+      onPress={() => navigation.navigate('DoseHistory', {medicationId})}
       testID={testID}
     />
   );

@@ -1,16 +1,23 @@
-import {Button, ClockInput, Column, IconButton, Row, useWording} from '../../controls';
-import {MOST_TIMES} from '../../journal/kinds/medication';
+import {useFormikContext} from 'formik';
+import {Button, ClockInput, Column, IconButton, Labelled, Row, TextBox, Toggle, useWording} from '../../controls';
+import {MOST_TIMES} from '../../journal/doses/scheduleFields';
+import {shortText} from '../../journal/fields';
 import {problem} from '../../journal/problems';
 
 function TimesInput({value: times, onChange, invalid, testID}) {
   const {t} = useWording();
+  const {values, setValues} = useFormikContext();
+  function remove(index) {
+    const without = list => list && list.filter((_, place) => place !== index);
+    setValues({...values, times: without(times), ownTexts: without(values.ownTexts)});
+  }
   return (
     <Column>
       {times.map((time, index) => (
         <Row key={index}>
           <Column grow>
             <ClockInput
-              label={t('medication.timeNumber', {number: index + 1})}
+              label={t('plan.timeNumber', {number: index + 1})}
               value={time}
               onChange={chosen => onChange(times.map((other, place) => (place === index ? chosen : other)))}
               invalid={invalid}
@@ -20,8 +27,8 @@ function TimesInput({value: times, onChange, invalid, testID}) {
           {times.length > 1 && (
             <IconButton
               icon="close"
-              label={t('medication.removeTime', {number: index + 1})}
-              onPress={() => onChange(times.filter((_, place) => place !== index))}
+              label={t('plan.removeTime', {number: index + 1})}
+              onPress={() => remove(index)}
               testID={`${testID}.${index}.remove`}
             />
           )}
@@ -32,7 +39,7 @@ function TimesInput({value: times, onChange, invalid, testID}) {
           compact
           look="secondary"
           icon="plus"
-          label={t('medication.addTime')}
+          label={t('plan.addTime')}
           // Left empty, so that a stray tap cannot add a dose to every day.
           onPress={() => onChange([...times, ''])}
           testID={`${testID}.add`}
@@ -46,5 +53,41 @@ function TimesInput({value: times, onChange, invalid, testID}) {
 export const timesOfDay = {
   Input: TimesInput,
   toTyped: times => times ?? [],
-  fromTyped: times => ({value: times, problem: times.length === 0 && problem('medication.problem.noTime')}),
+  fromTyped: times => ({value: times, problem: times.length === 0 && problem('plan.problem.noTime')}),
+};
+
+function TextsInput({label, value: texts, onChange, testID}) {
+  const {t, format} = useWording();
+  const {times, doseText} = useFormikContext().values;
+  const textAt = index => texts[index] ?? '';
+  return (
+    <Column>
+      <Toggle label={label} value={texts !== null} onChange={isOn => onChange(isOn ? [] : null)} testID={testID} />
+      {texts &&
+        times.map((time, index) => {
+          const own = t('plan.doseAt', {time: time ? format.clock(time) : t('plan.timeNumber', {number: index + 1})});
+          return (
+            <Labelled key={index} label={own}>
+              <TextBox
+                label={own}
+                value={textAt(index)}
+                placeholder={doseText}
+                onChange={typed => onChange(times.map((_, place) => (place === index ? typed : textAt(place))))}
+                autoCorrect={false}
+                autoCapitalize="none"
+                testID={`${testID}.${index}`}
+              />
+            </Labelled>
+          );
+        })}
+    </Column>
+  );
+}
+
+/** The type of field for a dose text beside each of the form's `times`, or null. An empty one stands for the form's own. */
+export const textsByTime = {
+  Input: TextsInput,
+  showsOwnLabel: true,
+  toTyped: texts => texts ?? null,
+  fromTyped: texts => ({value: texts, problem: shortText.array().safeParse(texts ?? []).error?.issues[0].message}),
 };

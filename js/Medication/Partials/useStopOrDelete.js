@@ -1,30 +1,36 @@
-import {useAsk, useFeedback, useRemove, useServices, useWording} from '../../controls';
-import {saveMedication} from '../../journal/doses/editing';
+import {useAsk, useFeedback, useServices, useWording} from '../../controls';
+import {isCurrent} from '../../journal/doses/plans';
+import {stopForGood} from '../../journal/doses/saving';
+import {presentSlot} from '../../journal/doses/slots';
+import {joinFilled} from '../../utilities/text';
 
-/** Gives an editor's `onDelete`, which offers to keep the history first. */
+/** Gives a function that asks about a medication, offers to keep its history first, and resolves to whether it acted. */
 export function useStopOrDelete() {
   const {t} = useWording();
   const {journal} = useServices();
   const ask = useAsk();
   const feedback = useFeedback();
-  const remove = useRemove();
 
   return async medication => {
-    const {id, name, active} = medication;
-    if (!active) return remove('medication', medication);
-    const count = await journal.count('doseEvent', {parentId: id});
+    const {id, name} = medication;
+    const canStop = isCurrent(medication);
+    const [count, notes] = await Promise.all(['doseEvent', 'note'].map(kind => journal.count(kind, {parentId: id})));
+    const deleting = [
+      t('medication.deleteExplained', {name, count}),
+      notes > 0 && t('medication.notesStay', {count: notes}),
+    ];
     const answer = await ask({
-      title: t('medication.deleteTitle'),
-      text: `${t('medication.stopExplained', {name})}\n\n${t('medication.deleteExplained', {count})}`,
+      title: t(canStop ? 'medication.deleteTitle' : 'remove.title'),
+      text: joinFilled([canStop && t('medication.stopExplained'), joinFilled(deleting, ' ')], '\n\n'),
       answers: [
-        {value: 'stop', label: t('medication.stop')},
+        ...(canStop ? [{value: 'stop', label: t('medication.stop')}] : []),
         {value: 'delete', label: t('common.delete'), look: 'danger'},
       ],
     });
     if (!answer) return false;
-    if (answer === 'stop') await journal.transaction(writer => saveMedication(writer, {id, active: false}));
+    if (answer === 'stop') await journal.transaction(writer => stopForGood(writer, medication, presentSlot()));
     else await journal.remove('medication', id);
-    feedback.say(t(answer === 'stop' ? 'medication.isStopped' : 'remove.done'));
+    feedback.say(t(answer === 'stop' ? 'plan.stopped' : 'remove.done'));
     return true;
   };
 }

@@ -1,5 +1,3 @@
-import {saveMedication} from '../../journal/doses/editing';
-import {fillInDoses} from '../../journal/doses/filling';
 import {readSchedule} from '../../journal/doses/history';
 import {setNow, startServices} from '../support';
 import {addExample, everythingIn, exportOf, fileWith, jsonBytes, restore} from './support';
@@ -72,10 +70,15 @@ test('export, change 08:00 to 20:00, restore: still one dose a day', async () =>
   setNow('2027-01-06T07:00:00+01:00');
   const app = await startServices();
   const {id} = await addExample(app, 'medication');
+  await addExample(app, 'medicationPlan');
   setNow('2027-01-08T07:00:00+01:00');
-  await app.journal.transaction(fillInDoses);
   const file = await exportOf(app);
-  await app.journal.transaction(writer => saveMedication(writer, {id, times: ['20:00']}));
+  await app.journal.save('medicationPlan', {
+    medicationId: id,
+    from: '2027-01-08T07:00',
+    scheduleType: 'daily',
+    times: ['20:00'],
+  });
   setNow('2027-01-10T07:00:00+01:00');
   await restore(app, file);
   const doses = await readSchedule(app.journal, {from: '2027-01-06', to: '2027-01-10'});

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {strFromU8, unzipSync} from 'fflate';
-import {fillInDoses} from '../../journal/doses/filling';
 import {KINDS} from '../../journal/kinds';
 import {setNow, setTimeZone, startServices} from '../support';
 import {addExample, addOneOfEach, everythingIn, exportOf, restore} from './support';
@@ -28,11 +27,9 @@ test('export then restore gives back every record and file, and a second restore
     for (const {kind, text, picture: bytes, hours, deletes} of steps) {
       setNow(Date.now() + hours * 3600000);
       const [oldest] = await first.journal.list(kind, {limit: 1});
-      // A scheduled dose can be changed, but not deleted.
-      if (deletes && oldest && !oldest.slot) await first.journal.remove(kind, oldest.id);
+      if (deletes && oldest) await first.journal.remove(kind, oldest.id);
       else await addExample(first, kind, text, bytes);
     }
-    await first.journal.transaction(fillInDoses);
     const file = await exportOf(first);
     const original = await everythingIn(first);
 

@@ -37,6 +37,7 @@ test('at first launch a restore shows what the file holds, asks, and sets the re
   await addExample(old, 'document');
   await addExample(old, 'profile', 'Kim');
   await old.journal.save('medication', {id: (await addExample(old, 'medication')).id, remindersOn: true});
+  await addExample(old, 'medicationPlan');
   const app = await launch();
   app.device.sharing.chosen = await exportOf(old);
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {addMedication} from '../Medication/support';
 import {openApp, press, setNow, textsOf} from '../support';
 
 const openHistory = () => press('tab.more', 'more.history');
@@ -7,11 +8,11 @@ test('taken, skipped and missed doses are counted apart; due and extra ones are 
   async function seed({journal}) {
     setNow('2027-01-01T07:00:00+01:00');
     const schedule = {scheduleType: 'daily', times: ['08:00'], startDate: '2027-01-01'};
-    const {id: medicationId} = await journal.save('medication', {name: 'Baclofen', ...schedule});
+    const {id: medicationId} = await addMedication(journal, {name: 'Baclofen', ...schedule});
     setNow('2027-01-06T10:00:00+01:00');
     for (const [index, status] of ['taken', 'taken', 'skipped'].entries()) {
       const at = `2027-01-0${index + 1}T08:00:00+01:00`;
-      await journal.save('doseEvent', {medicationId, scheduledAt: at, actedAt: at, status, origin: 'user'});
+      await journal.save('doseEvent', {medicationId, scheduledAt: at, actedAt: at, status});
     }
     await journal.save('doseEvent', {medicationId, actedAt: '2027-01-04T15:00:00+01:00', status: 'taken'});
   }

@@ -12,6 +12,7 @@ import {affectedDaysByRegion, trailsByType} from '../../journal/symptoms/affecte
 import {readTrails} from '../../journal/symptoms/readTrails';
 import {addDays, rangeEnding} from '../../utilities/days';
 import {countUpTo, sum} from '../../utilities/numbers';
+import {addMedication} from '../Medication/support';
 import {newDevice, startServices} from '../support';
 
 const BANNED =
@@ -133,10 +134,10 @@ describe.each(['en-GB', 'de-DE'])('in %s', locale => {
     const doses = eachOnItsDay({status: fc.constantFrom('taken', 'skipped')}, 40);
     const property = forAll(doses, async (all, journal) => {
       const schedule = {scheduleType: 'daily', times: ['08:00'], startDate: day(60), createdAt: at(60, '07:00')};
-      const {id: medicationId} = await journal.save('medication', {name: 'Baclofen', ...schedule});
+      const {id: medicationId} = await addMedication(journal, {name: 'Baclofen', ...schedule});
       for (const {ago: back, status} of all) {
         const scheduledAt = at(back, '08:00');
-        await journal.save('doseEvent', {medicationId, scheduledAt, actedAt: scheduledAt, status, origin: 'user'});
+        await journal.save('doseEvent', {medicationId, scheduledAt, actedAt: scheduledAt, status});
       }
       const count = status => all.filter(one => inRange(one) && one.status === status).length;
       // At 10:00, today's dose counts only once it was taken or skipped.

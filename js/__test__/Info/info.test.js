@@ -2,13 +2,14 @@ import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import german from '../../../json/articles/de.json';
 import english from '../../../json/articles/en.json';
+import {addMedication} from '../Medication/support';
 import {newDevice, openApp, press, textsOf, type} from '../support';
 
 test('the emergency card shows what was entered, with the current medications, and stays one record', async () => {
   const medication = {scheduleType: 'daily', times: ['08:00'], startDate: '2026-01-01'};
   async function seed({journal}) {
-    await journal.save('medication', {...medication, name: 'Baclofen'});
-    await journal.save('medication', {...medication, name: 'Finished', endDate: '2026-06-01'});
+    await addMedication(journal, {...medication, name: 'Baclofen'});
+    await addMedication(journal, {...medication, name: 'Finished', endDate: '2026-06-01'});
   }
   const {journal} = await openApp({seed});
   await press('tab.more', 'more.info', 'info.emergency');

@@ -12,7 +12,7 @@ async function twoPhones() {
 describe('two phones', () => {
   test('a dose taken at the old time uses up the one at the new time', async () => {
     const phones = await twoPhones();
-    await phones[0].edit('2027-01-05T22:00', {times: ['20:00']});
+    await phones[0].change('2027-01-05T22:00', {times: ['20:00']});
     await phones[1].record('2027-01-06T08:00', 'taken');
     await syncPhones(...phones);
     for (const phone of phones) {
@@ -21,20 +21,21 @@ describe('two phones', () => {
     }
   });
 
-  test('doses that one phone filled in go when it learns that the medication was stopped', async () => {
+  test('doses that one phone showed as missed go when it learns that the medication was stopped', async () => {
     const phones = await twoPhones();
-    await phones[0].edit('2027-01-06T12:00', {active: false});
+    await phones[0].stop('2027-01-06T12:00');
     await phones[1].open('2027-03-01T12:00');
     await syncPhones(...phones);
-    for (const {journal} of phones)
-      expect(briefly(await journal.list('doseEvent'))).toEqual(['2027-01-06T08:00 missed']);
+    for (const phone of phones)
+      expect(briefly(await phone.doses('2027-01-01', '2027-03-01'))).toEqual(['2027-01-06T08:00 missed']);
   });
 
   test('taking back a mistaken Taken reaches the other phone', async () => {
     const phones = await twoPhones();
     await phones[0].record('2027-01-06T08:00', 'taken');
     await syncPhones(...phones);
-    await phones[0].record('2027-01-06T08:00', 'due', '2027-01-06T08:05');
+    setNow('2027-01-06T08:05');
+    await phones[0].journal.remove('doseEvent', (await phones[0].doses('2027-01-06'))[0].id);
     await syncPhones(...phones);
     expect(briefly(await phones[1].doses('2027-01-06'))).toEqual(['2027-01-06T08:00 due']);
   });

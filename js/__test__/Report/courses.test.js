@@ -5,7 +5,8 @@ import {openPreview, shown} from './support';
 async function seed(services) {
   await enterMedication(services, '2027-01-06T10:00');
   for (const [kind, substance, startDate] of [
-    ['disease-modifying', 'Alemtuzumab', '2015-03-01'],
+    ['disease-modifying', 'Alemtuzumab', '2026-03-01'],
+    ['disease-modifying', 'Natalizumab', '2017-03-01'],
     ['corticosteroid', 'Prednisolone', '2027-01-04'],
   ]) {
     await services.journal.save('therapyCourse', {
@@ -18,14 +19,15 @@ async function seed(services) {
   }
 }
 
-const ENDED_LAST = /Tecfidera.*Alemtuzumab \(ended 5 Mar 2015\)(?!.*Prednisolone)/s;
+const ENDED_LAST = /Tecfidera.*Alemtuzumab \(ended 5 Mar 2026\)(?!.*(Prednisolone|Natalizumab))/s;
 
-test('the emergency card lists an ended course last, says that it ended, and has no notes', async () => {
+test('the emergency card lists a therapy that ended lately as earlier, leaves out one of 2017, and has no notes', async () => {
   await openApp({seed});
   await press('tab.more', 'more.info', 'info.emergency');
   const cards = shown('medication.current').join('\n');
   expect(cards).toMatch(ENDED_LAST);
-  expect(cards).not.toContain('Private');
+  expect(shown('currentMedications')[0]).toMatch(/Prednisolone.*Earlier.*Alemtuzumab/s);
+  expect(cards).not.toMatch(/Private|Natalizumab/);
 });
 
 test('so does doctor mode', async () => {

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {addMedication} from '../Medication/support';
 import {openApp, press, quickAdd, relaunch, textsOf, type} from '../support';
 
 const at = '2027-01-05T09:00:00+01:00';
@@ -12,7 +13,7 @@ async function seed({journal, pictures, backup}) {
   await journal.save('document', {title: 'CANARY', pageFiles: [await pictures.add(Buffer.from('CANARY'))]});
   await journal.setLocal('draft.note.new', {text: 'CANARY'});
   const schedule = {scheduleType: 'daily', times: ['20:00'], startDate: '2027-01-06'};
-  await journal.save('medication', {name: 'CANARY', ...schedule, remindersOn: true, active: true});
+  await addMedication(journal, {name: 'CANARY', ...schedule, remindersOn: true, active: true});
   await backup.exportAll();
 }
 

@@ -1,6 +1,6 @@
 import {createServices} from '../../services/createServices';
 import {phoneWith} from '../Medication/support';
-import {launch, setNow, textsOf} from '../support';
+import {launch, press, setNow, textsOf} from '../support';
 
 test('acceptance check 4: Taken on the notification writes the dose without opening the app', async () => {
   const {device, journal, scheduler, settings} = await phoneWith('2027-01-06T07:00');
@@ -19,5 +19,7 @@ test('acceptance check 4: Taken on the notification writes the dose without open
   ]);
   expect(opened).not.toHaveBeenCalled();
   await launch(device);
-  expect(textsOf('dose.status')).toEqual(['Taken, recorded 08:02']);
+  expect(textsOf('dose.folded')).toEqual(['08:00 · Tecfidera · Taken']);
+  await press('dose.folded');
+  expect(textsOf('dose.status')).toEqual(['Taken 08:02']);
 });

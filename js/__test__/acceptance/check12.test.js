@@ -1,13 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {enterMedication} from '../Medication/support';
+import {enterMedication, phoneOf} from '../Medication/support';
 import {openApp, press, setNow} from '../support';
 
 test('acceptance check 12: deleting a medication, once confirmed, removes its reminders and its doses', async () => {
   let kept;
   const {journal, device} = await openApp({
     async seed(services) {
-      await enterMedication(services, '2027-01-04T07:00', {name: 'Baclofen'});
-      kept = await enterMedication(services, '2027-01-04T07:00');
+      for (const name of ['Baclofen', 'Tecfidera']) {
+        kept = phoneOf(services, (await enterMedication(services, '2027-01-04T07:00', {name})).id);
+        for (const day of ['04', '05']) await kept.record(`2027-01-${day}T08:00`, 'taken');
+      }
       setNow('2027-01-06T10:00');
     },
   });
@@ -18,7 +20,7 @@ test('acceptance check 12: deleting a medication, once confirmed, removes its re
   }
 
   await press('tab.medications', 'medication.row', 'medication.delete');
-  expect(screen.getByText(/with 3 doses in its history/)).toBeOnTheScreen();
+  expect(screen.getByText(/with 2 recorded doses/)).toBeOnTheScreen();
   await press('confirm.cancel');
   expect((await owners()).map(ids => ids.length)).toEqual([2, 2, 2]);
 

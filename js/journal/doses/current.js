@@ -1,35 +1,46 @@
-import {today} from '../../utilities/days';
-import {lastDayOfCourse} from '../kinds/therapyCourse';
-import {isRunning, planAt} from './schedule';
-import {lastSlotOf} from './slots';
+import {addMonths, today} from '../../utilities/days';
+import {hasEnded, lastDayOfCourse} from '../kinds/therapyCourse';
+import {readDosesAround} from './history';
+import {isCurrent, scheduleAt} from './plans';
+import {daysApart} from './scheduleTypes';
+import {readLastTaken, readMedications} from './stored';
 
-export const byName = (one, other) => one.name.localeCompare(other.name);
+const WEEK = 7;
+const MONTHS_EARLIER = 24;
 
-const asItStood = (medication, day) =>
-  day < today() ? {...medication, ...planAt(medication, lastSlotOf(day)), earlierPlans: []} : medication;
+/** What is given less often than weekly gains `lastTaken` and `nextPlanned`: a moment each, or null. */
+async function withLastAndNext(journal, medication) {
+  if (daysApart(scheduleAt(medication)) <= WEEK) return medication;
+  const taken = await readLastTaken(journal, medication.id, today());
+  const {last, next} = await readDosesAround(journal, medication);
+  const planned = last?.status === 'due' ? last : next[0];
+  return {
+    ...medication,
+    lastTaken: taken && (taken.actedAt ?? taken.scheduledAt),
+    nextPlanned: planned?.scheduledAt ?? null,
+  };
+}
 
-/** What is being taken on a day. The latest disease-modifying course may go on working, so it comes last even when over. */
-export async function currentMedications(journal, day) {
-  const [all, running, [latest]] = await Promise.all([
-    journal.list('medication'),
-    journal.list('therapyCourse', {from: day, to: day}),
-    journal.list('therapyCourse', {topic: 'disease-modifying', to: day, newestFirst: true, limit: 1}),
+/**
+ * The one list of what is being taken, as `{medications, courses, earlier}`. `earlier` holds the disease-modifying
+ * courses that have ended lately, since those may go on working.
+ */
+export async function currentMedications(journal) {
+  const [medications, courses] = await Promise.all([
+    readMedications(journal, today()),
+    journal.list('therapyCourse', {from: addMonths(today(), -MONTHS_EARLIER), newestFirst: true}),
   ]);
-  const medications = all
-    .map(medication => asItStood(medication, day))
-    .filter(medication => planAt(medication, lastSlotOf(day)).startDate <= day && isRunning(medication, day))
-    .sort(byName);
-  const isListed = !latest || running.some(course => course.id === latest.id);
-  return {medications, courses: isListed ? running : [...running, latest]};
+  return {
+    medications: await Promise.all(medications.filter(isCurrent).map(one => withLastAndNext(journal, one))),
+    courses: courses.filter(course => !hasEnded(course)),
+    earlier: courses
+      .filter(course => hasEnded(course) && course.kind === 'disease-modifying')
+      .sort((one, other) => lastDayOfCourse(other).localeCompare(lastDayOfCourse(one))),
+  };
 }
 
-/** `{current, past}`, each `{medications, courses}`. Here, what has yet to begin counts as current. */
-export async function readMedicationList(journal, day) {
-  const medications = (await journal.list('medication')).sort(byName);
-  const courses = await journal.list('therapyCourse', {newestFirst: true});
-  const part = isCurrent => ({
-    medications: medications.filter(medication => isRunning(medication, day) === isCurrent),
-    courses: courses.filter(course => lastDayOfCourse(course) >= day === isCurrent),
-  });
-  return {current: part(true), past: part(false)};
-}
+/** `{medications, courses}`: all that has been stopped or has ended. */
+export const pastMedications = async journal => ({
+  medications: (await readMedications(journal, today())).filter(medication => !isCurrent(medication)),
+  courses: (await journal.list('therapyCourse', {newestFirst: true})).filter(hasEnded),
+});

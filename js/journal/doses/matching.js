@@ -1,70 +1,52 @@
-// Lays the stored doses over the schedule. Every screen, the reminders and the filling-in go by this one rule.
-import {eachDay, OPEN_END} from '../../utilities/days';
-import {grouped} from '../../utilities/lists';
-import {dayOf, isInFuture} from '../../utilities/moments';
-import {placesOn, planAt} from './schedule';
-import {doseId, momentOfSlot} from './slots';
-import {isActedOn, statusOf} from './status';
+// Lays the recorded doses over the planned ones. Every screen and the reminders go by this one rule.
+import {grouped, unique} from '../../utilities/lists';
+import {clockOf} from '../../utilities/moments';
+import {plannedDoses} from './planned';
+import {planAt, scheduleAt} from './plans';
+import {doseTextAt} from './scheduleTypes';
+import {doseId, minutesApart, momentOfSlot, slotAt} from './slots';
+import {dayOfDose, statusOf} from './status';
 
-/**
- * Whether a dose stands whatever the schedule says: it was acted on, or it is history from another program's file, up
- * to the medication's last day.
- */
-const stands = ({endDate}, dose) =>
-  isActedOn(dose) ||
-  (dose.origin === null && !isInFuture(dose.scheduledAt) && dayOf(dose.slot) <= (endDate ?? OPEN_END));
+export const plannedText = (medication, slot) => doseTextAt(scheduleAt(medication, slot), clockOf(slot));
 
-/** A recorded dose keeps its text. One from another program's file has the plan's, while it is due or if it has none. */
-export function textOfStandingDose(medication, dose) {
-  const hasOwn = dose.origin !== null || (dose.doseText !== '' && statusOf(dose) !== 'due');
-  return hasOwn ? dose.doseText : planAt(medication, dose.slot).doseText;
+export function openDose(medication, {slot, doseText = plannedText(medication, slot)}) {
+  const scheduledAt = momentOfSlot(slot);
+  const id = doseId(medication.id, slot);
+  return {id, medicationId: medication.id, slot, scheduledAt, doseText, status: statusOf({scheduledAt}), actedAt: null};
 }
 
-const distance = (one, other) => Math.abs(Date.parse(`${one.slot}Z`) - Date.parse(`${other.slot}Z`));
+const recordedDose = (medication, dose) =>
+  dose.slot ? {...dose, status: statusOf(dose), doseText: dose.doseText ?? plannedText(medication, dose.slot)} : dose;
+
+/** The times of a day's plans that lie before the first plan, in a pause or after a stop. */
+const idleSlots = (medication, planned) =>
+  unique(
+    planned.flatMap(dose => planAt(medication, dose.slot).times.map(time => slotAt(dayOfDose(dose), time))),
+  ).filter(slot => !planAt(medication, slot)?.active);
 
 /**
- * A dose that stands uses up its own place. If it has none, because the time was changed on another phone, it uses up
+ * A recorded dose uses up its own place. If it has none, because the time was changed on another phone, it uses up
  * the nearest free one: the day must not gain a dose.
  */
-function freePlaces(places, standing) {
-  const free = places.filter(({slot}) => !standing.some(dose => dose.slot === slot));
-  for (const stray of standing.filter(dose => !places.some(({slot}) => slot === dose.slot))) {
-    free.sort((one, other) => distance(one, stray) - distance(other, stray)).shift();
+function stillOpen(medication, planned, recorded) {
+  const isRecorded = slot => recorded.some(dose => dose.slot === slot);
+  const open = planned.filter(({slot}) => !isRecorded(slot));
+  if (planned.length - open.length === recorded.length) return open;
+  const places = [...idleSlots(medication, planned), ...planned.map(({slot}) => slot)].sort();
+  const free = places.filter(slot => !isRecorded(slot));
+  for (const {slot} of recorded.filter(dose => !places.includes(dose.slot))) {
+    free.sort((one, other) => minutesApart(one, slot) - minutesApart(other, slot)).shift();
   }
-  return free;
+  return open.filter(({slot}) => free.includes(slot));
 }
 
-export const scheduledDose = (medicationId, {slot, doseText}) => ({
-  id: doseId(medicationId, slot),
-  medicationId,
-  slot,
-  scheduledAt: momentOfSlot(slot),
-  doseText,
-  status: 'due',
-  actedAt: null,
-  origin: 'schedule',
-});
-
-function openDose(medication, place, stored) {
-  if (!stored) return scheduledDose(medication.id, place);
-  // Until its time has come, a dose follows the phone's clock.
-  const scheduledAt = isInFuture(stored.scheduledAt) ? momentOfSlot(place.slot) : stored.scheduledAt;
-  return {...stored, scheduledAt, doseText: place.doseText};
-}
-
-/** One medication's scheduled doses on the days of `range`, with their status. One that is not stored has no stamps. */
-export function matchDoses(medication, storedDoses, range) {
-  const scheduled = storedDoses.filter(dose => dose.slot);
-  const storedByDay = grouped(scheduled, dose => dayOf(dose.slot));
-  return eachDay(range).flatMap(day => {
-    const stored = storedByDay.get(day) ?? [];
-    const standing = stored
-      .filter(dose => stands(medication, dose))
-      .map(dose => ({...dose, doseText: textOfStandingDose(medication, dose)}));
-    const storedAt = place => stored.find(dose => dose.slot === place.slot);
-    const open = freePlaces(placesOn(medication, day), standing)
-      .filter(place => place.isPlanned)
-      .map(place => openDose(medication, place, storedAt(place)));
-    return [...standing, ...open].map(dose => ({...dose, status: statusOf(dose)}));
-  });
+/** One medication's doses on the days of `range`, in no order. One that is not stored has no `createdAt`. */
+export function matchDoses(medication, stored, range) {
+  const recorded = stored.filter(dose => dayOfDose(dose) >= range.from && dayOfDose(dose) <= range.to);
+  const scheduled = recorded.filter(dose => dose.slot);
+  const byDay = grouped(scheduled, dayOfDose);
+  const open = [...grouped(plannedDoses(medication, range), dayOfDose)].flatMap(([day, planned]) =>
+    stillOpen(medication, planned, byDay.get(day) ?? []),
+  );
+  return [...recorded.map(dose => recordedDose(medication, dose)), ...open.map(dose => openDose(medication, dose))];
 }

@@ -1,28 +1,45 @@
-import {now} from '../../utilities/moments';
-import {scheduledDose, textOfStandingDose} from './matching';
-import {planAt} from './schedule';
+import {dayOf, instantOf, MINUTE_MS, now} from '../../utilities/moments';
+import {withUndo} from '../undo';
+import {openDose} from './matching';
+import {scheduleAt} from './plans';
 import {isActedOn} from './status';
+import {readMedications} from './stored';
 
-/**
- * Records what the user says of a scheduled dose: 'taken', 'skipped', or 'due' for nothing. Saying the same again keeps
- * the first time, and a deleted medication takes nothing. Gives a function that takes the change back, if there was one.
- */
-export const recordDose = (journal, {medicationId, slot}, status, actedAt = now()) =>
-  journal.transaction(async writer => {
-    const medication = await writer.get('medication', medicationId);
-    if (!medication) return undefined;
-    const planned = scheduledDose(medicationId, {slot, doseText: planAt(medication, slot).doseText});
-    const stored = await writer.get('doseEvent', planned.id);
-    const wasActedOn = stored !== null && isActedOn(stored);
-    const before = wasActedOn ? stored : {status: 'due', actedAt: null};
-    if (before.status === status) return undefined;
-    await writer.save('doseEvent', {
-      ...planned,
-      ...stored,
-      doseText: wasActedOn ? textOfStandingDose(medication, stored) : planned.doseText,
-      status,
-      actedAt: status === 'due' ? null : actedAt,
-      origin: 'user',
-    });
-    return () => recordDose(journal, planned, before.status, before.actedAt);
+// Whatever records doses resolves to `{undo}`.
+const record = (journal, doses, status, isLeftAlone) =>
+  withUndo(journal, async writer => {
+    const medications = await readMedications(writer, dayOf(doses[0].slot));
+    for (const {medicationId, slot} of doses) {
+      const medication = medications.find(({id}) => id === medicationId);
+      if (!medication) continue;
+      const planned = openDose(medication, {slot});
+      const stored = await writer.get('doseEvent', planned.id);
+      if (stored && isLeftAlone(stored)) continue;
+      const doseText = stored?.doseText ?? planned.doseText;
+      await writer.save('doseEvent', {...planned, ...stored, doseText, status, actedAt: now()});
+    }
   });
+
+/** `status` is 'taken' or 'skipped'. Saying the same again keeps the first time, and a deleted medication takes nothing. */
+export const recordDose = (journal, dose, status) =>
+  record(journal, [dose], status, stored => stored.status === status);
+
+/** For the doses of one time of day. Leaves alone those that are recorded. */
+export const recordAllTaken = (journal, doses) => record(journal, doses, 'taken', isActedOn);
+
+export const recordAsNeeded = (journal, medication) =>
+  withUndo(journal, writer =>
+    writer.save('doseEvent', {
+      medicationId: medication.id,
+      status: 'taken',
+      actedAt: now(),
+      doseText: scheduleAt(medication).doseText,
+      isAsNeeded: true,
+    }),
+  );
+
+/** The milliseconds that are left of the minute after an as-needed dose, in which no further one is recorded. */
+export function restLeft(dose) {
+  const age = Date.now() - instantOf(dose?.actedAt);
+  return age >= 0 ? Math.max(0, MINUTE_MS - age) : 0;
+}

@@ -4,7 +4,7 @@ export const DOSE_STATUSES = ['taken', 'skipped', 'missed', 'due'];
 
 export const isActedOn = ({status}) => status === 'taken' || status === 'skipped';
 
-/** An extra dose has no place in the schedule, only the time at which it was taken. */
+/** An extra or as-needed dose has no place in the schedule, only the time at which it was taken. */
 export const timeOfDose = ({scheduledAt, actedAt}) => scheduledAt ?? actedAt;
 export const dayOfDose = ({slot, actedAt}) => dayOf(slot ?? actedAt);
 
@@ -14,3 +14,6 @@ export function statusOf(dose) {
   if (isActedOn(dose)) return dose.status;
   return Date.now() < missedFrom(dose) ? 'due' : 'missed';
 }
+
+/** What a dose is counted as: its status, or 'asNeeded' or 'extra'. */
+export const outcomeOf = dose => (dose.scheduledAt ? statusOf(dose) : dose.isAsNeeded ? 'asNeeded' : 'extra');

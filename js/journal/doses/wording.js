@@ -1,42 +1,105 @@
 import {MEDICATION_FORMS} from '../../codes/medicationForms';
 import {THERAPY_ROUTES} from '../../codes/therapies';
-import {addDays, today} from '../../utilities/days';
-import {grouped} from '../../utilities/lists';
-import {joinFilled} from '../../utilities/text';
-import {DOSE_STATUSES, statusOf} from './status';
+import {today} from '../../utilities/days';
+import {grouped, unique} from '../../utilities/lists';
+import {clockOf, dayOf} from '../../utilities/moments';
+import {capitalized, joinFilled} from '../../utilities/text';
+import {withUnitsAttached} from '../../utilities/units';
+import {isAfterEnd, isInterrupted, planAt, plansAfter, scheduleAt, stateAt} from './plans';
+import {doseTextAt, typeOf} from './scheduleTypes';
+import {DOSE_STATUSES, outcomeOf} from './status';
 
-const A_SUNDAY = '2023-12-31';
+const COMING_PLANS_SHOWN = 4;
 
 export const formInWords = (form, {t}) => (MEDICATION_FORMS.includes(form) ? t(`codes.medicationForm.${form}`) : form);
 export const routeInWords = (route, {t}) => (THERAPY_ROUTES.includes(route) ? t(`codes.therapyRoute.${route}`) : route);
-export const weekdayInWords = (weekday, {format}, length) => format.weekday(addDays(A_SUNDAY, weekday), length);
 
-/** '08:00, 20:00 (120 mg)' */
-export const timesAndTextInWords = ({times, doseText}, {format}) =>
-  joinFilled([times.map(format.clock).join(', '), doseText && `(${doseText})`], ' ');
+/** With what tells it from another of the same name. */
+export function nameInWords({name, mark}, wording) {
+  if (!mark) return name;
+  const inWords = {form: formInWords, startDate: wording.format.dayWithYear}[mark.field] ?? String;
+  return `${name} (${inWords(mark.value, wording)})`;
+}
 
-export function scheduleInWords({scheduleType, weekdays, intervalDays, times}, wording) {
+/** 'Thu 7 Jan, 20:00' */
+export const slotInWords = (slot, {format}) => `${format.weekday(dayOf(slot))} ${format.moment(slot)}`;
+
+/** A plan that holds from midnight names only its day. */
+export const fromInWords = (from, {format}) =>
+  clockOf(from) === '00:00' ? format.day(dayOf(from)) : format.moment(from);
+
+/** 'Daily · 08:00, 20:00 · 120 mg', or with a text for each time 'Daily · 08:00 (10 mg), 20:00 (25 mg)' */
+export function scheduleInWords(plan, wording) {
   const {t, format} = wording;
-  const days =
-    scheduleType === 'weekdays'
-      ? weekdays.map(weekday => weekdayInWords(weekday, wording)).join(', ')
-      : t('medication.everyDays', {count: scheduleType === 'daily' ? 1 : intervalDays});
-  return joinFilled([days, times.map(format.clock).join(', ')]);
+  if (!plan?.scheduleType) return t('plan.none');
+  const [text = plan.doseText, ...otherTexts] = unique(plan.times.map(time => doseTextAt(plan, time)));
+  const ownText = time => otherTexts.length > 0 && doseTextAt(plan, time) && `(${doseTextAt(plan, time)})`;
+  const times = plan.times.map(time => joinFilled([format.clock(time), ownText(time)], ' '));
+  return joinFilled([typeOf(plan).inWords(plan, wording), times.join(', '), otherTexts.length === 0 && text]);
+}
+
+export const planInWords = (plan, wording) =>
+  plan.active ? scheduleInWords(plan, wording) : wording.t(plan.isStop ? 'plan.stopped' : 'plan.paused');
+
+/** 'Stopped on 6 Jan' or 'Paused since 6 Jan'. Else nothing. */
+export function stateInWords(medication, {t, format}) {
+  if (!isInterrupted(medication)) return '';
+  const [state, plan] = [stateAt(medication), planAt(medication)];
+  // A file may say that it was stopped, and not when.
+  if (!plan || medication.plans.length === 1) return t(`plan.${state}`);
+  return t(`medication.${state}`, {day: format.day(dayOf(plan.from))});
 }
 
 export function datesInWords(medication, {t, format}) {
-  const {active, startDate, endDate} = medication;
-  if (!active) return t('medication.stopped');
-  if (endDate) return format.days({from: startDate, to: endDate});
-  return t(startDate > today() ? 'medication.from' : 'medication.since', {day: format.day(startDate)});
+  const {startDate, endDate} = medication;
+  const day = format.day(startDate);
+  if (startDate > today()) {
+    return joinFilled(
+      [capitalized(t('medication.from', {day})), endDate && t('medication.until', {day: format.day(endDate)})],
+      ' ',
+    );
+  }
+  if (stateAt(medication) === 'stopped') return t('medication.begun', {day});
+  return endDate ? format.days({from: startDate, to: endDate}) : capitalized(t('medication.since', {day}));
+}
+
+/** The changes that lie ahead. One that only moves a dose reads like the plan before it, and is left out. */
+function comingInWords(medication, wording) {
+  const plans = [planAt(medication) ?? scheduleAt(medication), ...plansAfter(medication)].filter(Boolean);
+  const texts = plans.map(plan => planInWords(plan, wording));
+  return plans
+    .flatMap(({from}, index) =>
+      index === 0 || texts[index] === texts[index - 1] || isAfterEnd(medication, from)
+        ? []
+        : wording.t('plan.coming', {from: fromInWords(from, wording), plan: texts[index]}),
+    )
+    .slice(0, COMING_PLANS_SHOWN);
+}
+
+/** `{title, detail, text}` of a medication that was read with its plans. The text has a line for each thing it says. */
+export function medicationInWords(medication, wording) {
+  const {t, format} = wording;
+  const {name, substance, form, lastTaken, nextPlanned} = medication;
+  const lines = [
+    stateInWords(medication, wording),
+    scheduleInWords(scheduleAt(medication), wording),
+    ...comingInWords(medication, wording),
+    lastTaken && t('medication.lastTaken', {day: format.day(dayOf(lastTaken))}),
+    nextPlanned && t('medication.nextPlanned', {day: format.day(dayOf(nextPlanned))}),
+  ];
+  return {
+    title: name,
+    detail: joinFilled([substance, formInWords(form, wording), datesInWords(medication, wording)]),
+    text: withUnitsAttached(joinFilled(lines, '\n')),
+  };
 }
 
 /** '2 taken · 1 skipped' */
 export function countsInWords(doses, {t}) {
-  const byStatus = grouped(doses, dose => (dose.scheduledAt ? statusOf(dose) : 'extra'));
+  const byOutcome = grouped(doses, outcomeOf);
   return joinFilled(
-    [...DOSE_STATUSES, 'extra'].map(
-      status => byStatus.has(status) && t(`dose.count.${status}`, {number: byStatus.get(status).length}),
+    [...DOSE_STATUSES, 'asNeeded', 'extra'].map(
+      outcome => byOutcome.has(outcome) && t(`dose.count.${outcome}`, {number: byOutcome.get(outcome).length}),
     ),
   );
 }

@@ -53,7 +53,7 @@ function parse(schema, values, place) {
 
 function readRecord(kind, written, place, {restoredAt, schemas}) {
   if (!isObject(written) || isDeeperThan(DEEPEST, written)) throw refusal('notARecord', {}, place);
-  const {schema, naturalId, ifUndated} = KINDS[kind];
+  const {schema, fileSchema = schema, naturalId, ifUndated} = KINDS[kind];
   const values = {
     ...(!written.createdAt && ifUndated?.(written)),
     ...written,
@@ -62,7 +62,7 @@ function readRecord(kind, written, place, {restoredAt, schemas}) {
     createdAt: written.createdAt ?? restoredAt,
     updatedAt: written.updatedAt ?? OLDEST,
   };
-  const record = parse(schemas[kind] ?? schema, withLocalMoments(values), place);
+  const record = parse(schemas[kind] ?? fileSchema, withLocalMoments(values), place);
   record.id = naturalId?.(record) ?? written.id;
   if (!record.id) throw refusal('noId', {}, place);
   return withUnknownFields(record, written);

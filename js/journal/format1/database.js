@@ -4,6 +4,7 @@ import {countRecords} from '../exchange/format';
 import {KINDS} from '../kinds';
 import {writeRecords} from '../rows';
 import {upgradeRecords} from '.';
+import {upgradeMedicationDrafts} from './medicationDrafts';
 
 const RECORDS_A_STEP = 250;
 
@@ -35,4 +36,5 @@ export async function upgradeDatabase({query}, onProgress) {
       await pace();
     }
   }
+  await upgradeMedicationDrafts(query);
 }

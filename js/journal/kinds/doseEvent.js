@@ -1,9 +1,10 @@
 import {unique} from '../../utilities/lists';
 import {joinFilled} from '../../utilities/text';
+import {withoutOpenDoses} from '../doses/files';
 import {doseId, slotField, slotOf} from '../doses/slots';
-import {DOSE_STATUSES, statusOf, timeOfDose} from '../doses/status';
+import {DOSE_STATUSES, timeOfDose} from '../doses/status';
 import {countsInWords} from '../doses/wording';
-import {id, moment, oneOf, optional, record, shortText} from '../fields';
+import {flag, id, moment, oneOf, optional, record, shortText} from '../fields';
 import {problem} from '../problems';
 
 const slotOfDose = ({slot, scheduledAt}) => (scheduledAt ? (slot ?? slotOf(scheduledAt)) : null);
@@ -13,15 +14,16 @@ export const doseEvent = {
   list: 'doseEvents',
   schema: record({
     medicationId: id,
-    // Null for an extra dose.
+    // Null for an extra or as-needed dose.
     scheduledAt: optional(moment),
     // Differs from the clock in `scheduledAt` only where a clock change skips it.
     slot: optional(slotField),
+    // 'missed' is stored only for a dose from a file that no plan yields, and 'due' never.
     status: oneOf(DOSE_STATUSES),
     actedAt: optional(moment),
-    doseText: shortText,
-    // Who wrote this version. Null in another program's file.
-    origin: optional(oneOf(['schedule', 'user'])),
+    // Null where a file does not say. The plan's text is then shown.
+    doseText: optional(shortText),
+    isAsNeeded: flag,
   })
     .refine(dose => dose.scheduledAt !== null || (dose.status === 'taken' && dose.actedAt !== null), {
       path: ['scheduledAt'],
@@ -30,12 +32,13 @@ export const doseEvent = {
     // Whatever id a file gives it, one place in the schedule is one record.
     .transform(dose => ({...dose, id: naturalId(dose) ?? dose.id, slot: slotOfDose(dose)})),
   naturalId,
+  fromFile: withoutOpenDoses,
   together: [['status', 'actedAt']],
   when: timeOfDose,
   parent: {kinds: ['medication'], field: 'medicationId'},
   words: ({doseText}) => [doseText],
-  codes: dose => (statusOf(dose) === 'due' ? [] : [`doseStatus.${statusOf(dose)}`]),
-  timeline: {type: 'doses', icon: 'pill', oneRowADay: true, pastOnly: true},
+  codes: ({status}) => [`doseStatus.${status}`],
+  timeline: {type: 'doses', icon: 'pill', oneRowADay: true},
   summary({record: dose, parent, all}, wording) {
     if (!all)
       return {title: parent?.name, detail: joinFilled([dose.doseText, wording.format.moment(timeOfDose(dose))])};

@@ -10,6 +10,7 @@ import {fatigueRating} from './fatigueRating';
 import {gameResult} from './gameResult';
 import {healthSample} from './healthSample';
 import {medication} from './medication';
+import {medicationPlan} from './medicationPlan';
 import {note} from './note';
 import {profile} from './profile';
 import {result} from './result';
@@ -23,9 +24,10 @@ export const KINDS = {
   symptomUpdate,
   checkIn,
   fatigueRating,
-  note,
   medication,
+  medicationPlan,
   doseEvent,
+  note,
   therapyCourse,
   doctor,
   appointment,

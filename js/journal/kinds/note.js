@@ -1,11 +1,20 @@
-import {freeText, moment, record} from '../fields';
+import {freeText, id, moment, optional, record} from '../fields';
 import {problem} from '../problems';
 
 export const note = {
   list: 'notes',
-  schema: record({at: moment, text: freeText.refine(text => text.trim() !== '', problem('problem.required'))}),
+  schema: record({
+    at: moment,
+    text: freeText.refine(text => text.trim() !== '', problem('problem.required')),
+    medicationId: optional(id),
+  }),
   when: ({at}) => at,
+  parent: {kinds: ['medication'], field: 'medicationId', whenGone: {medicationId: null}},
   words: ({text}) => [text],
   timeline: {type: 'notes', icon: 'note-text-outline'},
-  summary: ({record: {at, text}}, {t, format}) => ({title: t('codes.kind.note'), detail: format.time(at), text}),
+  summary: ({record: {at, text}, parent}, {t, format}) => ({
+    title: parent ? t('medication.noteOn', {name: parent.name}) : t('codes.kind.note'),
+    detail: format.time(at),
+    text,
+  }),
 };

@@ -1,6 +1,7 @@
 import {THERAPY_KINDS, THERAPY_ROUTES} from '../../codes/therapies';
 import {addDays, OPEN_END, today} from '../../utilities/days';
 import {joinFilled} from '../../utilities/text';
+import {withUnitsAttached} from '../../utilities/units';
 import {routeInWords} from '../doses/wording';
 import {day, freeText, name, oneOf, optional, record, shortText, wholeNumber} from '../fields';
 import {problem} from '../problems';
@@ -31,7 +32,7 @@ const detailOf = (course, wording) =>
 export function currentCourseInWords(course, wording) {
   const {substance} = course;
   const ended = () => wording.t('course.ended', {substance, day: wording.format.day(lastDayOfCourse(course))});
-  return {title: hasEnded(course) ? ended() : substance, detail: detailOf(course, wording)};
+  return {title: hasEnded(course) ? ended() : substance, detail: withUnitsAttached(detailOf(course, wording))};
 }
 
 export const therapyCourse = {

@@ -102,14 +102,21 @@ async function mergeStep(merge, kind, ids, incoming) {
   outcome.changed += written.filter(({stored, kept}) => stored && !isSame(valuesOf(stored), valuesOf(kept))).length;
 }
 
+async function asStored(reader, contents, isRestore) {
+  const records = {...contents.records};
+  for (const {fromFile} of Object.values(KINDS)) Object.assign(records, await fromFile?.(reader, records, isRestore));
+  return {...contents, records};
+}
+
 /**
  * Merges contents, as `readExport` gives them, in one transaction. `as` is 'restore', which deletes nothing and brings
  * deleted records back, or 'sync' or 'undo', in which the markers count. Resolves to how many records were `added`
  * and `changed`, and how many lack their parent: `orphans` were left out, and `unlinked` ones kept. A sync counts
  * those only while their parent may yet arrive, and the same contents should then be merged again.
  */
-export const mergeInto = (journal, contents, {as = 'restore', onProgress = () => {}} = {}) =>
+export const mergeInto = (journal, read, {as = 'restore', onProgress = () => {}} = {}) =>
   journal.transaction(async writer => {
+    const contents = await asStored(writer, read, as === 'restore');
     const returning = as === 'restore' ? await readReturning(writer, contents) : [];
     const outcome = {added: 0, changed: 0, orphans: 0, unlinked: 0};
     const merge = {writer, as, outcome, returning: new Set(returning.map(({kind, record}) => `${kind} ${record.id}`))};

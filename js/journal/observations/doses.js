@@ -1,25 +1,30 @@
 import {addDays, dayCount, daysBetween, laterDay} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
 import {joinFilled} from '../../utilities/text';
-import {byName} from '../doses/current';
 import {readDoses} from '../doses/history';
-import {dayOfDose} from '../doses/status';
+import {dayOfDose, outcomeOf} from '../doses/status';
+import {byName} from '../doses/stored';
+import {nameInWords} from '../doses/wording';
 
 export const OUTCOMES = ['taken', 'skipped', 'missed'];
 const MOST_SINGLE_DAYS = 31;
 
-/** `total` leaves out extra doses, and those that can still be taken in time. */
+/** `total` leaves out as-needed and extra doses, and those that can still be taken in time. */
 function tally(doses) {
-  const counts = {taken: 0, skipped: 0, missed: 0, due: 0, extra: 0};
-  for (const {scheduledAt, status} of doses) counts[scheduledAt ? status : 'extra']++;
+  const counts = {taken: 0, skipped: 0, missed: 0, due: 0, asNeeded: 0, extra: 0};
+  for (const dose of doses) counts[outcomeOf(dose)]++;
   return {...counts, total: counts.taken + counts.skipped + counts.missed};
 }
 
-/** The counts of each medication that has any. */
+/** The counts of each medication that has any, with the `missedSlots` of its missed doses. */
 const byMedication = doses =>
   [...grouped(doses, ({medication}) => medication.id).values()]
-    .map(own => ({name: own[0].medication.name, ...tally(own)}))
-    .filter(({total, extra}) => total + extra > 0)
+    .map(own => {
+      const {id, name, mark} = own[0].medication;
+      const missedSlots = own.filter(({status}) => status === 'missed').map(({slot}) => slot);
+      return {id, name, mark, missedSlots, ...tally(own)};
+    })
+    .filter(({total, asNeeded, extra}) => total + asNeeded + extra > 0)
     .sort(byName);
 
 /** The counts of each day or, in a long range, of each seven days back from its end. Oldest first. */
@@ -39,14 +44,16 @@ export async function readAdherence(journal, range) {
   return {range, medications: byMedication(doses), periods: overTime(doses, range)};
 }
 
-export function tallyInWords({total, taken, skipped, missed, extra}, {t}) {
+export function tallyInWords({total, taken, skipped, missed, asNeeded, extra}, {t}) {
   return joinFilled(
     [
       total > 0 && t('adherence.counts', {count: total, taken, skipped, missed}),
+      asNeeded > 0 && t('adherence.asNeeded', {count: asNeeded}),
       extra > 0 && t('adherence.extra', {count: extra}),
     ],
     '; ',
   );
 }
 
-export const doseObservation = (counts, wording) => `${counts.name}: ${tallyInWords(counts, wording)}.`;
+export const doseObservation = (counts, wording) =>
+  `${nameInWords(counts, wording)}: ${tallyInWords(counts, wording)}.`;

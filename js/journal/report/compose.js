@@ -1,5 +1,6 @@
 // Puts a summary into words. Doctor mode, the preview and the PDF only lay out what comes from here.
 import {joinFilled} from '../../utilities/text';
+import {nameInWords} from '../doses/wording';
 import {CHECK_IN_SCALES, checkInObservations, checkInPoints} from '../observations/checkIns';
 import {tallyInWords} from '../observations/doses';
 import {courseEntries, medicationEntries, noteEntries, questionEntries, resultEntries} from './entries';
@@ -50,7 +51,7 @@ const SECTIONS_OF = {
   mood: scaleSection('mood'),
   results: listed('results', resultEntries),
   doses: listed('doses', ({medications}, wording) =>
-    medications.map(counts => ({title: counts.name, facts: [tallyInWords(counts, wording)]})),
+    medications.map(counts => ({title: nameInWords(counts, wording), facts: [tallyInWords(counts, wording)]})),
   ),
   notes: listed('notes', ([notes, checkIns], wording) => noteEntries(notes, checkIns, wording)),
 };

@@ -1,8 +1,9 @@
 // The entries of all sections but the symptoms. Each starts from its kind's own summary, as its card does.
 import {grouped} from '../../utilities/lists';
 import {dayOf} from '../../utilities/moments';
+import {medicationInWords} from '../doses/wording';
 import {summaryOf} from '../entries';
-import {currentCourseInWords, hasEnded} from '../kinds/therapyCourse';
+import {currentCourseInWords} from '../kinds/therapyCourse';
 import {isInLabTable, labSeries, labTable} from '../observations/labs';
 
 function recordEntry(kind, record, wording) {
@@ -11,17 +12,17 @@ function recordEntry(kind, record, wording) {
 }
 
 /** A course's notes are shown only if notes are asked for, and once: under the recent courses, if it is one of them. */
-export function medicationEntries({medications, courses}, wording, parts) {
+export function medicationEntries({medications, courses, earlier}, wording, parts) {
   function entryOf(course) {
     const {title, detail} = currentCourseInWords(course, wording);
     const isRecent = parts.courses?.some(({id}) => id === course.id);
     return {title, facts: [detail], text: parts.notes && !isRecent ? course.notes : ''};
   }
-  return [
-    ...courses.filter(course => !hasEnded(course)).map(entryOf),
-    ...medications.map(medication => recordEntry('medication', medication, wording)),
-    ...courses.filter(hasEnded).map(entryOf),
-  ];
+  function medicationEntry(medication) {
+    const {title, detail, text} = medicationInWords(medication, wording);
+    return {title, facts: [detail], text};
+  }
+  return [...courses.map(entryOf), ...medications.map(medicationEntry), ...earlier.map(entryOf)];
 }
 
 export const courseEntries = (courses, wording, parts) =>

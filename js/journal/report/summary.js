@@ -12,7 +12,7 @@ import {openQuestions} from '../visits';
 const beganOrEndedIn = (course, {from, to}) => course.startDate >= from || lastDayOfCourse(course) <= to;
 
 const READS = {
-  medications: journal => currentMedications(journal, today()),
+  medications: currentMedications,
   questions: openQuestions,
   symptoms: readWholeTrails,
   courses: async (journal, range) =>

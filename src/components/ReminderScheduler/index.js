@@ -8,14 +8,14 @@ import notifee, {
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
-import {hasRoom, isAhead, LIMITS, noticeFor, soonestFirst} from './limits';
+import {hasRoom, isAhead, LIMITS, soonestFirst} from './limits';
 
 const CHANNEL = 'reminders';
 const CATEGORY = 'dose';
-const TAKEN = 'taken';
+const ACTIONS = ['taken', 'later'];
 const HTML_ENTITIES = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
 
-let takenLabel;
+let labels;
 
 // Android reads a notification's text as HTML.
 const literal = text => (Platform.OS === 'android' ? text.replace(/[&<>]/g, mark => HTML_ENTITIES[mark]) : text);
@@ -30,10 +30,16 @@ function notificationOf({id, title, body}, {android, ios} = {}) {
   };
 }
 
-// With no `launchActivity`, and no `foreground` on iOS, the action leaves the app closed.
-const withTaken = () => ({
-  android: {actions: [{title: literal(takenLabel), pressAction: {id: TAKEN}}]},
-  ios: {categoryId: CATEGORY},
+// With no `launchActivity`, and no `foreground` on iOS, an action leaves the app closed.
+const androidActions = () => ACTIONS.map(id => ({title: literal(labels[id]), pressAction: {id}}));
+
+// The library calls `timeoutAfter` a timestamp, but hands it to Android as a duration. iOS has nothing like it.
+const optionsFor = ({medicationId, scheduledAt, expiresAt}) => ({
+  android: {
+    ...(medicationId && {actions: androidActions()}),
+    ...(expiresAt && {timeoutAfter: Math.max(1, Date.parse(expiresAt) - Date.parse(scheduledAt))}),
+  },
+  ios: medicationId ? {categoryId: CATEGORY} : {},
 });
 
 const remindersIn = entries =>
@@ -63,7 +69,7 @@ async function schedule(reminder) {
   if (!hasRoom(reminder, await notifee.getTriggerNotificationIds())) return 'dropped';
   const type = allowed === 'inexact' ? AlarmType.SET_AND_ALLOW_WHILE_IDLE : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
   await notifee.createTriggerNotification(
-    {...notificationOf(reminder, reminder.medicationId ? withTaken() : {}), data: {reminder: JSON.stringify(reminder)}},
+    {...notificationOf(reminder, optionsFor(reminder)), data: {reminder: JSON.stringify(reminder)}},
     {type: TriggerType.TIMESTAMP, timestamp: Date.parse(reminder.scheduledAt), alarmManager: {type}},
   );
   return 'scheduled';
@@ -77,25 +83,25 @@ export const reminderScheduler = {
   limits: LIMITS,
 
   /** Must be called as the bundle loads: a press may be all that the app was started for. */
-  onTaken(handler) {
+  onActions(handlers) {
     async function hear({type, detail}) {
-      if (type !== EventType.ACTION_PRESS || detail.pressAction.id !== TAKEN) return;
-      for (const reminder of remindersIn([detail])) await handler(reminder);
+      if (type !== EventType.ACTION_PRESS || !ACTIONS.includes(detail.pressAction.id)) return;
+      for (const reminder of remindersIn([detail])) await handlers[detail.pressAction.id](reminder);
     }
     notifee.onBackgroundEvent(hear);
     notifee.onForegroundEvent(hear);
   },
 
   /** Gives the system the words that it shows. Comes before `schedule`. */
-  async prepare(labels) {
-    takenLabel = labels.taken;
+  async prepare(given) {
+    labels = given;
     await notifee.createChannel({
       id: CHANNEL,
       name: labels.channel,
       importance: AndroidImportance.HIGH,
       sound: 'default',
     });
-    await notifee.setNotificationCategories([{id: CATEGORY, actions: [{id: TAKEN, title: labels.taken}]}]);
+    await notifee.setNotificationCategories([{id: CATEGORY, actions: ACTIONS.map(id => ({id, title: labels[id]}))}]);
   },
 
   permission,
@@ -106,7 +112,6 @@ export const reminderScheduler = {
   },
 
   schedule,
-  scheduleNotice: (at, text) => schedule(noticeFor(at, text)),
   pending,
   delivered,
   withdraw,

@@ -5,5 +5,5 @@ export const reminderScheduler = {
   permission: unavailable,
   requestPermission: unavailable,
   cancelAll: unavailable,
-  onTaken: unavailable,
+  onActions: unavailable,
 };

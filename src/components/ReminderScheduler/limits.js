@@ -3,9 +3,6 @@ import dayjs from 'dayjs';
 /** iOS keeps 64 pending notifications at the most. The window is today and the 13 days after it. */
 export const LIMITS = {cap: 60, windowDays: 14};
 
-/** There is one notice, so setting it again moves it. */
-export const noticeFor = (scheduledAt, text) => ({id: 'notice', medicationId: null, scheduledAt, ...text});
-
 export const isAhead = ({scheduledAt}) => Date.parse(scheduledAt) > Date.now();
 
 export function hasRoom(reminder, pendingIds) {

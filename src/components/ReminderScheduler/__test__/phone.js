@@ -58,9 +58,13 @@ export function phoneWithLibrary(system) {
         else if (system === 'android') await tasks.get('app.notifee.notification-event')()(event);
         else DeviceEventEmitter.emit('app.notifee.notification-event-background', event);
       }
-      const [action] =
+      const [taken, later] =
         notification.android?.actions?.map(({pressAction}) => pressAction) ?? phone.categories[0].actions;
-      return {send, pressTaken: where => send(ACTION_PRESS, action.id, where)};
+      return {
+        send,
+        pressTaken: where => send(ACTION_PRESS, taken.id, where),
+        pressLater: where => send(ACTION_PRESS, later.id, where),
+      };
     },
   });
 }

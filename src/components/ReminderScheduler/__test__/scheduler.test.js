@@ -4,6 +4,7 @@ import {phoneWithLibrary} from './phone';
 const TEXT = {title: 'Dose at 20:00', body: 'A<b> & B'};
 const EVENING = '2027-01-06T20:00:00+01:00';
 const reminder = (id, scheduledAt = EVENING, medicationId = 'one') => ({id, medicationId, scheduledAt, ...TEXT});
+const notice = (scheduledAt = EVENING) => ({id: 'notice', scheduledAt, ...TEXT});
 const ids = reminders => reminders.map(({id}) => id);
 
 function inMemory() {
@@ -14,8 +15,9 @@ function inMemory() {
 async function prepared(create) {
   const phone = create();
   phone.onTaken = jest.fn();
-  phone.scheduler.onTaken(phone.onTaken);
-  await phone.scheduler.prepare({taken: 'Taken', channel: 'Reminders'});
+  phone.onLater = jest.fn();
+  phone.scheduler.onActions({taken: phone.onTaken, later: phone.onLater});
+  await phone.scheduler.prepare({taken: 'Taken', later: 'Later', channel: 'Reminders'});
   return phone;
 }
 
@@ -45,10 +47,10 @@ describe.each([
   });
 
   test('holds 60 at the most, the one notice included', async () => {
-    await scheduler.scheduleNotice(EVENING, TEXT);
+    await scheduler.schedule(notice());
     for (let number = 1; number < 60; number++) await scheduler.schedule(reminder(`dose${number}`));
     expect(await scheduler.schedule(reminder('dose60'))).toBe('dropped');
-    expect(await scheduler.scheduleNotice('2027-01-07T12:00:00+01:00', TEXT)).toBe('scheduled');
+    expect(await scheduler.schedule(notice('2027-01-07T12:00:00+01:00'))).toBe('scheduled');
     expect(await scheduler.pending()).toHaveLength(60);
   });
 
@@ -77,10 +79,12 @@ describe.each([
     expect([await scheduler.pending(), await scheduler.delivered()]).toEqual([[], [reminder('a')]]);
   });
 
-  test.each([false, true])('hands Taken to the handler (app in front: %s)', async inFront => {
+  test.each([false, true])('hands Taken and Later to their handlers (app in front: %s)', async inFront => {
     await scheduler.schedule(reminder('a'));
     await phone.fire('a').pressTaken({inFront});
-    expect(phone.onTaken.mock.calls).toEqual([[reminder('a')]]);
+    await scheduler.schedule(reminder('b'));
+    await phone.fire('b').pressLater({inFront});
+    expect([phone.onTaken.mock.calls, phone.onLater.mock.calls]).toEqual([[[reminder('a')]], [[reminder('b')]]]);
   });
 });
 
@@ -94,15 +98,24 @@ describe('on the phones', () => {
     expect(phone.onTaken).not.toHaveBeenCalled();
   });
 
-  test("Android: Taken launches no activity, text stays text, and the alarm is exact where that's allowed", async () => {
+  test("Android: no action launches an activity, text stays text, and the alarm is exact where that's allowed", async () => {
     const phone = await prepared(android);
     await phone.scheduler.schedule(reminder('exact'));
     phone.setPermission('inexact');
     await phone.scheduler.schedule(reminder('late'));
     const [exact, late] = phone.triggers.values();
     expect(exact.notification).toMatchObject({body: 'A&lt;b&gt; &amp; B', android: {channelId: phone.channels[0].id}});
-    expect(exact.notification.android.actions[0].pressAction).toEqual({id: 'taken'});
+    expect(exact.notification.android.actions.map(({pressAction}) => pressAction)).toEqual([
+      {id: 'taken'},
+      {id: 'later'},
+    ]);
     expect([exact, late].map(({trigger}) => trigger.alarmManager.type)).toEqual([3, 1]);
+  });
+
+  test('Android: the system takes a reminder away when it expires, with the app closed', async () => {
+    const phone = await prepared(android);
+    await phone.scheduler.schedule({...reminder('a'), expiresAt: '2027-01-07T08:00:00+01:00'});
+    expect(phone.triggers.get('a').notification.android.timeoutAfter).toBe(12 * 3600000);
   });
 
   test('Android: a blocked channel counts as refused, and each lack opens its own settings', async () => {
@@ -116,16 +129,19 @@ describe('on the phones', () => {
     expect(phone.native.openNotificationSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('iOS: Taken needs neither the app nor an unlocked phone, and only a dose has it', async () => {
+  test('iOS: the actions need neither the app nor an unlocked phone, and only a dose has them', async () => {
     const phone = await prepared(ios);
     await phone.scheduler.schedule(reminder('a'));
-    await phone.scheduler.scheduleNotice(EVENING, TEXT);
-    const [dose, notice] = [...phone.triggers.values()].map(({notification}) => notification);
+    await phone.scheduler.schedule(notice());
+    const [dose, other] = [...phone.triggers.values()].map(({notification}) => notification);
     expect(phone.categories).toMatchObject([
-      {id: dose.ios.categoryId, actions: [{title: 'Taken', foreground: false, authenticationRequired: false}]},
+      {
+        id: dose.ios.categoryId,
+        actions: ['Taken', 'Later'].map(title => ({title, foreground: false, authenticationRequired: false})),
+      },
     ]);
     expect(dose).toMatchObject({body: TEXT.body, ios: {sound: 'default'}});
-    expect(notice.ios.categoryId).toBeUndefined();
+    expect(other.ios.categoryId).toBeUndefined();
   });
 
   test('iOS: asks for the permission, opens the settings, and shows a message that is no reminder', async () => {

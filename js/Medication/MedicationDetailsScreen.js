@@ -1,0 +1,61 @@
+import {Board, Screen, useServices, useWording} from '../controls';
+import {Editor, Fields} from '../controls/form';
+import {firstPlanMoved, withPlanSaved} from '../journal/doses/proposals';
+import {readRecordedBefore} from '../journal/doses/stored';
+import {day} from '../journal/fields';
+import {problem} from '../journal/problems';
+import {OPEN_END} from '../utilities/days';
+import {detailFields} from './Partials/detailFields';
+import {PreviewBoard, PreviewLine} from './Partials/DosePreview';
+import {useMedication} from './Partials/useMedication';
+
+const readBegun = async (journal, {id}) => ({hasRecorded: (await readRecordedBefore(journal, OPEN_END, id)) !== null});
+
+/** A saved medication's name, dates and reminders. */
+export function MedicationDetailsScreen({route, navigation}) {
+  const {id} = route.params;
+  const {t} = useWording();
+  const {reminders} = useServices();
+  const known = useMedication(id, 'details', readBegun);
+  if (!known) return <Screen title={t('codes.kind.medication')} />;
+
+  const {medication, hasRecorded} = known;
+  const {name, ...others} = detailFields(t);
+  const fields = [{...name, hint: t('medication.renameHint')}, ...Object.values(others)];
+  const movedBy = ({startDate}) => firstPlanMoved(medication, startDate, hasRecorded);
+
+  function propose(values) {
+    const ending = {...medication, endDate: day.safeParse(values.endDate).data ?? null};
+    const moved = movedBy(values);
+    return {before: medication, after: moved ? withPlanSaved(ending, moved) : ending};
+  }
+  async function save(writer, values) {
+    const moved = movedBy(values);
+    if (moved) await writer.save('medicationPlan', moved);
+    return writer.save('medication', values);
+  }
+  function close(saved) {
+    navigation.goBack();
+    if (saved.remindersOn) reminders.requestPermission();
+  }
+
+  return (
+    <Editor
+      kind="medication"
+      id={id}
+      title={t('codes.kind.medication')}
+      fields={fields}
+      check={values => ({
+        startDate: movedBy(values)?.from >= medication.holding[1]?.from && problem('medication.startAfterChange'),
+      })}
+      save={save}
+      onSaved={close}
+      deletable={false}
+      summary={<PreviewLine propose={propose} />}>
+      <Board>
+        <Fields fields={fields} />
+      </Board>
+      <PreviewBoard propose={propose} />
+    </Editor>
+  );
+}

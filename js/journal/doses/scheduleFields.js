@@ -1,0 +1,63 @@
+// What to take and when. A plan has these fields, and so has a medication in a file.
+import * as z from 'zod';
+import {unique} from '../../utilities/lists';
+import {clock, day, oneOf, optional, shortText, wholeNumber} from '../fields';
+import {problem} from '../problems';
+import {SCHEDULE_TYPES, typeOf} from './scheduleTypes';
+
+export const MOST_TIMES = 24;
+const MOST_DAYS = 366;
+const MOST_MONTHS = 12;
+
+const sortedList = list => list.nullish().transform(items => unique(items ?? []).sort());
+const sortedMap = (key, value) =>
+  z
+    .record(key, value)
+    .nullish()
+    .transform(map => Object.fromEntries(Object.entries(map ?? {}).sort()));
+
+export const scheduleType = oneOf(Object.keys(SCHEDULE_TYPES));
+
+export const scheduleFields = {
+  scheduleType: optional(scheduleType),
+  weekdays: sortedList(z.array(wholeNumber(1, 7))),
+  intervalDays: optional(wholeNumber(1, MOST_DAYS)),
+  intervalMonths: optional(wholeNumber(1, MOST_MONTHS)),
+  times: sortedList(
+    z
+      .array(clock)
+      .max(MOST_TIMES)
+      .refine(times => unique(times).length === times.length, problem('plan.problem.sameTime')),
+  ),
+  doseText: shortText,
+  // The times of day whose text is not `doseText`.
+  doseTextAt: sortedMap(clock, shortText),
+  active: z.boolean().default(true),
+};
+
+export const countFields = {
+  firstDose: optional(day),
+  // From the day on which a dose would fall to the day on which it does.
+  movedDays: sortedMap(day, day),
+};
+
+const IF_MISSING = {
+  weekdays: problem('plan.problem.noWeekday'),
+  intervalDays: problem('problem.wholeNumber', {min: 1, max: MOST_DAYS}),
+  intervalMonths: problem('problem.wholeNumber', {min: 1, max: MOST_MONTHS}),
+};
+
+export const withItsDays = schema =>
+  schema.superRefine((schedule, context) => {
+    const {field} = typeOf(schedule);
+    if (field && !String(schedule[field] ?? '')) context.addIssue({path: [field], message: IF_MISSING[field]});
+  });
+
+const picked = (values, fields) => Object.fromEntries(Object.keys(fields).map(field => [field, values[field]]));
+
+export const scheduleOf = values => picked(values, scheduleFields);
+export const withoutSchedule = values =>
+  Object.fromEntries(Object.entries(values).filter(([field]) => !Object.hasOwn(scheduleFields, field)));
+
+/** What a plan hands on to one that continues it. */
+export const continued = plan => ({...scheduleOf(plan), ...picked(plan, countFields)});
