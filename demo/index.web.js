@@ -1,5 +1,4 @@
 import initSqlite from '@sqlite.org/sqlite-wasm';
-import {useWording} from '../js/controls';
 import {mergeInto} from '../js/journal/merging/merge';
 import {readExport} from '../js/journal/exchange/readExport';
 import {createJournal} from '../js/journal/journal';
@@ -15,12 +14,10 @@ import {randomBytes} from '../src/components/Random/index.web';
 import {sharing} from '../src/components/Sharing/index.web';
 import {createStandInDevice} from '../src/components/standIns';
 import {runInBrowser} from '../web/runInBrowser';
+import {chosenSample, DemoBanner} from './DemoBanner';
 import {drawLetter} from './letter';
 import {sampleJournal} from './sample/index.mjs';
 import {LETTER_FILE} from './sample/visits.mjs';
-
-const BANNERS = {en: 'Demo: invented entries, nothing is kept', de: 'Demo: erfundene Einträge, nichts bleibt'};
-const DemoBanner = () => BANNERS[useWording().language];
 
 async function skipFirstLaunch(device) {
   const settings = createSettings(device.settingsStore);
@@ -31,7 +28,7 @@ async function skipFirstLaunch(device) {
 }
 
 async function fillJournal(device, language) {
-  const sample = sampleJournal({today: dayOf(now()), clock: clockOf(now()), language});
+  const sample = sampleJournal({name: chosenSample, today: dayOf(now()), clock: clockOf(now()), language});
   await device.files.write(LETTER_FILE, await drawLetter(language));
   await mergeInto(createJournal(device), await readExport(sample));
 }
