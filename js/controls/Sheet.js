@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {AccessibilityInfo, ScrollView, View} from 'react-native';
+import {AccessibilityInfo, ScrollView, useWindowDimensions, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useKeyboardHeight} from '../../src/components/Keyboard';
@@ -13,9 +13,15 @@ import {Text} from './Text';
 import {makeStyles} from './theme/theme';
 import {isRepeatedTouch} from './touchGuard';
 
-function Panel({bottom, title, onClose, children, testID}) {
+const GAP_ABOVE = 64;
+
+function Panel({keyboardHeight, title, onClose, children, testID}) {
   const styles = useStyles();
   const {t} = useWording();
+  // Read inside the portal: a screen above the bar is told of no inset, but its sheet covers the bar.
+  const insets = useSafeAreaInsets();
+  // On iOS, Paper wraps the panel in a view that does not shrink.
+  const maxHeight = useWindowDimensions().height - insets.top - GAP_ABOVE - keyboardHeight;
   const panel = useRef(null);
   const heading = useRef(null);
   const [earlierMessage] = useState(useMessage());
@@ -32,7 +38,7 @@ function Panel({bottom, title, onClose, children, testID}) {
       aria-label={title}
       tabIndex={-1}
       onKeyDown={event => event.key === 'Escape' && onClose()}
-      style={[styles.panel, {paddingBottom: bottom}]}
+      style={[styles.panel, {maxHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom}]}
       testID={testID}>
       <Row style={styles.header}>
         <View style={styles.title}>
@@ -60,7 +66,6 @@ function Panel({bottom, title, onClose, children, testID}) {
 export function Sheet({tall, ...panel}) {
   const styles = useStyles();
   const {t} = useWording();
-  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   useCoversScreen();
   return (
@@ -72,7 +77,7 @@ export function Sheet({tall, ...panel}) {
         style={[styles.atBottom, {marginBottom: keyboardHeight}]}
         contentContainerStyle={[styles.frame, tall && styles.tall]}
         testID="sheet">
-        <Panel bottom={keyboardHeight > 0 ? 0 : insets.bottom} {...panel} />
+        <Panel keyboardHeight={keyboardHeight} {...panel} />
       </Modal>
     </Portal>
   );
@@ -81,7 +86,7 @@ export function Sheet({tall, ...panel}) {
 const useStyles = makeStyles(({colors, radius, size, space}) => {
   const roundTop = {borderTopLeftRadius: radius.board, borderTopRightRadius: radius.board};
   return {
-    atBottom: {justifyContent: 'flex-end', paddingTop: 64},
+    atBottom: {justifyContent: 'flex-end', paddingTop: GAP_ABOVE},
     frame: {...roundTop, flexShrink: 1, width: '100%', maxWidth: size.column, alignSelf: 'center'},
     tall: {height: 660},
     panel: {

@@ -4,6 +4,8 @@ import {TEXT_SIZES} from './theme/tokens';
 
 const TONES = ['text', 'muted', 'accent', 'advice', 'error', 'onFill', 'onQuiet', 'page'];
 
+const hasSoftHyphen = part => (Array.isArray(part) ? part.some(hasSoftHyphen) : part?.includes?.('\u00ad'));
+
 /** `size` is a name from TEXT_SIZES, and `tone` one from TONES. */
 export function Text({size = 'body', tone = 'text', bold, centered, style, ...rest}) {
   const styles = useStyles();
@@ -11,6 +13,8 @@ export function Text({size = 'body', tone = 'text', bold, centered, style, ...re
     <NativeText
       // The theme has applied the system's text size already.
       allowFontScaling={false}
+      // Android ignores soft hyphens without this, and with it hyphenates by itself too.
+      android_hyphenationFrequency={hasSoftHyphen(rest.children) ? 'normal' : undefined}
       style={[styles[bold ? `${size}Bold` : size], styles[tone], centered && styles.centered, style]}
       {...rest}
     />
