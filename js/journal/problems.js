@@ -14,7 +14,10 @@ export const problemsByField = zodError =>
 
 // As SQLite, the browser, Android and iOS each say it.
 const NO_ROOM = /disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC|No space left|out of space|enough space/i;
-export const isStorageFull = error => NO_ROOM.test(`${error?.name} ${error?.code} ${error?.message}`);
+// On a German iPhone only the number behind the message tells.
+const isNoRoomOnIos = cause => cause?.domain === 'NSPOSIXErrorDomain' && cause.code === '28';
+export const isStorageFull = error =>
+  NO_ROOM.test(`${error?.name} ${error?.code} ${error?.message}`) || isNoRoomOnIos(error?.userInfo?.NSUnderlyingError);
 
 /** Why a write failed, as far as the error tells. `failure` replaces the plain "Not saved". */
 export function failureInWords(error, t, failure) {

@@ -8,7 +8,7 @@ const isLongAgo = before =>
   readClocks().some((reading, index) => reading < before[index] || reading - before[index] >= LOCK_AFTER_MS);
 
 /** The app lock. No timer runs: on returning, the time of leaving decides. */
-export function createLock({device: {biometrics}, settings, language}) {
+export function createLock({device: {biometrics, nativeScreens}, settings, language}) {
   const changes = createSignal();
   let state = {isAssumedOn: false, isProven: false, leftAt: null, lockings: 0, outcome: null};
   let prompt = null;
@@ -20,6 +20,7 @@ export function createLock({device: {biometrics}, settings, language}) {
   settings.subscribe(() => changes.emit());
 
   const isOn = () => biometrics.isAvailable && (settings.get().lockOn || state.isAssumedOn);
+  changes.subscribe(() => nativeScreens.closeAfter(isOn() ? LOCK_AFTER_MS : 0));
   const engage = () => update({isProven: false, outcome: null, lockings: state.lockings + 1});
 
   async function ask(titleKey) {

@@ -57,6 +57,25 @@ module.exports = {
     );
   },
 
+  "a release is signed with the owner's key or not at all"() {
+    const [, release] = /buildTypes \{.*\brelease \{(.*?)\}/s.exec(read('android/app/build.gradle'));
+    assert.deepEqual(release.match(/signingConfig\b.*/g), ['signingConfig = signingConfigs.findByName("upload")']);
+  },
+
+  "the app's own native code is registered and built"() {
+    const needed = [
+      [`${KOTLIN}/MainApplication.kt`, 'registerActivityLifecycleCallbacks(AppSwitcherCover)'],
+      [`${KOTLIN}/MainApplication.kt`, 'registerActivityLifecycleCallbacks(NativeScreens)'],
+      [`${KOTLIN}/MainApplication.kt`, 'AppModules()'],
+      ['android/app/build.gradle', 'src/main/jni/CMakeLists.txt'],
+      ...list(MAIN, 'cpp').map(file => [`${MAIN}/jni/CMakeLists.txt`, `../cpp/${file}`]),
+    ];
+    assertNone(
+      needed.filter(([file, text]) => !read(file).includes(text)),
+      'Missing',
+    );
+  },
+
   'neither a backup nor a new phone gets the journal'() {
     const {allowBackup, dataExtractionRules} = application();
     assert.equal(allowBackup, 'false');

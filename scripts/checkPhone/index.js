@@ -8,6 +8,7 @@ const {reactNative} = require('./tools');
 const GROUPS = {
   android: require('./android'),
   ios: require('./ios'),
+  patches: require('./patches'),
   linking: require('./linking'),
   bundles: require('./bundles'),
 };

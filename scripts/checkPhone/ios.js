@@ -56,10 +56,10 @@ module.exports = {
   },
 
   'the Xcode project holds every source, font and language'() {
-    const swift = list(APP).filter(file => file.endsWith('.swift'));
+    const sources = list(APP).filter(file => /\.(swift|mm)$/.test(file));
     assertSameItems(
       filesInPhase('Sources'),
-      swift.map(file => `MsJournal/${file}`),
+      sources.map(file => `MsJournal/${file}`),
     );
     const resources = filesInPhase('Resources');
     const needed = [

@@ -7,6 +7,7 @@ import {storage} from './Database';
 import {files} from './Files';
 import {healthStore} from './HealthStore';
 import {locales} from './Locale';
+import {nativeScreens} from './NativeScreens';
 import {pdfReader} from './PdfReader';
 import {pictures} from './Pictures';
 import {printer} from './Printer';
@@ -14,6 +15,7 @@ import {randomBytes} from './Random';
 import {reminderScheduler} from './ReminderScheduler';
 import {settingsStore} from './SettingsStore';
 import {sharing} from './Sharing';
+import {followTimeZone} from './TimeZone';
 
 export const device = {
   biometrics,
@@ -22,8 +24,10 @@ export const device = {
   cloudFolder,
   storage,
   files,
+  followTimeZone,
   healthStore,
   locales,
+  nativeScreens,
   pdfReader,
   pictures,
   printer,

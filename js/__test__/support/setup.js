@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import {configure} from '@testing-library/react-native';
+import {NativeModules} from 'react-native';
 import {setNow, setTimeZone} from './clock';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -8,6 +9,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-reanimated', () => {
   throw new Error('Not needed in tests');
 });
+
+// The preset's native modules lack the app's own.
+NativeModules.NativeScreens = {addListener() {}, removeListeners() {}};
 
 configure({asyncUtilTimeout: 20000});
 

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {presentEventCreatingDialog} from 'react-native-add-calendar-event';
 import {check, PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {unlessClosed} from '../NativeScreens';
 
 // The calendar's own editor does the writing. Android reads only to learn whether an event came of it.
 const permission = () =>
@@ -19,12 +20,13 @@ export const calendar = {
 
   /** Opens the calendar's editor. Gives the event's id, or null if the user leaves without saving. */
   async addEvent({title, start, end, location}) {
-    const {action, eventIdentifier} = await presentEventCreatingDialog({
+    const answer = presentEventCreatingDialog({
       title,
       startDate: start.toISOString(),
       endDate: end.toISOString(),
       location,
     });
+    const {action, eventIdentifier} = await unlessClosed(answer, {});
     return action === 'SAVED' ? eventIdentifier || UNTOLD_ID : null;
   },
 };

@@ -4,6 +4,7 @@ import {
   queryStatisticsCollectionForQuantity,
   requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
+import {unlessClosed} from '../NativeScreens';
 import {dateOf, spanOf} from './days';
 import {sleepByDay, spanOfNights} from './sleep';
 
@@ -48,7 +49,7 @@ export const healthStore = {
   async request() {
     if (!isHealthDataAvailable()) return 'unavailable';
     const toRead = [...Object.values(QUANTITIES).map(({type}) => type), SLEEP];
-    return (await requestAuthorization({toRead})) ? 'granted' : 'denied';
+    return (await unlessClosed(requestAuthorization({toRead}), false)) ? 'granted' : 'denied';
   },
   isAllowed: async () => isHealthDataAvailable(),
   read: (kind, range) => (kind === 'sleepMinutes' ? readSleep(range) : readQuantity(QUANTITIES[kind], range)),

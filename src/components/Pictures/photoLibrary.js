@@ -3,6 +3,7 @@ import {openCropper} from 'react-native-image-crop-picker';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {Images} from 'react-native-nitro-image';
 import {pathOfUri, removePath} from '../Files/disk';
+import {unlessClosed} from '../NativeScreens';
 import {encodeJpeg} from './encode';
 
 /** The picker and the cropper each hand over a temporary copy. */
@@ -16,7 +17,8 @@ async function readOnce(uri) {
 }
 
 export async function pick(limit) {
-  const {assets = [], errorCode} = await launchImageLibrary({mediaType: 'photo', selectionLimit: limit});
+  const answer = launchImageLibrary({mediaType: 'photo', selectionLimit: limit});
+  const {assets = [], errorCode} = await unlessClosed(answer, {});
   if (errorCode) throw new Error(errorCode);
   return assets.map(asset => () => readOnce(asset.uri));
 }
@@ -30,7 +32,7 @@ export async function crop(uri, words) {
   // Unless told a size, iOS makes the result 200 by 200. Told one, Android stretches the result to it.
   const {width, height} = Platform.OS === 'ios' ? await Image.getSize(uri) : {};
   try {
-    const cropped = await openCropper({
+    const answer = openCropper({
       ...(width && {width, height}),
       path: uri,
       mediaType: 'photo',
@@ -41,7 +43,8 @@ export async function crop(uri, words) {
       cropperChooseText: words.accept,
       cropperCancelText: words.cancel,
     });
-    return await readOnce(cropped.path);
+    const cropped = await unlessClosed(answer, null);
+    return cropped && (await readOnce(cropped.path));
   } catch (error) {
     if (error.code === 'E_PICKER_CANCELLED') return null;
     throw error;

@@ -3,6 +3,7 @@ import {FileSystem} from 'react-native-file-access';
 import {fromBase64, toBase64} from '../Files/base64';
 import {ensureFolder, removePath} from '../Files/disk';
 import {TRANSIT_FOLDER} from '../Files/folders';
+import {unlessClosed} from '../NativeScreens';
 import {openShareSheet} from './shareSheet';
 
 const CHOSEN = 'chosen';
@@ -30,21 +31,27 @@ export const sharing = {
     // iOS appends only to a file that exists.
     await FileSystem.writeFile(path, '');
     return {
-      append: bytes => FileSystem.appendFile(path, toBase64(bytes), 'base64'),
+      async append(bytes) {
+        try {
+          await FileSystem.appendFile(path, toBase64(bytes), 'base64');
+        } catch (error) {
+          // Half a file would keep a full phone from saving anything.
+          await removePath(path);
+          throw error;
+        }
+      },
       share: mimeType => openShareSheet(name, mimeType),
     };
   },
 
   /** `{path, size, read(offset, length), close()}`, or null if the user chose none. */
   async chooseFile() {
-    let chosen;
-    try {
-      // Any type, since providers do not agree on what a zip or JSON is called.
-      [chosen] = await pick();
-    } catch (error) {
-      if (error.code === errorCodes.OPERATION_CANCELED) return null;
+    // Any type, since providers do not agree on what a zip or JSON is called.
+    const [chosen] = await unlessClosed(pick(), []).catch(error => {
+      if (error.code === errorCodes.OPERATION_CANCELED) return [];
       throw error;
-    }
+    });
+    if (!chosen) return null;
     const path = await copyToTransit(chosen.uri);
     return {
       path,

@@ -1,0 +1,2 @@
+// A browser has no lock for which to close anything.
+export const nativeScreens = {closeAfter() {}};
