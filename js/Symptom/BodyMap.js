@@ -6,10 +6,10 @@ import {capitalized} from '../utilities/text';
 import {BodyFigure} from './BodyFigure';
 
 /** "Your right" and "Your left", each on the side of the screen where it is in this view. */
-export function SideLabels({view}) {
+export function SideLabels({view, style}) {
   const {t} = useWording();
   return (
-    <Row style={styles.sides}>
+    <Row style={[styles.sides, style]}>
       {SIDES[view].map((side, index) => (
         <Text
           key={side}

@@ -1,56 +1,76 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Board, Text, Tile, TileGrid, useJournal, useMinute, useWording} from '../controls';
-import {readFrequent, repeatOf} from '../journal/symptoms/habits';
-import {durationInWords, regionsInWords, spanInWords, typeInWords} from '../journal/symptoms/wording';
-import {now} from '../utilities/moments';
-import {capitalized, joinFilled} from '../utilities/text';
-import {RatingSheet} from './Partials/RatingSheet';
+import {View} from 'react-native';
+import {
+  Board,
+  deferred,
+  Icon,
+  List,
+  ListRow,
+  makeStyles,
+  Text,
+  Touch,
+  useJournal,
+  usePreloaded,
+  useWording,
+} from '../controls';
+import {readFrequent} from '../journal/symptoms/habits';
+import {durationInWords, regionsInWords, typeInWords} from '../journal/symptoms/wording';
+import {joinFilled} from '../utilities/text';
 
-/** `episodes` are the last ones of the symptoms that the user logs most. */
-export function LogAgainBoard() {
-  const episodes = useJournal(['frequent'], readFrequent) ?? [];
+const AgainSheet = deferred(() => import('./Partials/AgainSheet'), 'AgainSheet');
+
+function AgainRow({habit: {last, usualMinutes}, onPress}) {
+  const styles = useStyles();
   const wording = useWording();
-  const {t} = wording;
+  usePreloaded(AgainSheet);
+  const length = usualMinutes === null ? wording.t('symptom.fromNow') : durationInWords(usualMinutes, wording);
+  const detail = joinFilled([regionsInWords(last.regions, wording), last.type !== 'fall' && length]);
+  return (
+    <ListRow>
+      <Touch onPress={onPress} style={styles.row} testID="today.again">
+        <View style={styles.words}>
+          <Text bold>{typeInWords(last.type, wording)}</Text>
+          {detail !== '' && (
+            <Text size="small" tone="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Icon name="plus-circle-outline" size={28} />
+      </Touch>
+    </ListRow>
+  );
+}
+
+/** The symptoms that the user logs most, each two taps from being logged again. */
+export function LogAgainBoard() {
+  const {t} = useWording();
+  const habits = useJournal(['frequent'], readFrequent);
   const [chosen, setChosen] = useState(null);
-  // Whether a duration is taken over depends on the time.
-  useMinute();
-
-  function tileFor(last) {
-    const {type, regions, durationMinutes} = repeatOf(last, now());
-    const duration = durationMinutes === null ? t('symptom.fromNow') : durationInWords(durationMinutes, wording);
-    return (
-      <Tile key={`${type} ${regions}`} onPress={() => setChosen(repeatOf(last, now()))} testID="today.again">
-        <Text bold centered style={styles.line}>
-          {typeInWords(type, wording)}
-        </Text>
-        <Text size="small" tone="muted" centered style={styles.line}>
-          {joinFilled([regionsInWords(regions, wording), duration])}
-        </Text>
-      </Tile>
-    );
-  }
-
   return (
     <>
-      {episodes.length > 0 && (
+      {habits?.length > 0 && (
         <Board title={t('symptom.again')}>
-          <TileGrid columns={Math.min(2, episodes.length)} tileWidth={120}>
-            {episodes.map(tileFor)}
-          </TileGrid>
+          <List>
+            {habits.map(habit => (
+              <AgainRow key={habit.first.id} habit={habit} onPress={() => setChosen(habit)} />
+            ))}
+          </List>
         </Board>
       )}
-      {chosen && (
-        <RatingSheet
-          title={typeInWords(chosen.type, wording)}
-          detail={capitalized(joinFilled([regionsInWords(chosen.regions, wording), spanInWords(chosen, wording)]))}
-          kind="symptom"
-          valuesNow={() => chosen}
-          onClose={() => setChosen(null)}
-        />
-      )}
+      {chosen && <AgainSheet habit={chosen} onClose={() => setChosen(null)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({line: {maxWidth: '100%', paddingHorizontal: 4}});
+const useStyles = makeStyles(({size, space}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: size.control,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+  words: {flex: 1},
+}));

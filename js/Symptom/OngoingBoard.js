@@ -1,117 +1,128 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Board, Button, Card, Row, useJournal, useToday, useWording} from '../controls';
+import {Button, DoneLine, FoldingBoard, List, ListRow, useFolded, useJournal, useToday, useWording} from '../controls';
+import {isUntold} from '../journal/symptoms/marks';
 import {readOngoing} from '../journal/symptoms/readTrails';
-import {intensityInWords, regionsInWords, typeInWords} from '../journal/symptoms/wording';
-import {dayOf, minutesBetween, now} from '../utilities/moments';
-import {capitalized, joinFilled} from '../utilities/text';
-import {BodyThumbnail} from './BodyFigure';
-import {AdviceLine} from './DoctorAdvice';
-import {EndedSheet} from './Partials/EndedSheet';
-import {RatingSheet, useQuickSave} from './Partials/RatingSheet';
+import {DAYS_UNTIL_LAPSED, isLapsed, isRatedOn, sameAgain} from '../journal/symptoms/rounds';
+import {typeInWords} from '../journal/symptoms/wording';
+import {unique} from '../utilities/lists';
+import {joinFilled} from '../utilities/text';
+import {AdviceLine, MarkLine, ToldButton} from './DoctorAdvice';
+import {OngoingRow} from './Partials/OngoingRow';
+import {useNoteDoctorTold, useUndoableWrite} from './Partials/quickSaving';
+import {RoundCircumstances, useRoundCircumstances} from './Partials/RoundCircumstances';
 
-// The day's doses come after these, and must not be buried.
-const SHOWN_AT_FIRST = 2;
-const CONFIRMED_MINUTES = 2;
+const LAPSED_A_PAGE = 20;
 
-function OngoingCard({trail}) {
+/** One line of advice for all that are marked. On the day on which a doctor is told, it says that instead. */
+function Marks({trails}) {
   const wording = useWording();
-  const {t, format} = wording;
-  const navigation = useNavigation();
-  const save = useQuickSave();
   const today = useToday();
-  const [sheet, setSheet] = useState(null);
-  const [confirmedId, setConfirmedId] = useState(null);
-  const close = () => setSheet(null);
-
-  const {symptom, last, latestMark} = trail;
-  const name = typeInWords(symptom.type, wording);
-  const places = capitalized(regionsInWords(last.regions, wording));
-  const since = t('symptom.since', {start: format.momentSeenFrom(symptom.startedAt, today)});
-  const rated = t('symptom.lastRating', {
-    rating: intensityInWords(last.intensity, wording),
-    at: dayOf(last.at) === today ? format.time(last.at) : format.day(dayOf(last.at)),
-  });
-  const updateNow = () => ({symptomId: symptom.id, at: now(), regions: last.regions});
-  const action = (code, onPress, look) => (
-    <Button
-      compact
-      look={look || 'secondary'}
-      label={t(`symptom.${code}`)}
-      aria-label={`${t(`symptom.${code}`)}: ${name}`}
-      onPress={onPress}
-      testID={`ongoing.${code}`}
-    />
-  );
-  // Whoever is not sure that the tap was taken will tap again, and that is no new rating.
-  const isConfirmed = () => last.id === confirmedId && minutesBetween(last.at, now()) < CONFIRMED_MINUTES;
-  async function confirmSame() {
-    if (!isConfirmed())
-      setConfirmedId((await save('symptomUpdate', {...updateNow(), intensity: last.intensity}, name)).id);
-  }
-  function changePlaces(markedWorse) {
-    close();
-    navigation.navigate('SymptomUpdateEditor', {symptomId: symptom.id, isNewOrWorse: markedWorse});
-  }
-
+  const noteTold = useNoteDoctorTold();
+  const untold = trails.filter(({latestMark}) => isUntold(latestMark)).map(({symptom}) => symptom);
+  const told = trails.find(({latestMark}) => latestMark?.toldDoctorOn === today);
+  if (untold.length === 0) return told && <MarkLine observation={told.latestMark} />;
   return (
-    <Card
-      picture={<BodyThumbnail regions={last.regions} />}
-      title={name}
-      detail={joinFilled([places, since], '\n')}
-      text={rated}
-      extra={latestMark && <AdviceLine />}
-      onPress={() => navigation.navigate('SymptomEditor', {id: symptom.id, returns: true})}
-      testID="ongoing.card">
-      <Row wrap>
-        {action('same', confirmSame, isConfirmed() && 'primary')}
-        {action('changed', () => setSheet('changed'))}
-        {action('ended', () => setSheet('ended'))}
-      </Row>
-      {sheet === 'changed' && (
-        <RatingSheet
-          title={name}
-          detail={joinFilled([places, rated], '\n')}
-          kind="symptomUpdate"
-          valuesNow={updateNow}
-          footer={markedWorse => (
-            <Button
-              look="secondary"
-              icon="human"
-              label={t('symptom.changePlaces')}
-              onPress={() => changePlaces(markedWorse)}
-              testID="quick.places"
-            />
-          )}
-          onClose={close}
-        />
-      )}
-      {sheet === 'ended' && <EndedSheet trail={trail} onClose={close} />}
-    </Card>
+    <>
+      <AdviceLine names={unique(untold.map(({type}) => typeInWords(type, wording))).join(', ')} />
+      <ToldButton onPress={() => noteTold(untold)} />
+    </>
   );
 }
 
-export function OngoingBoard() {
-  const trails = useJournal(['ongoing'], readOngoing) ?? [];
+function LapsedList({trails, isOpen, onToggle, rowOf}) {
   const {t} = useWording();
-  const [showsAll, setShowsAll] = useState(false);
-  if (trails.length === 0) return null;
-  const hidden = trails.length - SHOWN_AT_FIRST;
+  const [shown, setShown] = useState(LAPSED_A_PAGE);
+  const question = t('symptom.stillThere', {count: trails.length, days: DAYS_UNTIL_LAPSED});
   return (
-    <Board title={t('symptom.ongoingTitle')}>
-      {trails.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(trail => (
-        <OngoingCard key={trail.symptom.id} trail={trail} />
-      ))}
-      {hidden > 0 && (
+    <>
+      <List>
+        <ListRow>
+          <DoneLine
+            icon="help-circle-outline"
+            label={question}
+            aria-expanded={isOpen}
+            onPress={onToggle}
+            testID="ongoing.lapsed"
+          />
+        </ListRow>
+        {isOpen && trails.slice(0, shown).map(rowOf)}
+      </List>
+      {isOpen && trails.length > shown && (
+        <Button compact look="secondary" label={t('records.more')} onPress={() => setShown(shown + LAPSED_A_PAGE)} />
+      )}
+    </>
+  );
+}
+
+function Round({trails, mayFold}) {
+  const {t} = useWording();
+  const today = useToday();
+  const write = useUndoableWrite();
+  const [circumstances, setCircumstances] = useRoundCircumstances(trails);
+  // A lapsed symptom that is rated stays where it is until the app is next opened.
+  const [areLapsedFolded, unfoldLapsed] = useFolded(true);
+  const [unfoldedIds, setUnfoldedIds] = useState(null);
+  const showsLapsed = !areLapsedFolded && unfoldedIds !== null;
+  const standsApart = trail => isLapsed(trail, today) || (showsLapsed && unfoldedIds.includes(trail.symptom.id));
+  const lapsed = trails.filter(standsApart);
+  const current = trails.filter(trail => !standsApart(trail));
+  const rest = current.filter(trail => !isRatedOn(trail, today));
+
+  function toggleLapsed() {
+    setUnfoldedIds(showsLapsed ? null : lapsed.map(({symptom}) => symptom.id));
+    unfoldLapsed();
+  }
+  const rateRest = () =>
+    write(t('symptom.savedSame', {count: rest.length}), async writer => {
+      for (const trail of rest) await writer.save('symptomUpdate', sameAgain(trail, circumstances));
+    });
+  const rowOf = trail => (
+    <OngoingRow
+      key={trail.symptom.id}
+      trail={trail}
+      isRated={isRatedOn(trail, today)}
+      isDated={standsApart(trail)}
+      circumstances={circumstances}
+    />
+  );
+  const restLabel = rest.length === 0 ? 'allRated' : rest.length === current.length ? 'allSame' : 'restSame';
+
+  return (
+    <FoldingBoard
+      title={t('symptom.ongoingTitle')}
+      isFinished={mayFold && current.length > 0 && rest.length === 0}
+      summary={joinFilled(
+        [
+          t('symptom.ratedToday', {count: current.length}),
+          trails.some(({latestMark}) => isUntold(latestMark)) && t('symptom.adviceLine'),
+        ],
+        '\n',
+      )}
+      testID="ongoing">
+      {current.length > 0 && (
+        <List>
+          {current.map(rowOf)}
+          <RoundCircumstances value={circumstances} onChange={setCircumstances} />
+        </List>
+      )}
+      {current.length > 1 && (
         <Button
-          compact
-          look="secondary"
-          label={showsAll ? t('symptom.showFewer') : t('symptom.showMore', {count: hidden})}
-          aria-expanded={showsAll}
-          onPress={() => setShowsAll(!showsAll)}
-          testID="ongoing.showAll"
+          label={t(`symptom.${restLabel}`)}
+          disabled={rest.length === 0}
+          onPress={rateRest}
+          testID="ongoing.restSame"
         />
       )}
-    </Board>
+      {lapsed.length > 0 && <LapsedList trails={lapsed} isOpen={showsLapsed} onToggle={toggleLapsed} rowOf={rowOf} />}
+      <Marks trails={trails} />
+    </FoldingBoard>
   );
+}
+
+/** Every symptom that has not ended, to be rated in one round. */
+export function OngoingBoard() {
+  const trails = useJournal(['ongoing', useToday()], readOngoing);
+  // A board that appears with the first symptom stays open, though that symptom is rated.
+  const [mayFold] = useFolded(trails && trails.length > 0);
+  return trails?.length > 0 && <Round trails={trails} mayFold={mayFold} />;
 }

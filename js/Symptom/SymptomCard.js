@@ -1,6 +1,6 @@
 import {RecordCard} from '../controls';
 import {BodyThumbnail} from './BodyFigure';
-import {AdviceLine} from './DoctorAdvice';
+import {MarkLine} from './DoctorAdvice';
 
 /** A symptom or one of its updates, with its small map. */
 export const SymptomCard = ({record, ...card}) => (
@@ -8,7 +8,7 @@ export const SymptomCard = ({record, ...card}) => (
     record={record}
     icon="pulse"
     picture={record.regions.length > 0 ? <BodyThumbnail regions={record.regions} /> : null}
-    extra={record.isNewOrWorse && <AdviceLine />}
+    extra={<MarkLine observation={record} />}
     {...card}
   />
 );

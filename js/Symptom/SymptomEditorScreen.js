@@ -1,77 +1,91 @@
-import {CIRCUMSTANCES} from '../codes/circumstances';
-import {codeOptions, openTab, Screen, Text, useJournal, useWording} from '../controls';
+import {useRef} from 'react';
+import {openTab, Screen, useFeedback, useJournal, useWording} from '../controls';
 import {Editor} from '../controls/form';
+import {readHabits, readOwnTypes} from '../journal/symptoms/habits';
 import {readTrail} from '../journal/symptoms/readTrails';
-import {readOwnTypes} from '../journal/symptoms/habits';
 import {timingProblems} from '../journal/symptoms/timing';
+import {isLasting} from '../journal/symptoms/trails';
 import {spanInWords} from '../journal/symptoms/wording';
-import {TrailBoard} from './Partials/TrailBoard';
+import {now} from '../utilities/moments';
 import {DurationBoard} from './Partials/DurationBoard';
 import {IntensityBoard} from './Partials/IntensityBoard';
-import {MoreBoard} from './Partials/MoreBoard';
+import {LikelyTypes} from './Partials/LikelyTypes';
+import {MoreBoard, moreFields} from './Partials/MoreBoard';
+import {savedInWords} from './Partials/quickSaving';
 import {SummaryLine} from './Partials/SummaryLine';
+import {TrailLink} from './Partials/TrailLink';
 import {WhatBoard} from './Partials/WhatBoard';
 import {WhenBoard} from './Partials/WhenBoard';
 import {WhereBoard} from './Partials/WhereBoard';
-import {OBSERVATION_FIELDS, readTiming, readType, symptomRecord, symptomValues} from './symptomForm';
+import {countOf, ENTRY_FIELDS, keptForAnother, readType, symptomRecord, symptomValues} from './symptomForm';
+import {DRAFT_DATING, readTiming} from './timingForm';
 
 export function SymptomEditorScreen({route, navigation}) {
   const wording = useWording();
   const {t} = wording;
+  const feedback = useFeedback();
+  const isQuick = useRef(false);
   const {id, returns} = route.params ?? {};
-  const loaded = useJournal(['symptomEditor', id], journal =>
-    Promise.all([readOwnTypes(journal), id && readTrail(journal, id)]),
-  );
-  const title = t(id ? 'codes.kind.symptom' : 'symptom.new');
-  if (!loaded) return <Screen title={title} />;
+  const loaded = useJournal(['symptomEditor', id], async journal => {
+    const [ownTypes, found] = await Promise.all([
+      readOwnTypes(journal),
+      id ? readTrail(journal, id) : readHabits(journal),
+    ]);
+    return {ownTypes, [id ? 'trail' : 'habits']: found};
+  });
+  if (!loaded) return <Screen title={t(id ? 'codes.kind.symptom' : 'symptom.new')} />;
 
-  const [ownTypes, trail] = loaded;
-  const updates = trail?.observations.slice(1) ?? [];
-  const trailBoard = trail && <TrailBoard trail={trail} />;
-  const moreFields = [
-    {
-      name: 'circumstances',
-      type: 'choices',
-      label: t('symptom.circumstances'),
-      options: codeOptions('circumstance', CIRCUMSTANCES, t),
-    },
-    {name: 'note', type: 'longText', label: t('common.optionalNote')},
-  ];
+  const {ownTypes, habits, trail} = loaded;
+  const correctsStart = trail && isLasting(trail.symptom);
   function check(record) {
-    const {start, end} = timingProblems(record, updates);
-    return {start, duration: end};
+    const {start, end, rated} = timingProblems(record, trail?.observations);
+    return {start, duration: end, rated};
   }
   function summaryParts(values) {
     const {timing} = readTiming(values, wording);
-    return {type: readType(values.type, ownTypes, wording), time: timing && spanInWords(timing, wording)};
+    const type = readType(values.type, ownTypes, wording);
+    return {
+      type,
+      ratedAt: timing?.ratedAt,
+      time: timing && spanInWords({...timing, type, occurrences: countOf(values)}, wording),
+    };
+  }
+  function save(writer, record) {
+    const reopens = trail && !trail.isOngoing && record.endedAt === null;
+    return writer.save('symptom', {...record, ...(reopens && {confirmedAt: now()})});
+  }
+  function leave(saved, undo) {
+    if (isQuick.current) feedback.say(savedInWords(saved.type, saved.intensity, wording), {undo});
+    if (returns) navigation.goBack();
+    else openTab(navigation, 'Timeline');
   }
 
   return (
     <Editor
       kind="symptom"
       id={id}
-      title={title}
-      fields={[...OBSERVATION_FIELDS, ...moreFields]}
+      title={t(correctsStart ? 'symptom.howItBegan' : id ? 'codes.kind.symptom' : 'symptom.new')}
+      fields={[...ENTRY_FIELDS, ...moreFields(t)]}
       toValues={symptomValues}
       toRecord={(values, fieldsRead) => symptomRecord(values, fieldsRead, ownTypes, wording)}
       check={check}
-      summary={<SummaryLine partsOf={summaryParts} isStartOnly={updates.length > 0} />}
-      onSaved={returns ? undefined : () => openTab(navigation, 'Timeline')}>
-      {updates.length > 0 && (
-        <>
-          {trailBoard}
-          <Text tone="muted" centered>
-            {t('symptom.correctsTheStart')}
-          </Text>
-        </>
+      dating={DRAFT_DATING}
+      addAnother={{label: t('symptom.saveAndAdd'), keep: keptForAnother}}
+      summary={<SummaryLine partsOf={summaryParts} />}
+      footer={saveButton => (
+        <LikelyTypes habits={habits} ownTypes={ownTypes} onQuickSave={isSaving => (isQuick.current = isSaving)}>
+          {saveButton}
+        </LikelyTypes>
       )}
+      save={save}
+      onSaved={leave}>
       <WhereBoard />
       <WhatBoard ownTypes={ownTypes} />
       <IntensityBoard />
-      <WhenBoard />
+      <WhenBoard isStored={Boolean(id)} />
       <DurationBoard />
-      <MoreBoard fields={moreFields} />
-      {updates.length === 0 && trailBoard}
+      <MoreBoard />
+      {trail && !correctsStart && <TrailLink symptom={trail.symptom} />}
     </Editor>
   );
 }

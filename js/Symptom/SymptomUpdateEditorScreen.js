@@ -1,28 +1,29 @@
-import {Screen, useJournal, useWording} from '../controls';
-import {Editor, readMoment} from '../controls/form';
+import {Board, Screen, useJournal, useWording} from '../controls';
+import {Editor, Field, readMoment} from '../controls/form';
 import {readTrail} from '../journal/symptoms/readTrails';
 import {updateTimeProblem} from '../journal/symptoms/timing';
-import {typeInWords} from '../journal/symptoms/wording';
 import {today} from '../utilities/days';
 import {now} from '../utilities/moments';
 import {IntensityBoard} from './Partials/IntensityBoard';
-import {MoreBoard} from './Partials/MoreBoard';
+import {MoreBoard, moreFields} from './Partials/MoreBoard';
 import {SummaryLine} from './Partials/SummaryLine';
+import {TrailLink} from './Partials/TrailLink';
 import {WhereBoard} from './Partials/WhereBoard';
 import {OBSERVATION_FIELDS} from './symptomForm';
 
 export function SymptomUpdateEditorScreen({route}) {
-  const wording = useWording();
-  const {t, format} = wording;
-  const {id, symptomId, isNewOrWorse} = route.params;
+  const {t, format} = useWording();
+  const {id, symptomId, isEarlier, isNewOrWorse, circumstances} = route.params;
   const trail = useJournal(['trail', symptomId], journal => readTrail(journal, symptomId));
-  if (!trail) return <Screen title={t('codes.kind.symptomUpdate')} />;
+  if (!trail) return <Screen title={t('symptom.update')} />;
 
   const {symptom, last} = trail;
-  const moreFields = [
-    {name: 'at', type: 'moment', label: t('note.at')},
-    {name: 'note', type: 'longText', label: t('common.optionalNote')},
-  ];
+  const timeField = {name: 'at', type: 'moment', label: t('symptom.whenRated')};
+  const timeBoard = (
+    <Board>
+      <Field field={timeField} />
+    </Board>
+  );
   function summaryParts(values) {
     const {value: at} = readMoment(values.at);
     return {type: symptom.type, time: at && format.momentSeenFrom(at, today())};
@@ -33,15 +34,18 @@ export function SymptomUpdateEditorScreen({route}) {
       kind="symptomUpdate"
       id={id}
       draftName={symptomId}
-      title={t('symptom.updateOf', {type: typeInWords(symptom.type, wording)})}
-      defaults={{symptomId, at: now(), regions: last.regions, isNewOrWorse}}
-      fields={[...OBSERVATION_FIELDS, ...moreFields]}
+      title={t('symptom.update')}
+      defaults={{symptomId, at: symptom.endedAt ?? now(), regions: last.regions, isNewOrWorse, circumstances}}
+      fields={[timeField, ...OBSERVATION_FIELDS, ...moreFields(t)]}
       check={({at}) => ({at: updateTimeProblem(at, symptom)})}
       summary={<SummaryLine partsOf={summaryParts} />}
       testID="symptom">
+      {id && <TrailLink symptom={symptom} />}
+      {isEarlier && timeBoard}
       <WhereBoard />
-      <IntensityBoard />
-      <MoreBoard fields={moreFields} />
+      <IntensityBoard type={symptom.type} />
+      {!isEarlier && timeBoard}
+      <MoreBoard />
     </Editor>
   );
 }

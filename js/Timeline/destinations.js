@@ -1,10 +1,12 @@
+import {destinationOf} from '../Symptom/screens';
+
 const editor =
   name =>
   ({record}) => [name, {id: record.id}];
 
 /** The screen that each kind's row opens, as the arguments of `navigate`. */
 export const DESTINATIONS = {
-  symptom: editor('SymptomEditor'),
+  symptom: ({record}) => destinationOf(record),
   symptomUpdate: ({record}) => ['SymptomUpdateEditor', {id: record.id, symptomId: record.symptomId}],
   checkIn: ({day}) => ['CheckInEditor', {date: day}],
   fatigueRating: editor('FatigueRatingEditor'),

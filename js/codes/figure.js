@@ -65,24 +65,25 @@ function pairedParts(view, side) {
   };
 }
 
-/** The paths of the details that a view shows. The hands are held with their palms to the front. */
+/** The paths of the details. Each shows wherever its region does, so the sole is drawn under the foot, like a shoe's. */
 function detailParts(view, side) {
   const {point: p, at, along} = halfOutline(side);
   const tip = (from, to, back = '') => `M${at(from)}${along(from, to)}${back}Z`;
-  const fingers = {
+  const knuckles = ['indexWeb', 'middleWeb', 'ringWeb', 'littleBase'].map(name => `L${at(name)}`).join('');
+  const aroundPalm = `L${at('thumbWeb')}${along('thumbWeb', 'indexBase')}${knuckles}${along('littleBase', 'innerWrist')}`;
+  const ofLimbs = {
     Thumb: tip('thumbBase', 'thumbWeb'),
     IndexFinger: tip('indexBase', 'indexWeb'),
     MiddleFinger: tip('indexWeb', 'middleWeb'),
     RingFinger: tip('middleWeb', 'ringWeb'),
     LittleFinger: tip('ringWeb', 'littleBase'),
-  };
-  if (view === 'back') return {...fingers, Sole: tip('outerArch', 'innerArch', `Q${p(22, 488)}${at('outerArch')}`)};
-  const knuckles = ['indexWeb', 'middleWeb', 'ringWeb', 'littleBase'].map(name => `L${at(name)}`).join('');
-  const aroundPalm = `L${at('thumbWeb')}${along('thumbWeb', 'indexBase')}${knuckles}${along('littleBase', 'innerWrist')}`;
-  return {
-    ...fingers,
     Palm: tip('outerWrist', 'thumbBase', aroundPalm),
     Toes: tip('littleToe', 'bigToe', `L${p(10.5, 488)}Q${p(25, 485)}${p(39.5, 486)}`),
+    Sole: tip('littleToe', 'bigToe', `Q${p(6, 505)}${p(17, 505.5)}L${p(34, 505.5)}Q${p(49, 504)}${at('littleToe')}`),
+  };
+  if (view === 'back') return ofLimbs;
+  return {
+    ...ofLimbs,
     Forehead: tip('hairline', 'temple', `Q${p(14, 44)}${p(0, 44)}V29Q${p(13, 29)}${at('hairline')}`),
     Cheek: tip('earlobe', 'jawAngle', `Q${p(10, 74)}${p(5, 68)}Q${p(4, 60)}${p(14, 61.5)}`),
     Jaw: tip('jawAngle', 'jaw', `Q${p(7, 89)}${p(0, 89)}V79.5Q${p(12, 79)}${at('jawAngle')}`),
@@ -192,7 +193,9 @@ export function viewsFor(regions) {
 const MARKS_ON = {
   Face: ['Eye', 'mouthThroat'],
   Abdomen: ['bowel'],
-  pelvis: ['bladder'],
+  pelvis: ['bladder', 'saddle'],
+  Buttock: ['saddle'],
+  Thigh: ['saddle'],
   UpperBack: ['spine'],
   LowerBack: ['spine'],
 };

@@ -24,7 +24,7 @@ export const DETAILS = forEachSide({
 });
 
 /** Places with no spot of their own to tap on the figure. */
-export const PLACES = ['mouthThroat', 'saddle', 'bladder', 'bowel', 'wholeBody'];
+const PLACES = ['mouthThroat', 'saddle', 'bladder', 'bowel', 'wholeBody'];
 
 /** Every stored code, from head to foot. Left and right are always the user's own. */
 export const REGIONS = [

@@ -25,7 +25,7 @@ export function DoneLine({label, icon = 'check-bold', style, ...touch}) {
     <Touch aria-expanded={false} style={[styles.line, style]} {...touch}>
       <Icon name={icon} size={20} />
       <Text style={styles.label}>{label}</Text>
-      <Icon name="chevron-down" tone="muted" />
+      <Icon name={touch['aria-expanded'] ? 'chevron-up' : 'chevron-down'} tone="muted" />
     </Touch>
   );
 }

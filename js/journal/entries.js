@@ -17,7 +17,11 @@ export async function withParents(journal, kind, records) {
 export function summaryOf(kind, entry, wording, {dated} = {}) {
   const {summary, timeline, when} = KINDS[kind];
   const words = summary?.(entry, wording) ?? {};
-  const day = dated && timeline && wording.format.day(dayOf(when?.(entry.record) ?? entry.record.createdAt));
+  const {record} = entry;
+  const day =
+    dated &&
+    timeline &&
+    (timeline.heading?.(record, wording) ?? wording.format.day(dayOf(when?.(record) ?? record.createdAt)));
   const [title, detail, text] = [words.title, joinFilled([day, words.detail]), words.text].map(withUnitsAttached);
   return {...words, title, detail, text};
 }

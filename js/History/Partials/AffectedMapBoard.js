@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {marksOn, VIEWS} from '../../codes/figure';
 import {inBodyOrder} from '../../codes/regions';
-import {Board, Button, Card, ChoiceTiles, makeStyles, Row, Text, useTheme, useWording} from '../../controls';
+import {Board, Button, Card, ChoiceTiles, List, makeStyles, Row, Text, useTheme, useWording} from '../../controls';
 import {affectedDaysByRegion} from '../../journal/symptoms/affectedDays';
 import {BodyMap, SideLabels} from '../../Symptom/BodyMap';
 import {dayCount} from '../../utilities/days';
@@ -68,19 +68,21 @@ export function AffectedMapBoard({trails, range}) {
       <BodyMap
         view={view}
         fills={fills}
-        onPress={code => open([code, ...marksOn(code)].find(one => days[one]) ?? code)}
+        onPress={code => open([code, ...marksOn(code), 'wholeBody'].find(one => days[one]) ?? code)}
         controlOf={code => ({'aria-label': `${nameOf(code)}: ${daysOf(code)}`, testID: `history.region.${code}`})}
       />
       <Legend steps={steps} />
-      {regions.slice(0, listsAll ? undefined : LISTED_AT_FIRST).map(code => (
-        <Card
-          key={code}
-          title={nameOf(code)}
-          detail={daysOf(code)}
-          onPress={() => open(code)}
-          testID="history.regionRow"
-        />
-      ))}
+      <List>
+        {regions.slice(0, listsAll ? undefined : LISTED_AT_FIRST).map(code => (
+          <Card
+            key={code}
+            title={nameOf(code)}
+            detail={daysOf(code)}
+            onPress={() => open(code)}
+            testID="history.regionRow"
+          />
+        ))}
+      </List>
       {!listsAll && regions.length > LISTED_AT_FIRST && (
         <Button
           compact

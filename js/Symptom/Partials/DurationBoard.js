@@ -1,3 +1,5 @@
+import {useFormikContext} from 'formik';
+import {memo} from 'react';
 import {
   Board,
   ChoiceTiles,
@@ -9,57 +11,70 @@ import {
   Row,
   Text,
   TextBox,
-  Tile,
   useWording,
 } from '../../controls';
-import {useFormValue, withFormValue} from '../../controls/form';
+import {useFormValue} from '../../controls/form';
 import {durationInWords, spanInWords} from '../../journal/symptoms/wording';
 import {parseNumber, typedNumber} from '../../utilities/numbers';
 import {capitalized} from '../../utilities/text';
-import {PRESET_MINUTES, readTiming, UNIT_MINUTES} from '../symptomForm';
+import {countOf, mayRecur, useFormChange} from '../symptomForm';
+import {PRESET_MINUTES, readTiming, UNIT_MINUTES, withDuration} from '../timingForm';
+import {OccurrenceTiles} from './OccurrenceTiles';
 
-function AmountInput({duration, change, invalid}) {
+/** A number that is typed, or stepped up and down by `stepSize`. */
+function Stepper({label, value, stepSize, onChange, invalid, testID}) {
   const {t, language} = useWording();
-  const stepSize = duration.unit === 'minutes' ? 5 : 1;
   function step(direction) {
-    const amount = (parseNumber(duration.amount, language).value ?? 0) + direction * stepSize;
-    change({amount: typedNumber(Math.max(stepSize, Math.round(amount * 100) / 100), language)});
+    const amount = (parseNumber(value, language).value ?? 0) + direction * stepSize;
+    onChange(typedNumber(Math.max(stepSize, Math.round(amount * 100) / 100), language));
   }
+  const button = (name, icon, direction) => (
+    <IconButton
+      repeatable
+      icon={icon}
+      label={t(`symptom.step.${name}`, {label})}
+      onPress={() => step(direction)}
+      testID={`${testID}.${name}`}
+    />
+  );
+  return (
+    <Row>
+      {button('less', 'minus', -1)}
+      <Column grow>
+        <TextBox
+          label={label}
+          value={value}
+          onChange={onChange}
+          invalid={invalid}
+          placeholder="–"
+          inputMode="decimal"
+          style={{textAlign: 'center'}}
+          testID={`${testID}.input`}
+        />
+      </Column>
+      {button('more', 'plus', 1)}
+    </Row>
+  );
+}
+
+function AmountInput({duration: {amount, unit}, onChange, invalid}) {
+  const {t} = useWording();
   return (
     <Column>
       <Text bold>{t('symptom.lengthLabel')}</Text>
-      <Row>
-        <IconButton
-          repeatable
-          icon="minus"
-          label={t('symptom.shorter')}
-          onPress={() => step(-1)}
-          testID="symptom.duration.less"
-        />
-        <Column grow>
-          <TextBox
-            label={t('symptom.lengthLabel')}
-            value={duration.amount}
-            onChange={amount => change({amount})}
-            invalid={invalid}
-            inputMode="decimal"
-            style={{textAlign: 'center'}}
-            testID="symptom.duration.input"
-          />
-        </Column>
-        <IconButton
-          repeatable
-          icon="plus"
-          label={t('symptom.longer')}
-          onPress={() => step(1)}
-          testID="symptom.duration.more"
-        />
-      </Row>
+      <Stepper
+        label={t('symptom.lengthLabel')}
+        value={amount}
+        stepSize={unit === 'minutes' ? 5 : 1}
+        onChange={typed => onChange({amount: typed})}
+        invalid={invalid}
+        testID="symptom.duration"
+      />
       <ChoiceTiles
         label={t('symptom.unit')}
         options={Object.keys(UNIT_MINUTES).map(value => ({value, label: t(`symptom.units.${value}`)}))}
-        value={duration.unit}
-        onChange={unit => change({unit})}
+        value={unit}
+        onChange={chosen => onChange({unit: chosen})}
         tileWidth={80}
         testID="symptom.duration.unit"
       />
@@ -67,40 +82,42 @@ function AmountInput({duration, change, invalid}) {
   );
 }
 
-const BoundBoard = withFormValue('duration', function Duration({start, value: duration, onChange, problem}) {
+const Duration = memo(function Duration({problem, countProblem, change, ...values}) {
   const wording = useWording();
   const {t} = wording;
-  const {timing} = readTiming({start, duration}, wording);
-  const change = changed => onChange({...duration, ...changed});
-  const options = [
-    ...PRESET_MINUTES.map(minutes => ({value: minutes, label: durationInWords(minutes, wording)})),
-    {value: 'amount', label: t('symptom.otherLength')},
-    {value: 'until', label: t('symptom.until')},
-  ];
+  const {duration, occurrences} = values;
+  const {timing} = readTiming(values, wording);
+  const amend = changed => change(current => withDuration(current, changed, wording));
+  const setCount = count => change(() => ({occurrences: String(count ?? '')}));
+  const tiles = (options, columns) => (
+    <ChoiceTiles
+      label={t('symptom.howLong')}
+      options={options}
+      value={duration.choice}
+      onChange={choice => amend({choice})}
+      tileWidth={84}
+      columns={columns}
+      testID="symptom.duration"
+    />
+  );
+  const presets = PRESET_MINUTES.map(value => ({value, label: capitalized(durationInWords(value, wording))}));
   return (
     <Board title={t('symptom.howLong')}>
-      <Tile
-        label={t('symptom.ongoing')}
-        selected={duration.choice === 'ongoing'}
-        onPress={() => change({choice: 'ongoing'})}
-        testID="symptom.duration.ongoing"
-      />
-      <ChoiceTiles
-        label={t('symptom.howLong')}
-        options={options}
-        value={duration.choice}
-        onChange={choice => change({choice})}
-        tileWidth={80}
-        columns={3}
-        testID="symptom.duration"
-      />
-      {duration.choice === 'amount' && <AmountInput duration={duration} change={change} invalid={Boolean(problem)} />}
+      {tiles([{value: 'ongoing', label: t('symptom.ongoing')}, ...presets], 3)}
+      {tiles(
+        [
+          {value: 'amount', label: t('symptom.otherLength')},
+          {value: 'until', label: t('symptom.until')},
+        ],
+        2,
+      )}
+      {duration.choice === 'amount' && <AmountInput duration={duration} onChange={amend} invalid={Boolean(problem)} />}
       {duration.choice === 'until' && (
         <Labelled label={t('symptom.endLabel')}>
           <MomentInput
             label={t('symptom.endLabel')}
             value={duration.end}
-            onChange={end => change({end})}
+            onChange={end => amend({end})}
             invalid={Boolean(problem)}
             testID="symptom.end"
           />
@@ -112,8 +129,26 @@ const BoundBoard = withFormValue('duration', function Duration({start, value: du
         </Text>
       )}
       <Problem problem={problem} testID="symptom.duration.problem" />
+      {mayRecur(values) && (
+        <>
+          <OccurrenceTiles value={countOf(values)} onChange={setCount} testID="symptom.occurrences" />
+          <Stepper
+            label={t('symptom.count')}
+            value={occurrences}
+            stepSize={1}
+            onChange={setCount}
+            invalid={Boolean(countProblem)}
+            testID="symptom.occurrences"
+          />
+          <Problem problem={countProblem} testID="symptom.occurrences.problem" />
+        </>
+      )}
     </Board>
   );
 });
 
-export const DurationBoard = () => <BoundBoard start={useFormValue('start').value} />;
+export function DurationBoard() {
+  const {start, duration, rated, occurrences} = useFormikContext().values;
+  const problems = {problem: useFormValue('duration').problem, countProblem: useFormValue('occurrences').problem};
+  return <Duration {...{start, duration, rated, occurrences}} {...problems} change={useFormChange()} />;
+}

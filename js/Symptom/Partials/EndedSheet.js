@@ -1,36 +1,31 @@
 import {useState} from 'react';
-import {Button, Labelled, MomentInput, Sheet, Text, useFeedback, useServices, useWording} from '../../controls';
+import {Button, Labelled, MomentInput, Sheet, Text, useWording} from '../../controls';
 import {readMoment, typedMoment} from '../../controls/form/typedMoment';
-import {endingAt, timingProblems} from '../../journal/symptoms/timing';
 import {spanInWords, typeInWords} from '../../journal/symptoms/wording';
-import {saveWithUndo} from '../../journal/undo';
 import {now} from '../../utilities/moments';
 import {capitalized} from '../../utilities/text';
 
-export function EndedSheet({trail: {symptom, observations}, onClose}) {
+/** Asks when a symptom ended. `problemOf(endedAt)` says what is wrong with a time. */
+export function EndedSheet({symptom, problemOf, onEnd, onClose}) {
   const wording = useWording();
   const {t} = wording;
-  const {journal} = useServices();
-  const feedback = useFeedback();
   const [typed, setTyped] = useState(() => typedMoment(now()));
   const [problem, setProblem] = useState();
-  const name = typeInWords(symptom.type, wording);
 
-  async function end({value: endedAt, problem: unreadable}) {
-    const timing = endedAt && endingAt(symptom.startedAt, endedAt);
-    const found = unreadable ?? timingProblems(timing, observations.slice(1)).end;
+  async function save() {
+    const {value: endedAt, problem: unreadable} = readMoment(typed);
+    const found = unreadable ?? problemOf(endedAt);
     setProblem(found);
-    if (found) return;
-    const {undo} = await saveWithUndo(journal, 'symptom', {id: symptom.id, ...timing});
-    feedback.say(t('symptom.savedEnd', {name}), {undo});
-    onClose();
+    if (!found) await onEnd(endedAt);
   }
 
   return (
-    <Sheet title={t('symptom.whenEnded', {name})} onClose={onClose} testID="ended.sheet">
+    <Sheet
+      title={t('symptom.whenEnded', {name: typeInWords(symptom.type, wording)})}
+      onClose={onClose}
+      testID="ended.sheet">
       <Text>{capitalized(spanInWords(symptom, wording))}</Text>
-      <Button label={t('symptom.endedNow')} onPress={() => end({value: now()})} testID="ended.now" />
-      <Labelled label={t('symptom.endedOther')} problem={problem} testID="ended.at">
+      <Labelled label={t('symptom.endLabel')} problem={problem} testID="ended.at">
         <MomentInput
           label={t('symptom.endLabel')}
           value={typed}
@@ -39,12 +34,7 @@ export function EndedSheet({trail: {symptom, observations}, onClose}) {
           testID="ended.at"
         />
       </Labelled>
-      <Button
-        look="secondary"
-        label={t('symptom.endedThen')}
-        onPress={() => end(readMoment(typed))}
-        testID="ended.save"
-      />
+      <Button label={t('symptom.endedThen')} onPress={save} testID="ended.save" />
     </Sheet>
   );
 }

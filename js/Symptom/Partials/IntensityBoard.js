@@ -1,13 +1,15 @@
 import {Board, makeStyles, Problem, Row, Text, TextBox, useWording} from '../../controls';
-import {withFormValue} from '../../controls/form';
-import {IntensityTiles} from './IntensityTiles';
+import {useFormValue, withFormValue} from '../../controls/form';
+import {IntensityTiles, scaleInWords} from './IntensityTiles';
 
-export const IntensityBoard = withFormValue('intensity', function IntensityBoard({value, onChange, problem}) {
+const Intensity = withFormValue('intensity', function Intensity({type, value, onChange, problem}) {
   const styles = useStyles();
   const {t} = useWording();
+  const words = scaleInWords(type, t);
   return (
-    <Board title={t('symptom.howStrong')}>
+    <Board title={words.label}>
       <IntensityTiles
+        {...words}
         value={value.trim() === '' ? null : Number(value)}
         onChange={rating => onChange(String(rating))}
         testID="symptom.intensity"
@@ -30,6 +32,12 @@ export const IntensityBoard = withFormValue('intensity', function IntensityBoard
     </Board>
   );
 });
+
+/** `type` is for an editor that does not hold the symptom's type itself. */
+export function IntensityBoard({type}) {
+  const {value} = useFormValue('type');
+  return <Intensity type={type ?? value} />;
+}
 
 const useStyles = makeStyles(({colors, font}) => ({
   reading: {justifyContent: 'center'},

@@ -1,6 +1,12 @@
 import {ChoiceTiles, Text, useTheme, useWording} from '../../controls';
 import {countUpTo} from '../../utilities/numbers';
 
+/** The `label` and `ends` of the scale on which this type of symptom is rated. */
+export const scaleInWords = (type, t) =>
+  type === 'fall'
+    ? {label: t('symptom.howHurt'), ends: t('symptom.hurtEnds')}
+    : {label: t('symptom.howStrong'), ends: t('symptom.scaleEnds')};
+
 /** Tiles from 0 to 10. `ends` is the line under them that says what 0 and 10 mean. */
 export function IntensityTiles({label, ends, value, onChange, testID}) {
   const {t} = useWording();
@@ -14,7 +20,7 @@ export function IntensityTiles({label, ends, value, onChange, testID}) {
   return (
     <>
       <ChoiceTiles
-        label={label ?? t('symptom.howStrong')}
+        label={label}
         options={options}
         value={value}
         onChange={onChange}
@@ -25,7 +31,7 @@ export function IntensityTiles({label, ends, value, onChange, testID}) {
         testID={testID}
       />
       <Text size="small" tone="muted" centered>
-        {ends ?? t('symptom.scaleEnds')}
+        {ends}
       </Text>
     </>
   );

@@ -1,55 +1,58 @@
-import {useState} from 'react';
-import {useWindowDimensions} from 'react-native';
-import {Sheet, Text, Toggle, useFeedback, useServices, useTheme, useWording} from '../../controls';
-import {intensityInWords} from '../../journal/symptoms/wording';
-import {saveWithUndo} from '../../journal/undo';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Row, Sheet, Text, Toggle, useTheme, useWording} from '../../controls';
+import {regionsInWords, typeInWords} from '../../journal/symptoms/wording';
+import {capitalized} from '../../utilities/text';
+import {BodyThumbnail} from '../BodyFigure';
 import {DoctorAdvice} from '../DoctorAdvice';
-import {IntensityTiles} from './IntensityTiles';
+import {IntensityTiles, scaleInWords} from './IntensityTiles';
 
-const ROOMY_HEIGHT = 640;
+// In points, at normal text size.
+const ROOMY_HEIGHT = 780;
 
-/** Gives `save(kind, values, name)`, which saves a rating at once and offers to undo it. */
-export function useQuickSave() {
-  const {journal} = useServices();
-  const feedback = useFeedback();
+/**
+ * Tiles from 0 to 10 for a symptom, where a tap saves. Above them stand its places, the `lines` that say what else is
+ * saved, the `choices`, and the switch `mark` (`{value, onChange}`). `revealed` is what a choice has brought up.
+ */
+export function RatingSheet({type, regions, lines, choices, revealed, mark, footer, onRate, onClose}) {
   const wording = useWording();
-  return async (kind, values, name) => {
-    const {record, undo} = await saveWithUndo(journal, kind, values);
-    feedback.say(wording.t('symptom.savedRating', {name, rating: intensityInWords(values.intensity, wording)}), {undo});
-    return record;
-  };
-}
-
-/** Tiles from 0 to 10, where a tap saves a `kind` from `valuesNow()`. `footer(isNewOrWorse)` is shown under them. */
-export function RatingSheet({title, detail, kind, valuesNow, footer, onClose}) {
-  const {t} = useWording();
-  const {journal} = useServices();
-  const save = useQuickSave();
-  // One id for the sheet: two tiles touched at once still make one record.
-  const [id] = useState(journal.newId);
-  const [isNewOrWorse, setIsNewOrWorse] = useState(false);
-  // While the sheet can grow upwards, advice above the switch moves neither the switch nor the tiles.
-  const hasRoomAbove = useWindowDimensions().height / useTheme().scale >= ROOMY_HEIGHT;
-  async function rate(intensity) {
-    await save(kind, {...valuesNow(), id, intensity, isNewOrWorse}, title);
-    onClose();
-  }
+  const {t} = wording;
+  const {scale} = useTheme();
+  // Nothing may move under the finger. A sheet with room grows upwards, so what appears goes above what was tapped.
+  // One with none keeps its top edge, and what appears goes below.
+  const growsUpwards = useWindowDimensions().height / scale >= ROOMY_HEIGHT;
+  const advice = mark.value && <DoctorAdvice />;
+  const words = scaleInWords(type, t);
+  const said = (
+    <Text tone="muted" testID="quick.summary">
+      {lines.filter(Boolean).map(capitalized).join('\n')}
+    </Text>
+  );
   return (
-    <Sheet title={title} onClose={onClose} testID="quick.sheet">
-      <Text>{detail}</Text>
-      {isNewOrWorse && hasRoomAbove && <DoctorAdvice />}
-      <Toggle
-        label={t('symptom.newOrWorse')}
-        value={isNewOrWorse}
-        onChange={setIsNewOrWorse}
-        testID="quick.newOrWorse"
-      />
-      {isNewOrWorse && !hasRoomAbove && <DoctorAdvice />}
+    <Sheet tall={!growsUpwards} title={typeInWords(type, wording)} onClose={onClose} testID="quick.sheet">
+      <Row style={styles.subject}>
+        {regions.length > 0 && growsUpwards && <BodyThumbnail regions={regions} height={72} />}
+        <View style={styles.words}>
+          {regions.length > 0 && (
+            <Text bold testID="quick.placesInWords">
+              {capitalized(regionsInWords(regions, wording))}
+            </Text>
+          )}
+          {said}
+        </View>
+      </Row>
+      {growsUpwards && advice}
+      {growsUpwards && revealed}
+      {choices}
+      {!growsUpwards && revealed}
+      <Toggle label={t('symptom.newOrWorse')} {...mark} testID="quick.newOrWorse" />
+      {!growsUpwards && advice}
       <Text bold centered>
-        {t('symptom.tapSaves')}
+        {t('symptom.tapSaves', {question: words.label})}
       </Text>
-      <IntensityTiles value={null} onChange={rate} testID="quick.intensity" />
-      {footer?.(isNewOrWorse)}
+      <IntensityTiles {...words} value={null} onChange={onRate} testID="quick.intensity" />
+      {footer}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({subject: {gap: 12}, words: {flex: 1}});

@@ -1,30 +1,31 @@
 import {useFormikContext} from 'formik';
-import {spokenRegions} from '../../codes/regions';
-import {Text, useWording} from '../../controls';
+import {Text, useTheme, useWording} from '../../controls';
 import {FIELD_TYPES} from '../../controls/form';
 import {rating} from '../../journal/fields';
-import {intensityInWords, regionsInWords, typeInWords} from '../../journal/symptoms/wording';
+import {entryRatingInWords, joinNames, placeNames, typeInWords} from '../../journal/symptoms/wording';
 import {capitalized, joinFilled} from '../../utilities/text';
 
-// The sentence is pinned, and must leave room for the form. The board names every place.
-const NAMED_PLACES = 4;
+// The sentence is pinned, and must leave room for the form. The boards say everything in full.
+const LONGEST_PLACES = 60;
+const MOST_LINES = 3;
 
-/** The entry so far, in a sentence beside Save. `partsOf(values)` gives its `type` and its `time` in words. */
-export function SummaryLine({partsOf, isStartOnly}) {
+/** The entry so far, in a sentence beside Save. `partsOf(values)` gives its `type`, `ratedAt` and its `time` in words. */
+export function SummaryLine({partsOf}) {
   const wording = useWording();
+  const {t} = wording;
+  const {scale} = useTheme();
   const {values} = useFormikContext();
-  const {type, time} = partsOf(values);
-  const intensity = rating.safeParse(FIELD_TYPES.wholeNumber.fromTyped(values.intensity, wording).value);
-  const places = spokenRegions(values.regions).length;
-  const sentence = joinFilled([
-    type && typeInWords(type, wording),
-    places > NAMED_PLACES ? wording.t('symptom.places', {count: places}) : regionsInWords(values.regions, wording),
-    intensity.success && intensityInWords(intensity.data, wording),
-    time,
-  ]);
+  const {type, ratedAt, time} = partsOf(values);
+  const {data: intensity} = rating.safeParse(FIELD_TYPES.wholeNumber.fromTyped(values.intensity, wording).value);
+  const names = placeNames(values.regions, wording);
+  const isLong = names.length > 1 && joinNames(names).length * scale > LONGEST_PLACES;
+  const places = isLong ? t('symptom.places', {count: names.length}) : joinNames(names);
+  const rated = intensity !== undefined && entryRatingInWords({type, intensity, ratedAt}, wording);
+  const parts =
+    type === null ? [places, rated, t('symptom.whatIsIt')] : [typeInWords(type, wording), places, rated, time];
   return (
-    <Text size="pinned" centered testID="symptom.summary">
-      {isStartOnly ? wording.t('symptom.began', {sentence}) : capitalized(sentence)}
+    <Text size="pinned" centered numberOfLines={MOST_LINES} testID="symptom.summary">
+      {capitalized(joinFilled(parts))}
     </Text>
   );
 }

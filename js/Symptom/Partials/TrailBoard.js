@@ -1,82 +1,85 @@
 import {useNavigation} from '@react-navigation/native';
-import {useFormikContext} from 'formik';
-import {useState} from 'react';
-import {Board, Button, Card, useAsk, useWording} from '../../controls';
-import {intensityInWords, regionsInWords} from '../../journal/symptoms/wording';
+import {Board, Button, Card, List, Text, useWording} from '../../controls';
+import {circumstancesInWords} from '../../journal/symptoms/circumstances';
+import {hasHappened, hasKnownDay} from '../../journal/symptoms/trails';
+import {dayInWords, intensityInWords, momentInWords, regionsInWords} from '../../journal/symptoms/wording';
+import {dayOf} from '../../utilities/moments';
 import {capitalized, joinFilled} from '../../utilities/text';
 import {BodyThumbnail} from '../BodyFigure';
-import {AdviceLine} from '../DoctorAdvice';
 import {IntensityChart} from '../IntensityChart';
 
-const SHOWN_AT_FIRST = 5;
-const SHOWN_WITH_MORE = 20;
+/** The line runs through the latest ratings, and no more than can be told apart. */
+export const CHARTED = 50;
 
-function ObservationCard({observation, onPress}) {
+function ObservationCard({symptom, observation}) {
   const wording = useWording();
-  const {id, at, regions, intensity, isNewOrWorse, note} = observation;
+  const {t} = wording;
+  const navigation = useNavigation();
+  const {id, at, precision, regions, intensity, isNewOrWorse, circumstances, note} = observation;
+  const lines = [
+    momentInWords(at, precision, wording),
+    regionsInWords(regions, wording),
+    circumstancesInWords(circumstances, wording),
+    isNewOrWorse ? t('codes.mark.newOrWorse') : '',
+  ];
   return (
     <Card
-      picture={<BodyThumbnail regions={regions} />}
-      title={joinFilled([intensityInWords(intensity, wording), !id && wording.t('symptom.atTheStart')])}
-      detail={joinFilled([wording.format.moment(at), capitalized(regionsInWords(regions, wording))], '\n')}
+      icon="pulse"
+      picture={regions.length > 0 ? <BodyThumbnail regions={regions} /> : null}
+      title={joinFilled([
+        intensityInWords(intensity, wording, symptom.type),
+        !id && t(symptom.ratedAt ? 'symptom.firstEntry' : 'symptom.atTheStart'),
+      ])}
+      detail={joinFilled(lines.map(capitalized), '\n')}
       text={note}
-      extra={isNewOrWorse && <AdviceLine />}
-      onPress={id && onPress}
+      onPress={id && (() => navigation.navigate('SymptomUpdateEditor', {id, symptomId: symptom.id}))}
       testID="trail.observation"
     />
   );
 }
 
-/** How a saved symptom went on, newest first. */
-export function TrailBoard({trail}) {
-  const {t, format} = useWording();
-  const ask = useAsk();
-  const navigation = useNavigation();
-  const {values, setFieldValue, submitForm} = useFormikContext();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const {symptom, observations, isOngoing} = trail;
-  const openUpdate = id => navigation.navigate('SymptomUpdateEditor', {id, symptomId: symptom.id});
-  async function reopen() {
-    const text = t('symptom.reopenText', {end: format.moment(symptom.endedAt)});
-    if (!(await ask({title: t('symptom.reopenTitle'), text, answers: [{value: 'reopen', label: t('symptom.reopen')}]})))
-      return;
-    await setFieldValue('duration', {...values.duration, choice: 'ongoing'});
-    await submitForm();
-  }
-
+/** The line, and the `shown` latest maps, newest first. */
+export function TrailBoard({trail, shown, onShowEarlier}) {
+  const wording = useWording();
+  const {t} = wording;
+  const {symptom, observations, highest} = trail;
+  const charted = observations.slice(-CHARTED).filter(one => hasHappened(one) && hasKnownDay(one));
+  const days = charted.map(({at}) => dayOf(at)).sort();
   return (
     <Board title={t('symptom.trail')}>
-      {observations.length > 1 && (
-        <IntensityChart joined listed={false} observations={observations} range={trail} testID="trail.chart" />
-      )}
-      {observations
-        .slice(-shown)
-        .reverse()
-        .map(observation => (
-          <ObservationCard
-            key={observation.id ?? 'start'}
-            observation={observation}
-            onPress={() => openUpdate(observation.id)}
+      {charted.length > 1 && (
+        <>
+          <IntensityChart
+            joined
+            listed={false}
+            observations={charted}
+            range={{from: days[0], to: days.at(-1)}}
+            testID="trail.chart"
           />
-        ))}
+          <Text tone="muted" centered testID="trail.highest">
+            {t('symptom.highest', {
+              rating: intensityInWords(highest.intensity, wording, symptom.type),
+              at: dayInWords(highest.at, highest.precision, wording),
+            })}
+          </Text>
+        </>
+      )}
+      <List>
+        {observations
+          .slice(-shown)
+          .reverse()
+          .map(observation => (
+            <ObservationCard key={observation.id ?? 'entry'} symptom={symptom} observation={observation} />
+          ))}
+      </List>
       {shown < observations.length && (
         <Button
+          compact
           look="secondary"
           label={t('common.showEarlier')}
-          onPress={() => setShown(shown + SHOWN_WITH_MORE)}
+          onPress={onShowEarlier}
           testID="trail.earlier"
         />
-      )}
-      {isOngoing ? (
-        <Button
-          look="secondary"
-          icon="plus"
-          label={t('symptom.addUpdate')}
-          onPress={() => openUpdate()}
-          testID="trail.addUpdate"
-        />
-      ) : (
-        <Button look="secondary" icon="restore" label={t('symptom.reopen')} onPress={reopen} testID="trail.reopen" />
       )}
     </Board>
   );

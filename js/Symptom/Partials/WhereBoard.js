@@ -1,91 +1,198 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FIGURE, shows, SIDES, viewsFor} from '../../codes/figure';
-import {holds, PLACES, REGION_GROUPS, REGIONS, toggledPlace} from '../../codes/regions';
-import {Board, ChoiceTiles, Text, Tile, TileGrid, useTheme, useWording} from '../../controls';
+import {
+  DETAILS,
+  holds,
+  isDetail,
+  REGION_GROUPS,
+  regionOf,
+  REGIONS,
+  sideAndPart,
+  spokenRegions,
+  toggledPlace,
+} from '../../codes/regions';
+import {Board, Button, ChoiceTiles, makeStyles, Row, Text, Tile, TileGrid, useTheme, useWording} from '../../controls';
 import {withFormValue} from '../../controls/form';
 import {regionsInWords} from '../../journal/symptoms/wording';
 import {capitalized} from '../../utilities/text';
 import {fillsOf} from '../BodyFigure';
 import {BodyMap, SideLabels} from '../BodyMap';
+import {DetailCard, DetailTiles} from './DetailTiles';
 
 const MODES = ['front', 'back', 'list'];
-const ELSEWHERE = ['neck', 'spine', 'trunkBand', ...PLACES];
-const BESIDE_WIDTH = 104;
+const ELSEWHERE = ['neck', 'spine', 'bladder', 'bowel', 'mouthThroat', 'saddle', 'trunkBand', 'wholeBody'];
+const LARGER_AREAS = ['bothHands', 'bothFeet', 'bothLegs', 'waistDown', 'chestDown'];
+// In points, at normal text size.
+const ROOM_FOR_TILES_BESIDE = 300;
+// On a lower screen the title shares the row of the views, so that the feet stay in sight.
+const ROOM_FOR_TITLE = 800;
 
 // The pairs come first, so that left and right each keep their column.
-const isPaired = code => /^(left|right)/.test(code);
-const ALL = [...Object.keys(REGION_GROUPS), ...REGIONS];
-const LISTED = [...ALL.filter(isPaired), ...ALL.filter(code => !isPaired(code))];
+const ALL = [...Object.keys(REGION_GROUPS), ...REGIONS].map(sideAndPart);
+const partsOn = wanted => ALL.filter(([side]) => side === wanted).map(([, part]) => part);
+const LISTED = [...partsOn('left').flatMap(part => [`left${part}`, `right${part}`]), ...partsOn('')];
+
+/** By side, the last of these places that has details to offer. */
+const offersFor = codes =>
+  Object.fromEntries(
+    codes
+      .map(regionOf)
+      .filter(region => region in DETAILS)
+      .map(region => [sideAndPart(region)[0], region]),
+  );
 
 export const WhereBoard = withFormValue('regions', function WhereBoard({value: regions, onChange}) {
+  const styles = useStyles();
   const wording = useWording();
   const {t} = wording;
   const {boardWidth, colors, scale} = useTheme();
   const [mode, setMode] = useState(() => viewsFor(regions)[0]);
-  const hasRoomBeside = scale <= 1.15 && boardWidth >= 2 * BESIDE_WIDTH + 112;
+  const [offers, setOffers] = useState(() => offersFor([...spokenRegions(regions), ...regions.filter(isDetail)]));
+  const [showsAreas, setShowsAreas] = useState(() =>
+    [...LARGER_AREAS, 'leftSide', 'rightSide'].some(code => holds(regions, code)),
+  );
+  const hasRoomBeside = scale <= 1.15 && boardWidth / scale >= ROOM_FOR_TILES_BESIDE;
+  const {top, bottom} = useSafeAreaInsets();
+  const sharesTitleRow = useWindowDimensions().height - top - bottom < ROOM_FOR_TITLE && hasRoomBeside;
 
-  const isChosen = code => (code in REGION_GROUPS ? holds(regions, code) : regions.includes(code));
   function toggle(code) {
     // The figure turns round if that is needed to show the choice.
-    if (mode !== 'list' && !isChosen(code) && !(code in REGION_GROUPS) && !shows(mode, code))
-      setMode(viewsFor([code])[0]);
+    const isHidden = mode !== 'list' && !(code in REGION_GROUPS) && !shows(mode, code);
+    if (isHidden && !holds(regions, code)) setMode(viewsFor([code])[0]);
     onChange(toggledPlace(regions, code));
   }
+  function tapFigure(code) {
+    if (code in DETAILS) setOffers({...offers, [sideAndPart(code)[0]]: !holds(regions, code) && code});
+    toggle(code);
+  }
 
-  const tile = code => (
+  const tile = (code, style) => (
     <Tile
       key={code}
       role="checkbox"
       size="small"
       label={capitalized(t(`codes.region.${code}`))}
-      selected={isChosen(code)}
+      selected={holds(regions, code)}
       onPress={() => toggle(code)}
+      style={style}
       testID={`symptom.${code in REGION_GROUPS ? 'group' : 'region'}.${code}`}
     />
   );
-  const besideFigure = (parts, edge) =>
-    SIDES[mode].map((side, index) => (
-      <View key={side} style={[styles.beside, edge, index === 0 ? styles.first : styles.second]}>
-        {parts.map(part => tile(side + part))}
-      </View>
-    ));
-  const bySide = part => SIDES[mode].map(side => tile(side + part));
+  const tiles = codes => codes.map(code => tile(code));
+  const pairs = (...parts) => (
+    <TileGrid columns={2} tileWidth={64}>
+      {tiles(parts.flatMap(part => SIDES[mode].map(side => side + part)))}
+    </TileGrid>
+  );
+  function besideFigure(side, index) {
+    const edge = index === 0 ? {left: 0} : {right: 0};
+    const region = offers[side];
+    const isOffered = region && shows(mode, region) && regions.some(code => regionOf(code) === region);
+    return [
+      ...['Eye', 'Arm', 'Leg'].map(part => tile(side + part, [styles.beside, styles[part], edge])),
+      isOffered && (
+        <DetailCard key={region} region={region} regions={regions} onToggle={toggle} style={[styles.details, edge]} />
+      ),
+    ];
+  }
+
+  const views = (
+    <ChoiceTiles
+      label={t('body.view')}
+      options={MODES.map(value => ({value, label: t(`body.${value}`), style: styles.view}))}
+      value={mode}
+      onChange={setMode}
+      tileWidth={56}
+      maxScale={1.5}
+      testID="symptom.view"
+    />
+  );
+  const clear = (
+    <Button
+      compact
+      look="secondary"
+      label={t('symptom.clear')}
+      disabled={regions.length === 0}
+      onPress={() => onChange([])}
+      style={styles.action}
+      testID="symptom.clear"
+    />
+  );
 
   return (
-    <Board title={t('symptom.where')}>
-      <ChoiceTiles
-        label={t('body.view')}
-        options={MODES.map(value => ({value, label: t(`body.${value}`)}))}
-        value={mode}
-        onChange={setMode}
-        tileWidth={56}
-        testID="symptom.view"
-      />
+    <Board title={!sharesTitleRow && t('symptom.where')}>
+      {sharesTitleRow ? (
+        <Row>
+          <Text role="heading" aria-level={2} size="title" tone="accent" style={styles.title}>
+            {t('symptom.where')}
+          </Text>
+          <View style={styles.views}>{views}</View>
+        </Row>
+      ) : (
+        views
+      )}
       {mode === 'list' ? (
-        <TileGrid columns={2} role="group" aria-label={t('symptom.where')}>
-          {LISTED.map(tile)}
-        </TileGrid>
+        <>
+          {clear}
+          <TileGrid columns={2} role="group" aria-label={t('symptom.where')}>
+            {tiles(LISTED)}
+          </TileGrid>
+        </>
       ) : (
         <>
-          <SideLabels view={mode} />
           <View>
+            <SideLabels view={mode} style={hasRoomBeside && styles.sidesByTheHead} />
             <BodyMap
               view={mode}
               fills={fillsOf(regions, colors.fill)}
-              onPress={toggle}
-              controlOf={code => ({role: 'checkbox', 'aria-checked': isChosen(code), testID: `symptom.region.${code}`})}
+              onPress={tapFigure}
+              controlOf={code => ({
+                role: 'checkbox',
+                'aria-checked': holds(regions, code),
+                testID: `symptom.region.${code}`,
+              })}
             />
-            {hasRoomBeside && besideFigure(['Eye'], styles.byTheHead)}
-            {hasRoomBeside && besideFigure(['Arm', 'Leg'], styles.byTheLegs)}
+            {hasRoomBeside && SIDES[mode].flatMap(besideFigure)}
           </View>
           {!hasRoomBeside && (
-            <TileGrid columns={2} tileWidth={64}>
-              {['Eye', 'Arm', 'Leg'].flatMap(bySide)}
-            </TileGrid>
+            <>
+              {Object.values(offers)
+                .filter(Boolean)
+                .map(region => (
+                  <DetailTiles key={region} region={region} regions={regions} onToggle={toggle} />
+                ))}
+              {pairs('Eye', 'Arm', 'Leg')}
+            </>
           )}
-          <TileGrid tileWidth={76} columns={4}>
-            {ELSEWHERE.map(tile)}
+          <Row wrap style={styles.actions}>
+            <Button
+              compact
+              look="secondary"
+              icon={showsAreas ? 'chevron-up' : 'chevron-down'}
+              label={t('symptom.largerAreas')}
+              aria-expanded={showsAreas}
+              onPress={() => setShowsAreas(!showsAreas)}
+              style={styles.action}
+              testID="symptom.morePlaces"
+            />
+            {clear}
+          </Row>
+          {showsAreas && (
+            <>
+              <TileGrid tileWidth={76} columns={3}>
+                {tiles(LARGER_AREAS.slice(0, 3))}
+              </TileGrid>
+              <TileGrid tileWidth={76} columns={2}>
+                {tiles(LARGER_AREAS.slice(3))}
+              </TileGrid>
+              {pairs('Side')}
+              <View style={styles.rule} />
+            </>
+          )}
+          <TileGrid tileWidth={76} columns={boardWidth / scale >= 328 ? 4 : 2}>
+            {tiles(ELSEWHERE)}
           </TileGrid>
         </>
       )}
@@ -101,10 +208,18 @@ export const WhereBoard = withFormValue('regions', function WhereBoard({value: r
   );
 });
 
-const styles = StyleSheet.create({
-  beside: {position: 'absolute', width: BESIDE_WIDTH, gap: 8},
-  byTheHead: {top: 20},
-  byTheLegs: {top: FIGURE.height - 150},
-  first: {left: 0},
-  second: {right: 0},
-});
+// What lies beside the figure keeps clear of its touch areas: the upper arms reach 88 pt from the midline, and the legs 52.
+const useStyles = makeStyles(({boardWidth, colors, size, space}) => ({
+  title: {minWidth: 72, paddingLeft: space.s},
+  views: {flex: 1},
+  view: {minHeight: size.touch},
+  sidesByTheHead: {position: 'absolute', left: 0, right: 0},
+  beside: {position: 'absolute', width: Math.min(104, boardWidth / 2 - 92)},
+  Eye: {top: 30},
+  Arm: {top: 112},
+  Leg: {top: FIGURE.height - size.touch, minHeight: size.touch, paddingVertical: 0},
+  details: {position: 'absolute', top: 311, width: Math.min(160, boardWidth / 2 - 53)},
+  actions: {justifyContent: 'space-between'},
+  action: {flexGrow: 0, paddingHorizontal: space.xl},
+  rule: {height: 1, marginVertical: space.s, backgroundColor: colors.rule},
+}));

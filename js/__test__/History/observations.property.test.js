@@ -124,7 +124,7 @@ describe.each(['en-GB', 'de-DE'])('in %s', locale => {
         const {text} = typeObservation(group, range, wording);
         const stale = staleDates.find(date => text.includes(` ${date}`)) ?? '';
         expect(stale !== '').toBe(staleDates.length > 0);
-        expectToSay(text, [...counts, ...ratings, ...numbersIn(stale)]);
+        expectToSay(text, [...counts, ...ratings, ...(type === 'fall' ? [0] : []), ...numbersIn(stale)]);
       }
     });
     await fc.assert(property, RUNS);

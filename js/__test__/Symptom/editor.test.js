@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {REGION_GROUPS, REGIONS} from '../../codes/regions';
+import {DETAILS, REGION_GROUPS, REGIONS} from '../../codes/regions';
 import {openApp, press, relaunch, setNow, setTimeZone, textsOf, type} from '../support';
 import {litOnMap} from '../support/figure';
 
@@ -8,7 +8,7 @@ const only = async journal => (await journal.list('symptom'))[0];
 
 test('a right hand is lit on the side labelled "Your right", in both views', async () => {
   await openApp();
-  await press(...BEGIN, 'symptom.region.rightHand', 'symptom.save', 'timeline.row');
+  await press(...BEGIN, 'symptom.region.rightHand', 'symptom.save', 'timeline.row', 'trail.correct');
   for (const [view, side] of [
     ['front', 0],
     ['back', 1],
@@ -26,8 +26,13 @@ test('every region and group can be chosen on the map, and in the list', async (
   const offered = () =>
     screen.getAllByTestId(/^symptom\.(region|group)\./).map(({props}) => props.testID.split('.')[2]);
   const all = new Set([...REGIONS, ...Object.keys(REGION_GROUPS)]);
-  await press('today.logSymptom');
+  await press('today.logSymptom', 'symptom.morePlaces');
   const front = offered();
+  for (const region of Object.keys(DETAILS)) {
+    await press(`symptom.region.${region}`);
+    front.push(...offered());
+  }
+  await press('symptom.clear');
   await press('symptom.region.spine');
   expect(screen.getByTestId('symptom.view.back')).toBeChecked();
   expect(litOnMap()).toEqual(['spine']);

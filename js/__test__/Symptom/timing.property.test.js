@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {typedMoment} from '../../controls/form';
 import {repeatOf} from '../../journal/symptoms/habits';
 import {timingProblems} from '../../journal/symptoms/timing';
-import {readTiming, symptomValues} from '../../Symptom/symptomForm';
+import {readTiming, timingValues} from '../../Symptom/timingForm';
 import {instantOf, MINUTE_MS, now} from '../../utilities/moments';
 import {setNow, setTimeZone, startServices} from '../support';
 
@@ -30,7 +30,7 @@ const clockIn = (timeZone, instant) =>
     .format(instant)
     .replace(' ', 'T');
 const lasting = minutes => ({
-  ...symptomValues(null).duration,
+  ...timingValues(null).duration,
   choice: 'amount',
   amount: String(minutes),
   unit: 'minutes',
@@ -46,7 +46,7 @@ test('a length counted back from now is that many real minutes, and both ends sh
   fc.assert(
     fc.property(nearAChange, length, (place, minutes) => {
       goTo(place);
-      const {timing} = readTiming({...symptomValues(null), duration: lasting(minutes)}, WORDING);
+      const {timing} = readTiming({...timingValues(null), duration: lasting(minutes)}, WORDING);
       expect(timing.durationMinutes).toBe(minutes);
       expect(timing.startedAt.slice(0, 16)).toBe(clockIn(place.zone, place.instant - minutes * MINUTE_MS));
       expect(timing.endedAt.slice(0, 16)).toBe(clockIn(place.zone, place.instant));
@@ -62,7 +62,7 @@ test('a typed start is read as that time on the local clock, and an end is refus
       goTo(place);
       const typed = clockIn(place.zone, place.instant - ago * MINUTE_MS);
       const [day, clock] = typed.split('T');
-      const {timing} = readTiming({start: {day, clock}, duration: lasting(minutes)}, WORDING);
+      const {timing} = readTiming({...timingValues(null), start: {day, clock}, duration: lasting(minutes)}, WORDING);
       const end = instantOf(timing.startedAt) + minutes * MINUTE_MS;
       expect(timing.startedAt.slice(0, 16)).toBe(typed);
       expect(timing.endedAt.slice(0, 16)).toBe(clockIn(place.zone, end));
@@ -81,12 +81,15 @@ test('opening and saving an entry in any other time zone moves neither its start
       zone,
       async (place, minutes, elsewhere) => {
         goTo(place);
-        const first = readTiming({start: {...typedMoment(now()), isNow: true}, duration: lasting(minutes)}, WORDING);
+        const first = readTiming(
+          {...timingValues(null), start: {...typedMoment(now()), isNow: true}, duration: lasting(minutes)},
+          WORDING,
+        );
         const stored = await journal.save('symptom', {type: 'pain', intensity: 1, ...first.timing});
         setTimeZone(elsewhere);
         const again = await journal.save('symptom', {
           id: stored.id,
-          ...readTiming(symptomValues(stored), WORDING).timing,
+          ...readTiming(timingValues(stored), WORDING).timing,
         });
         expect(again).toMatchObject(first.timing);
       },
@@ -99,10 +102,13 @@ test('an episode logged again never overlaps the last, lasts a day, or lies in t
   fc.assert(
     fc.property(nearAChange, length, length, (place, minutes, later) => {
       goTo(place);
-      const {timing} = readTiming({...symptomValues(null), duration: lasting(minutes)}, WORDING);
+      const {timing} = readTiming({...timingValues(null), duration: lasting(minutes)}, WORDING);
       setNow(place.instant + later * MINUTE_MS);
-      const repeat = repeatOf({type: 'pain', regions: [], ...timing}, now());
-      expect(repeat.durationMinutes).toBe(minutes < DAY && minutes <= later ? minutes : null);
+      const repeat = repeatOf(
+        {last: {type: 'pain', regions: [], ...timing}, usualMinutes: minutes < DAY ? minutes : null},
+        now(),
+      );
+      expect(repeat.durationMinutes).toBe(minutes < DAY ? Math.min(minutes, later) : null);
       expect(instantOf(repeat.startedAt)).toBeGreaterThanOrEqual(instantOf(timing.endedAt));
       expect(timingProblems(repeat)).toEqual({});
     }),

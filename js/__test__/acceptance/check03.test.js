@@ -15,6 +15,6 @@ test('acceptance check 3: intensity 11 is blocked, and at 7 both regions are sav
   const regions = ['leftFoot', 'leftLowerLeg', 'leftThigh', 'rightHand'];
   expect(textsOf('timeline.row')).toEqual(['Tingling | Right hand, left leg\n7 of 10 · ongoing since 10:00']);
   expect(litIn(screen.getByTestId('timeline.row'))).toEqual(regions);
-  await press('timeline.row');
+  await press('timeline.row', 'trail.correct');
   expect(litOnMap()).toEqual(regions);
 });

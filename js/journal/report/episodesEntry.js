@@ -2,7 +2,7 @@ import {grouped, unique} from '../../utilities/lists';
 import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
 import {statisticsOf} from '../observations/statistics';
-import {regionsOf} from '../symptoms/trails';
+import {occurrencesOf, regionsOf} from '../symptoms/trails';
 import {durationInWords, intensityInWords, regionsInWords, typeInWords} from '../symptoms/wording';
 import {intensityStrip} from './strip';
 
@@ -37,18 +37,26 @@ export function episodesEntry({type, trails, days}, axis, wording) {
     trails.flatMap(({symptom}) => symptom.circumstances),
     code => t(`codes.circumstance.${code}`),
   );
+  const occurrences = occurrencesOf(trails);
   const noted = observations.filter(({note}) => note.trim() !== '');
   return {
     title: typeInWords(type, wording),
     facts: [
       placesInWords(trails, wording),
       t('report.episodes.count', {episodes: trails.length, count: days}),
-      t('report.episodes.ratings', {ratings: fromTo(ratings, String), average: format.number(ratings.average, 1)}),
+      occurrences ? t('report.episodes.inAll', {times: t('symptom.times', {count: occurrences})}) : '',
+      t(type === 'fall' ? 'report.episodes.hurt' : 'report.episodes.ratings', {
+        ratings: fromTo(ratings, String),
+        average: format.number(ratings.average, 1),
+      }),
     ],
     detail: joinFilled(
       [
         joinFilled([
-          t('report.episodes.each', {length: fromTo(lengths, minutes => durationInWords(minutes, wording))}),
+          type !== 'fall' &&
+            t(lengths.min === 0 ? 'report.episodes.eachLasting' : 'report.episodes.each', {
+              length: fromTo(lengths, minutes => durationInWords(minutes, wording)),
+            }),
           format.days({from: trails[0].from, to: trails.at(-1).from}),
         ]),
         circumstances && t('report.symptom.circumstances', {circumstances}),

@@ -1,16 +1,10 @@
 // A strip is a low chart over the whole range of a report, so that all of them line up.
 import {addDays, addMonths, dayCount, earlierDay, laterDay} from '../../utilities/days';
-import {clockOf, DAY_MINUTES, dayOf} from '../../utilities/moments';
 import {placeInRange, plot} from '../../utilities/plot';
-import {observationsIn} from '../symptoms/trails';
+import {observationsIn, pointOf} from '../symptoms/trails';
 
 const DAYS_WITH_MONTHS = {fewest: 60, mostInWords: 125, most: 400};
 const CROWDED_POINTS = 40;
-
-function pointOf({at, intensity}) {
-  const [hours, minutes] = clockOf(at).split(':').map(Number);
-  return {day: dayOf(at), part: (hours * 60 + minutes) / DAY_MINUTES, value: intensity};
-}
 
 export const intensityStrip = (trails, axis) => ({
   ...axis,

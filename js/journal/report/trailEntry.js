@@ -1,36 +1,51 @@
-import {spokenRegions} from '../../codes/regions';
 import {dayCount} from '../../utilities/days';
 import {unique} from '../../utilities/lists';
-import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
+import {circumstancesInWords} from '../symptoms/circumstances';
 import {isLasting, observationsIn, regionsOf} from '../symptoms/trails';
-import {durationInWords, intensityInWords, regionsInWords, spanInWords, typeInWords} from '../symptoms/wording';
+import {
+  dayInWords,
+  durationInWords,
+  entryRatingInWords,
+  intensityInWords,
+  joinNames,
+  momentInWords,
+  placeNames,
+  regionsInWords,
+  roughDayInWords,
+  spanInWords,
+  typeInWords,
+} from '../symptoms/wording';
 import {intensityStrip} from './strip';
 
 export const isShort = ({symptom}) => !isLasting(symptom);
-const intensitiesOf = observations => observations.map(({intensity}) => intensity);
 
 /** "left foot, later left leg" where the later name takes in the first, and otherwise "later also". */
 function spreadInWords(trail, wording) {
   const [first, all] = [trail.observations[0].regions, regionsOf(trail)];
   if (first.length === 0 || first.length === all.length) return regionsInWords(all, wording);
-  const [spokenFirst, spokenAll] = [first, all].map(spokenRegions);
-  const added = spokenAll.filter(code => !spokenFirst.includes(code));
+  const [spokenFirst, spokenAll] = [first, all].map(regions => placeNames(regions, wording));
+  const added = spokenAll.filter(name => !spokenFirst.includes(name));
   return wording.t(added.length === spokenAll.length ? 'report.symptom.later' : 'report.symptom.laterAlso', {
     first: regionsInWords(first, wording),
-    later: added.map(code => wording.t(`codes.region.${code}`)).join(', '),
+    later: joinNames(added),
   });
 }
 
 function timeInWords(trail, wording) {
-  if (trail.isOngoing) return wording.t('symptom.ongoingSince', {start: wording.format.day(trail.from)});
-  return isShort(trail) ? spanInWords(trail.symptom, wording, null) : wording.format.days(trail);
+  const {symptom, isOngoing, from} = trail;
+  if (isShort(trail) || roughDayInWords(symptom.startedAt, symptom.startPrecision, wording))
+    return spanInWords(symptom, wording, null);
+  return isOngoing ? wording.t('symptom.ongoingSince', {start: wording.format.day(from)}) : wording.format.days(trail);
 }
 
-function ratingsInWords({observations}, wording) {
-  const values = intensitiesOf(observations);
-  if (values.length === 1) return intensityInWords(values[0], wording);
-  return wording.t('report.symptom.ratings', {first: values[0], highest: Math.max(...values), last: values.at(-1)});
+function ratingsInWords({symptom, observations, highest, last}, wording) {
+  if (observations.length === 1) return entryRatingInWords(symptom, wording);
+  return wording.t('report.symptom.ratings', {
+    first: observations[0].intensity,
+    highest: highest.intensity,
+    last: last.intensity,
+  });
 }
 
 function lengthInWords(trail, wording) {
@@ -38,33 +53,36 @@ function lengthInWords(trail, wording) {
   if (trail.isOngoing) {
     return t(trail.last.id ? 'report.symptom.updated' : 'report.symptom.notUpdated', {day: format.day(trail.to)});
   }
-  const duration = durationInWords(trail.symptom.durationMinutes, wording);
-  return !isShort(trail) && t('report.symptom.lasted', {duration});
+  const {durationMinutes, startPrecision, endPrecision} = trail.symptom;
+  const isKnown = startPrecision === endPrecision;
+  return (
+    !isShort(trail) && isKnown && t('report.symptom.lasted', {duration: durationInWords(durationMinutes, wording)})
+  );
 }
 
 /** The observations that tell the story. Months of "the same" would bury them. */
 function turningPoints(trail, range) {
-  const {observations, last} = trail;
-  const highest = Math.max(...intensitiesOf(observations));
-  const peak = observations.find(({intensity}) => intensity === highest);
+  const {observations, highest, last} = trail;
   const inRange = new Set(observationsIn([trail], range));
   return observations.filter((one, index) => {
-    if (index === 0 || one === peak || one === last) return true;
-    const hasMoved = String(one.regions) !== String(observations[index - 1].regions);
-    return inRange.has(one) && (hasMoved || one.isNewOrWorse || one.note.trim() !== '');
+    if (index === 0 || one === highest || one === last) return true;
+    const differs = field => String(one[field]) !== String(observations[index - 1][field]);
+    const isNews = differs('regions') || (differs('circumstances') && one.circumstances.length > 0);
+    return inRange.has(one) && (isNews || one.isNewOrWorse || one.note.trim() !== '');
   });
 }
 
 function stepsOf(trail, range, wording) {
-  const {t, format} = wording;
+  const {t} = wording;
   const hasMoved = unique(trail.observations.map(({regions}) => String(regions))).length > 1;
   const lastMark = trail.latestMark;
   return turningPoints(trail, range).map(step => ({
-    label: dayCount(trail) > 2 ? format.day(dayOf(step.at)) : format.moment(step.at),
-    value: intensityInWords(step.intensity, wording),
+    label: (dayCount(trail) > 2 ? dayInWords : momentInWords)(step.at, step.precision, wording),
+    value: intensityInWords(step.intensity, wording, trail.symptom.type),
     // The latest mark stands above the steps already.
     text: joinFilled([
       hasMoved && regionsInWords(step.regions, wording),
+      circumstancesInWords(step.circumstances, wording),
       step.isNewOrWorse && step !== lastMark && t('report.symptom.marked'),
     ]),
     note: step.note,
@@ -73,14 +91,14 @@ function stepsOf(trail, range, wording) {
 
 /** One symptom from its start to its end, also where that reaches outside the range. */
 export function trailEntry(trail, axis, wording) {
-  const {t, format} = wording;
+  const {t} = wording;
   const {symptom, observations} = trail;
   const mark = trail.latestMark;
-  const circumstances = symptom.circumstances.map(code => t(`codes.circumstance.${code}`)).join(', ');
+  const circumstances = observations.length === 1 && circumstancesInWords(symptom.circumstances, wording);
   return {
     title: typeInWords(symptom.type, wording),
     facts: [spreadInWords(trail, wording), timeInWords(trail, wording), ratingsInWords(trail, wording)],
-    mark: mark && t('report.symptom.markedOn', {day: format.day(dayOf(mark.at))}),
+    mark: mark && t('report.symptom.markedOn', {day: dayInWords(mark.at, mark.precision, wording)}),
     detail: joinFilled([
       lengthInWords(trail, wording),
       circumstances && t('report.symptom.circumstances', {circumstances}),

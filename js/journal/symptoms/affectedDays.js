@@ -1,3 +1,4 @@
+import {regionOf} from '../../codes/regions';
 import {dayCount, laterDay} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
 import {sum} from '../../utilities/numbers';
@@ -20,10 +21,10 @@ const daysIn = spans => sum(joinedSpans(spans).map(dayCount));
 /** On how many days of a range any of these trails was there. */
 export const affectedDays = (trails, range) => daysIn(trails.flatMap(trail => spansOf(trail, range)));
 
-/** The same for each region, leaving out those with none. */
+/** The same for each region, leaving out those with none. A detail counts under its region. */
 export function affectedDaysByRegion(trails, range) {
   const spans = trails.flatMap(trail => spansOf(trail, range));
-  const placed = spans.flatMap(span => span.observation.regions.map(region => ({region, ...span})));
+  const placed = spans.flatMap(span => span.observation.regions.map(code => ({region: regionOf(code), ...span})));
   return Object.fromEntries([...grouped(placed, ({region}) => region)].map(([region, own]) => [region, daysIn(own)]));
 }
 

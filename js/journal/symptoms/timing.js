@@ -9,11 +9,12 @@ import {
 } from '../../utilities/moments';
 import {problem} from '../problems';
 
-export const ONGOING = {durationMinutes: null, endedAt: null};
+export const ONGOING = {durationMinutes: null, endedAt: null, endPrecision: null};
 
 export const endingAt = (startedAt, endedAt) => ({
   startedAt,
   endedAt,
+  endPrecision: null,
   durationMinutes: minutesBetween(startedAt, endedAt),
 });
 
@@ -29,16 +30,20 @@ export function lastingFrom(startedAt, minutes) {
 
 const isBefore = (one, other) => minutesBetween(one, other) > 0;
 
-/** What is wrong with a symptom's `start` and `end`, given its updates. */
-export function timingProblems({startedAt, endedAt}, updates = []) {
-  const startsLate = updates.some(({at}) => isBefore(at, startedAt)) && problem('symptom.problem.startAfterUpdate');
+/** What is wrong with a symptom's `start`, its `end` and the time at which it was `rated`, given its trail's observations. */
+export function timingProblems({startedAt, endedAt, ratedAt}, observations = []) {
+  // An update that a wrong clock has dated in the future stands in nobody's way.
+  const updated = observations.filter(({id, at}) => id && !isInFuture(at)).map(({at}) => at);
+  const startsLate = updated.some(at => isBefore(at, startedAt)) && problem('symptom.problem.startAfterUpdate');
   const start = (isInFuture(startedAt) && problem('problem.future')) || startsLate;
   const end =
     endedAt &&
     ((isBefore(endedAt, startedAt) && problem('symptom.problem.endBeforeStart')) ||
       (isInFuture(endedAt) && problem('symptom.problem.endInFuture')) ||
-      (updates.some(({at}) => isBefore(endedAt, at)) && problem('symptom.problem.endBeforeUpdate')));
-  return {start: start || undefined, end: end || undefined};
+      (updated.some(at => isBefore(endedAt, at)) && problem('symptom.problem.endBeforeUpdate')) ||
+      (ratedAt && isBefore(endedAt, ratedAt) && problem('symptom.problem.endBeforeRating')));
+  const rated = !start && ratedAt && updateTimeProblem(ratedAt, {startedAt});
+  return {start: start || undefined, end: end || undefined, rated: rated || undefined};
 }
 
 /** What is wrong with the time of an update of this symptom. */

@@ -1,7 +1,8 @@
 // A trail is a symptom followed over time: its entry and its updates, each a dated observation.
 import {addDays, earlierDay, laterDay} from '../../utilities/days';
 import {unique} from '../../utilities/lists';
-import {DAY_MINUTES, dayOf, instantOf, isInFuture} from '../../utilities/moments';
+import {clockOf, DAY_MINUTES, dayOf, instantOf, isInFuture} from '../../utilities/moments';
+import {sum} from '../../utilities/numbers';
 
 /** Ongoing, or over after a day or more. Anything else is an episode. */
 export const isLasting = ({durationMinutes}) => durationMinutes === null || durationMinutes >= DAY_MINUTES;
@@ -15,6 +16,8 @@ function entryOf(symptom) {
 }
 
 export const hasHappened = ({at}) => !isInFuture(at);
+/** A rating for "2007" is on no day, and so in no chart or period. */
+export const hasKnownDay = ({precision}) => !precision || precision === 'day';
 
 /**
  * A symptom with its `entry` and those of its `updates` that were read, as `observations`, oldest first. It is known to
@@ -59,6 +62,18 @@ export function spansOf({symptom, entry, observations, from: firstDay, to: lastD
 
 /** The observations that were made within a range. */
 export const observationsIn = (trails, {from, to}) =>
-  trails.flatMap(({observations}) => observations.filter(({at}) => dayOf(at) >= from && dayOf(at) <= to));
+  trails.flatMap(({observations}) =>
+    observations.filter(one => hasKnownDay(one) && dayOf(one.at) >= from && dayOf(one.at) <= to),
+  );
+
+/** An observation as a point of a chart. */
+export function pointOf({at, intensity}) {
+  const [hours, minutes] = clockOf(at).split(':').map(Number);
+  return {day: dayOf(at), part: (hours * 60 + minutes) / DAY_MINUTES, value: intensity};
+}
+
+/** How many times these symptoms came in all, if any of them says. */
+export const occurrencesOf = trails =>
+  trails.some(({symptom}) => symptom.occurrences) && sum(trails.map(({symptom}) => symptom.occurrences ?? 1));
 
 export const regionsOf = ({observations}) => unique(observations.flatMap(({regions}) => regions));

@@ -30,7 +30,8 @@ export function placeNames(regions, {t}) {
   });
 }
 
-export const regionsInWords = (regions, wording) => placeNames(regions, wording).join(', ');
+export const joinNames = names => names.join(names.some(name => name.includes(',')) ? '; ' : ', ');
+export const regionsInWords = (regions, wording) => joinNames(placeNames(regions, wording));
 
 export function durationInWords(minutes, {t}) {
   const days = Math.floor(minutes / DAY_MINUTES);
@@ -70,4 +71,13 @@ export function spanInWords(symptom, wording, day = today()) {
     ', ',
   );
   return joinFilled([saysEnd ? t('symptom.fromTo', {start, end}) : start, remarks && `(${remarks})`], ' ');
+}
+
+/** "Last: 5 of 10 · 4 Jan", or with its time if that was on `day`. */
+export function lastRatingInWords({symptom, last}, wording, day) {
+  const isToday = !last.precision && dayOf(last.at) === day;
+  return wording.t('symptom.lastRating', {
+    rating: intensityInWords(last.intensity, wording, symptom.type),
+    at: isToday ? wording.format.time(last.at) : dayInWords(last.at, last.precision, wording),
+  });
 }
