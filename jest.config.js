@@ -1,6 +1,6 @@
 const support = '<rootDir>/js/__test__/support';
 const shippedAsModules =
-  '(jest-)?react-native.*|@react-native.*|@react-navigation|standard-navigation|@noble|d3-.*|@op-engineering|@kingstinct';
+  '(jest-)?react-native.*|@react-native.*|@react-navigation|standard-navigation|@noble|d3-.*|@op-engineering|@kingstinct|@dariyd';
 
 module.exports = {
   preset: '@react-native/jest-preset',

@@ -20,7 +20,10 @@ export function createLock({device: {biometrics, nativeScreens}, settings, langu
   settings.subscribe(() => changes.emit());
 
   const isOn = () => biometrics.isAvailable && (settings.get().lockOn || state.isAssumedOn);
-  changes.subscribe(() => nativeScreens.closeAfter(isOn() ? LOCK_AFTER_MS : 0));
+  const status = () => (!isOn() ? 'open' : !state.isProven ? 'locked' : state.leftAt ? 'away' : 'open');
+  changes.subscribe(() =>
+    nativeScreens.followLock({isOpen: status() === 'open', closesAfterMs: isOn() ? LOCK_AFTER_MS : 0}),
+  );
   const engage = () => update({isProven: false, outcome: null, lockings: state.lockings + 1});
 
   async function ask(titleKey) {
@@ -44,7 +47,7 @@ export function createLock({device: {biometrics, nativeScreens}, settings, langu
     isOn,
     subscribe: changes.subscribe,
     /** 'open', 'locked', or 'away' while the app is in the background and may turn out to be locked. */
-    status: () => (!isOn() ? 'open' : !state.isProven ? 'locked' : state.leftAt ? 'away' : 'open'),
+    status,
     /** How the last prompt ended: 'passed', 'failed', 'noPasscode', or null. */
     outcome: () => state.outcome,
     /** Grows each time that the lock closes, which is when the system's prompt appears unasked. */

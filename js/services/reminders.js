@@ -55,7 +55,13 @@ export function createReminders(services) {
     if (await remindLater(services, scheduler, reminder)) await refresh();
   }
 
-  scheduler.onActions({taken: take, later});
+  // A press may wake an app that was started before a journey.
+  const onWaking = act => reminder => {
+    services.device.followTimeZone();
+    return act(reminder);
+  };
+
+  scheduler.onActions({taken: onWaking(take), later: onWaking(later)});
   services.opened.subscribe(() => refresh({anew: true}));
   journal.subscribe(({kinds}) => REMINDED_KINDS.some(kind => kinds.has(kind)) && refresh());
   // Not awaited: a setting is saved without waiting for the reminders.

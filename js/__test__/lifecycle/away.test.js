@@ -20,6 +20,19 @@ describe.each(SYSTEMS)('on %s', system => {
     expect(await journal.list('note')).toHaveLength(1);
   });
 
+  test('a cloud that hangs on leaving holds up neither "Taken" nor, on coming back, a save', async () => {
+    const phone = await phoneWithApp(system, {prepare: app => addMedication(app).then(() => turnOnSync(app))});
+    await phone.launch();
+    const {journal, sync} = phone.services();
+    phone.storage.isCloudHanging = true;
+    await phone.leave();
+    await phone.pressOnReminder('Taken');
+    await phone.comeBack();
+    await phone.press('checkIn.fatigue.6', 'checkIn.save');
+    expect(sync.status().state).toBe('running');
+    expect([...(await journal.list('doseEvent')), ...(await journal.list('checkIn'))]).toHaveLength(2);
+  });
+
   test('a new day, and then a new time zone, are followed on coming back', async () => {
     const phone = await phoneWithApp(system, {prepare: addMedication});
     await phone.launch();
@@ -33,6 +46,14 @@ describe.each(SYSTEMS)('on %s', system => {
     await phone.comeBack();
     expect(phone.text()).toContain('Wednesday 6 January');
     expect(phone.reminders()[0]).toBe('2027-01-08T06:00:00.000Z');
+  });
+
+  test('"Taken" after a flight moves the reminders to the new clock', async () => {
+    const phone = await phoneWithApp(system, {prepare: addMedication});
+    await phone.pressOnReminder('Taken');
+    phone.travelTo('Europe/London');
+    await phone.pressOnReminder('Taken');
+    expect(phone.reminders()[0]).toBe('2027-01-08T20:00:00.000Z');
   });
 
   test('a full phone is named as the cause, and both a save and an export work once there is room', async () => {

@@ -26,6 +26,22 @@ describe.each(SYSTEMS)('on %s', system => {
     expect(phone.shared).toHaveLength(1);
   });
 
+  test('a journal whose key is unreadable is set aside, and merged back once it is readable', async () => {
+    const phone = await phoneWithApp(system, {prepare: addMedication});
+    const [[service, key]] = phone.keystore.items;
+    phone.keystore.items.delete(service);
+    await phone.launch();
+    await phone.press('recovery.startEmpty', 'confirm.startEmpty');
+    expect(await phone.services().journal.list('medication')).toEqual([]);
+
+    await phone.kill();
+    phone.keystore.items.set(service, key);
+    await phone.launch();
+    await phone.press('tab.more', 'more.settings', 'aside.merge', 'restore.confirm');
+    expect(await phone.services().journal.list('medication')).toMatchObject([{name: 'Tecfidera'}]);
+    expect([phone.storage.files(/\.sqlite$/).length, phone.keystore.items.size]).toEqual([1, 1]);
+  });
+
   test('"Taken" needs no screen, says so if the phone is full, and leaves the next launch locked', async () => {
     const phone = await phoneWithApp(system, {settings: {lockOn: true}, prepare: addMedication});
     await phone.pressOnReminder('Taken');
@@ -45,6 +61,22 @@ describe.each(SYSTEMS)('on %s', system => {
     phone.keystore.userPasses = true;
     await phone.press('lock.retry');
     expect(phone.shows('today.logSymptom')).toBe(true);
+  });
+
+  test('"Later" needs no screen, outlasts a launch, and comes back with its buttons', async () => {
+    const phone = await phoneWithApp(system, {prepare: addMedication});
+    await phone.pressOnReminder('Later');
+    expect(phone.reminders()[0]).toBe('2027-01-06T19:15:00.000Z');
+    await phone.kill();
+    await phone.launch();
+    expect(phone.reminders()[0]).toBe('2027-01-06T19:15:00.000Z');
+    expect(await takenDoses(phone)).toEqual([]);
+
+    await phone.leave();
+    await phone.pressOnReminder('Taken');
+    await phone.comeBack();
+    expect(await takenDoses(phone)).toMatchObject([{slot: '2027-01-06T20:00'}]);
+    expect(phone.shows('dose.folded')).toBe(true);
   });
 });
 

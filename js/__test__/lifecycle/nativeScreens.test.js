@@ -28,7 +28,7 @@ async function expectClosedByLock(phone, screen) {
 const picturesOn = ({storage}) => storage.files(/\.jpg$/).map(path => storage.read(path).toString());
 
 describe.each(SYSTEMS)('on %s', system => {
-  test('the lock closes the share sheet and the file picker, and both open again', async () => {
+  test('the lock closes the share sheet and the file picker, and being killed there leaves no export behind', async () => {
     const phone = await unlockedPhone(system);
     const {settings} = phone.services();
     await phone.press('tab.more', 'more.settings', 'settings.export');
@@ -44,7 +44,13 @@ describe.each(SYSTEMS)('on %s', system => {
     await expectClosedByLock(phone, 'filePicker');
     await phone.press('settings.restore');
     await phone.answer('accept');
-    expect(phone.shows('restore.confirm')).toBe(true);
+    await phone.press('restore.confirm', 'restore.close', 'settings.export');
+
+    expect([phone.above(), phone.storage.files(/\.zip$/).length]).toEqual(['shareSheet', 1]);
+    await phone.kill();
+    await phone.launch();
+    expect([phone.shows('lock.screen'), phone.storage.files(/\.zip$/)]).toEqual([true, []]);
+    expect(phone.services().settings.get().exportedAt).toMatch(/^2027-01-06T10:02/);
   });
 
   test('the lock closes the photo picker and the cropper, and being killed there loses no page', async () => {
@@ -52,6 +58,8 @@ describe.each(SYSTEMS)('on %s', system => {
     await phone.press('tab.more', 'more.documents', 'document.add', 'document.pageFiles.choose');
     await expectClosedByLock(phone, 'photoPicker');
     await phone.press('document.pageFiles.choose');
+    await phone.answer('accept');
+    await phone.press('document.importPdf');
     await phone.answer('accept');
 
     await phone.press(PAGE, 'picture.crop');
@@ -64,7 +72,17 @@ describe.each(SYSTEMS)('on %s', system => {
     await unlock(phone);
     await phone.press('tab.more', 'more.documents', 'document.add');
     expect(phone.shows(PAGE)).toBe(true);
-    expect(picturesOn(phone)).toEqual(['chosen']);
+    expect(picturesOn(phone)).toEqual(['chosen', 'page 1', 'page 2']);
+  });
+
+  test('an export that is finished behind the lock is offered only after unlocking', async () => {
+    const phone = await unlockedPhone(system);
+    await phone.stayAway(60 * SECOND);
+    phone.services().backup.exportAll();
+    await phone.settle();
+    expect([phone.above(), phone.storage.files(/\.zip$/).length]).toEqual([null, 1]);
+    await unlock(phone);
+    expect(phone.above()).toBe('shareSheet');
   });
 
   test('the answer to a permission prompt counts, also behind the lock', async () => {
@@ -82,17 +100,6 @@ describe.each(SYSTEMS)('on %s', system => {
     expect([phone.shows('lock.screen'), settings.get().calendarOn]).toEqual([true, system === 'ios']);
   });
 
-  test('an app that is killed under the share sheet starts locked, with no export left behind', async () => {
-    const phone = await unlockedPhone(system);
-    await phone.press('tab.more', 'more.settings', 'settings.export');
-    expect(phone.storage.files(/\.zip$/)).toHaveLength(1);
-    await phone.kill();
-    await phone.launch();
-    expect(phone.shows('lock.screen')).toBe(true);
-    expect(phone.storage.files(/\.zip$/)).toEqual([]);
-    expect(phone.services().settings.get().exportedAt).toBeFalsy();
-  });
-
   test('a report with a document of 100 pages is printed whole', async () => {
     const page = Buffer.alloc(300000);
     const pageFiles = countUpTo(1, 100).map(number => `${number}.jpg`);
@@ -106,4 +113,14 @@ describe.each(SYSTEMS)('on %s', system => {
     await phone.answer('accept');
     expect(phone.shared[0].length / page.length).toBe(100);
   });
+});
+
+test('on android, where a picker counts as being away, a slow choice is kept behind the lock', async () => {
+  const phone = await unlockedPhone('android');
+  await phone.press('tab.more', 'more.documents', 'document.add', 'document.pageFiles.choose');
+  phone.wait(90 * SECOND);
+  await phone.answer('accept');
+  expect([phone.shows('lock.screen'), phone.shows(PAGE)]).toEqual([true, false]);
+  await unlock(phone);
+  expect(phone.shows(PAGE)).toBe(true);
 });

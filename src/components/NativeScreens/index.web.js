@@ -1,2 +1,2 @@
 // A browser has no lock for which to close anything.
-export const nativeScreens = {closeAfter() {}};
+export const nativeScreens = {followLock() {}};

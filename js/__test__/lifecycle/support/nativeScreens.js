@@ -39,9 +39,12 @@ export function createNativeScreens(system, storage, present) {
       pick: () =>
         present('filePicker', {accept: () => [{uri: 'content://files/1'}], cancel: refusing('OPERATION_CANCELED')}),
       pickDirectory: async () => ({uri: CLOUD, bookmarkStatus: 'success'}),
-      // The user picks the file that was last shared.
+      // The user picks the file that was last shared, or else a letter.
       keepLocalCopy: async ({files: [{fileName}]}) => [
-        {status: 'success', localUri: leaveCopy(`${storage.cache}/${crypto.randomUUID()}/${fileName}`, shared.at(-1))},
+        {
+          status: 'success',
+          localUri: leaveCopy(`${storage.cache}/${crypto.randomUUID()}/${fileName}`, shared.at(-1) ?? '%PDF-1.7 %%EOF'),
+        },
       ],
     },
     ImagePicker: {
@@ -60,6 +63,15 @@ export function createNativeScreens(system, storage, present) {
     RNPermissions: {
       check: async () => 'granted',
       request: () => present('permission', {accept: () => 'granted', cancel: () => 'denied'}),
+    },
+    PdfPageImage: {
+      openPdf: async path => ({pageCount: storage.read(path) && 2}),
+      generate: async (path, index) => ({
+        uri: leaveCopy(`${storage.temporary}/${crypto.randomUUID()}.jpg`, `page ${index + 1}`),
+        width: 353,
+        height: 500,
+      }),
+      closePdf: async () => {},
     },
     HtmlToPdf: {
       /** The PDF is the page's pictures, one after another. */

@@ -110,7 +110,6 @@ export async function phoneWithApp(system, {settings, prepare} = {}) {
     },
     async leave() {
       leftAt = Date.now();
-      storage.keystore.isRecentlyPassed = false;
       if (isIos) report('inactive');
       report('background');
       await app.settle();
@@ -135,6 +134,7 @@ export async function phoneWithApp(system, {settings, prepare} = {}) {
 
     wait(milliseconds) {
       jest.setSystemTime(Date.now() + milliseconds);
+      storage.keystore.isRecentlyPassed = false;
       notifications.showDue();
     },
     /** Hermes notices only when it starts, or is told. */

@@ -42,19 +42,15 @@ function createTimers(noteWork) {
   };
 }
 
-/** Jest resolves every import as for iOS. */
-function becomeAndroid({Platform}) {
-  Platform.OS = 'android';
-  Platform.select = choices => choices[['android', 'native', 'default'].find(key => key in choices)];
-  for (const folder of fs.readdirSync(COMPONENTS)) {
-    const twin = path.join(COMPONENTS, folder, 'index.android.js');
-    if (fs.existsSync(twin)) jest.doMock(path.join(COMPONENTS, folder), () => require(twin));
-  }
-}
-
-function becomeIos() {
-  for (const folder of fs.readdirSync(COMPONENTS)) {
-    if (fs.existsSync(path.join(COMPONENTS, folder, 'index.android.js'))) jest.dontMock(path.join(COMPONENTS, folder));
+/** By itself, Jest resolves every import as for iOS. */
+function chooseSystem(system, Platform) {
+  Platform.OS = system;
+  Platform.select = choices => choices[[system, 'native', 'default'].find(key => key in choices)];
+  for (const name of fs.readdirSync(COMPONENTS)) {
+    const folder = path.join(COMPONENTS, name);
+    if (!fs.existsSync(path.join(folder, 'index.ios.js'))) continue;
+    const twin = [`index.${system}.js`, 'index.js'].map(file => path.join(folder, file)).find(fs.existsSync);
+    jest.doMock(folder, () => jest.requireActual(twin));
   }
 }
 
@@ -78,9 +74,8 @@ export function startProcess(system, {modules, libraries}) {
   jest.resetModules();
   jest.dontMock('react-native/Libraries/AppState/AppState');
   for (const [name, create] of Object.entries(libraries)) jest.doMock(name, () => create(bridged));
-  const reactNative = require('react-native');
-  const {AppRegistry, DeviceEventEmitter, NativeModules} = reactNative;
-  (system === 'android' ? becomeAndroid : becomeIos)(reactNative);
+  const {AppRegistry, DeviceEventEmitter, NativeModules, Platform} = require('react-native');
+  chooseSystem(system, Platform);
   for (const [name, methods] of Object.entries(modules)) {
     NativeModules[name] = bridged({addListener() {}, removeListeners() {}, getConstants: () => ({}), ...methods});
   }

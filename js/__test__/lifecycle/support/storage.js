@@ -1,5 +1,5 @@
 // What a phone keeps from one run of the app to the next, behind each library's native module.
-import {default as keychain, phone as keystore} from '../../../../src/components/Biometrics/__test__/keychainFake';
+import keychain, {phone as keystore} from '../../../../src/components/Biometrics/__test__/keychainFake';
 
 const APP = '/data/My App';
 const FOLDERS = {
@@ -40,12 +40,13 @@ export function createStorage(system) {
     if (storage.isFull && bytes.length > 0) throw failure(NO_ROOM[system]);
     disk.set(pathOf(address), bytes);
   }
+  const fromCloud = answer => new Promise(resolve => storage.isCloudHanging || resolve(answer));
   const stat = path => ({path, filename: path.split('/').at(-1), size: read(path)?.length ?? 0});
 
   const FileAccess = {
     getConstants: () => FOLDERS[system],
     exists: async path => within(pathOf(path)).length > 0,
-    isDir: async path => disk.get(path) === FOLDER,
+    isDir: path => fromCloud(disk.get(path) === FOLDER),
     mkdir: async path => void disk.set(path, FOLDER),
     ls: async path => namesIn(found(path)),
     stat: async path => stat(path),
@@ -79,6 +80,7 @@ export function createStorage(system) {
 
   const storage = {
     isFull: false,
+    isCloudHanging: false,
     onStatement() {},
     cache: CacheDir,
     temporary,
@@ -97,7 +99,7 @@ export function createStorage(system) {
         },
       },
       CloudStorageCloudKit: {
-        isCloudAvailable: async () => true,
+        isCloudAvailable: () => fromCloud(true),
         listFiles: async () => namesIn(CLOUD),
         readFile: async name => read(`${CLOUD}/${name}`).toString(),
         createFile: async (name, text) => write(`${CLOUD}/${name}`, Buffer.from(text)),
