@@ -38,7 +38,7 @@ export function createFinder(journal, filter) {
       `WITH candidate AS MATERIALIZED (
          SELECT ${columns}, own.words || ' ' || coalesce(parent.passed_words, parent.words, '') AS words,
            ' kind.' || own.kind || own.codes || coalesce(parent.passed_codes, parent.codes, '') AS codes
-         FROM (${source.sql}) AS own LEFT JOIN timeline AS parent ON ${condition ? IS_PARENT : 'FALSE'}
+         FROM (${source.sql}) AS own LEFT JOIN timeline AS parent ON ${IS_PARENT}
        ), matching AS (SELECT * FROM candidate WHERE ${condition?.sql ?? 'TRUE'})
        ${query.sql}`,
       [source, condition, query].flatMap(part => part?.values ?? []),
@@ -50,7 +50,7 @@ export function createFinder(journal, filter) {
 
   return {
     /** The latest days of a range that have a row, up to `count`. */
-    async latestDays({from, to}, count) {
+    async latestDays({from, to}, count = -1) {
       const days = where =>
         `SELECT DISTINCT day FROM timeline WHERE ${where} AND day BETWEEN ? AND ? ORDER BY day DESC LIMIT ${count}`;
       const ofEachContent = `json_each((SELECT json_group_array(day) FROM (${days('content = matching.content')})))`;
@@ -63,7 +63,7 @@ export function createFinder(journal, filter) {
       return found.map(({day}) => day);
     },
 
-    rowsIn: ({from, to}) => rowsWhere('day BETWEEN ? AND ?', [from, to]),
+    rowsOn: days => rowsWhere('day IN (SELECT value FROM json_each(?))', [JSON.stringify(days)]),
 
     /** What began before `day` and lasts into it. */
     rowsLastingInto: day =>

@@ -21,12 +21,14 @@ async function entriesOf(journal, rows) {
   return (await Promise.all(byKind)).flat();
 }
 
-/** The day with which the page that ends `range` begins, or null if it holds all of it. */
-async function findFirstDay(finder, range) {
-  const dayAt = async count => (await finder.latestDays(range, count))[count - 1] ?? null;
-  const day = await dayAt(PAGE_DAYS);
+/** The `days` with rows that make the page at the end of `range`, and its first day as `next`, if more may follow. */
+async function planPage(finder, range) {
+  let days = await finder.latestDays(range, PAGE_DAYS);
+  if (days.length < PAGE_DAYS) return {days, next: null};
   // What is still to come stays on one page, to be folded there. With a wrong clock, that could be everything.
-  return day > today() ? laterDay(today(), (await dayAt(MOST_COMING_DAYS)) ?? today()) : day;
+  if (days.at(-1) > today())
+    days = await finder.latestDays({...range, from: laterDay(range.from, today())}, MOST_COMING_DAYS);
+  return {days, next: days.at(-1)};
 }
 
 /**
@@ -38,8 +40,10 @@ async function findFirstDay(finder, range) {
 export async function readTimeline(journal, filter, before = OPEN_END, firstDay = null) {
   const finder = createFinder(journal, filter);
   const rest = {from: filter.from || EARLIEST_DAY, to: earlierDay(filter.to || OPEN_END, addDays(before, -1))};
-  const next = firstDay ?? (await findFirstDay(finder, rest));
-  const rows = await finder.rowsIn({...rest, from: laterDay(next ?? rest.from, rest.from)});
+  const {days, next} = firstDay
+    ? {days: await finder.latestDays({...rest, from: firstDay}), next: firstDay}
+    : await planPage(finder, rest);
+  const rows = await finder.rowsOn(days);
   // A symptom or therapy belongs to every range that it overlaps.
   if (!next && filter.from) rows.push(...(await finder.rowsLastingInto(filter.from)));
   return {entries: inRows(await entriesOf(journal, rows)), next};
