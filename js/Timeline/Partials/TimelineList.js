@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {FlatList} from 'react-native';
+import {ListCell} from '../../../src/components/ListCell';
 import {ListRows, useToday, useWording} from '../../controls';
 import {toggled} from '../../utilities/lists';
 import {flatRows} from '../flatRows';
@@ -45,6 +46,7 @@ export function TimelineList({filter, header, empty}) {
         ref={list}
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         stickyHeaderIndices={headings}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={pages.at(-1)?.next === null ? empty(pages[0].filter) : null}
