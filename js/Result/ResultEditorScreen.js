@@ -7,15 +7,30 @@ import {today} from '../utilities/days';
 import {EarlierLabs} from './Partials/EarlierLabs';
 import {detailFields, heldFields, leadingFields} from './resultFields';
 
+// One line of a lab sheet. The keyboard's Enter key leads from each to the next.
+const LAB_LINE = ['title', 'labValue', 'unit', 'referenceRange'];
+
 function ResultBoard({isNew}) {
   const {t} = useWording();
   const kind = useFormValue('kind').value;
-  const valueBox = useRef(null);
+  const boxes = useRef({});
+
+  function inLabLine(field) {
+    if (kind !== 'lab' || !LAB_LINE.includes(field.name)) return field;
+    const next = LAB_LINE[LAB_LINE.indexOf(field.name) + 1];
+    const leadsOn = {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => boxes.current[next].focus(),
+    };
+    return {...field, ...(next && leadsOn), ref: box => void (boxes.current[field.name] = box)};
+  }
+
   return (
     <Board>
       <Fields fields={leadingFields(t)} />
-      {isNew && kind === 'lab' && <EarlierLabs onChosen={() => valueBox.current.focus()} />}
-      <Fields fields={detailFields(t, kind, valueBox)} />
+      {isNew && kind === 'lab' && <EarlierLabs onChosen={() => boxes.current.labValue.focus()} />}
+      <Fields fields={detailFields(t, kind).map(inLabLine)} />
     </Board>
   );
 }

@@ -32,7 +32,7 @@ export const leadingFields = t => [
 ];
 
 /** The fields of all kinds of result, labelled for the `kind` that is chosen. */
-export const detailFields = (t, kind, valueBox) => [
+export const detailFields = (t, kind) => [
   {name: 'vaccine', label: t('result.vaccine'), when: shown('vaccine')},
   {
     name: 'batch',
@@ -45,7 +45,7 @@ export const detailFields = (t, kind, valueBox) => [
     name: 'title',
     ...(kind === 'lab' ? {label: t('result.labName'), hint: t('result.labNameHint')} : {label: t('result.title')}),
   },
-  {name: 'labValue', type: labNumber, label: t('result.labValue'), when: shown('labValue'), ref: valueBox},
+  {name: 'labValue', type: labNumber, label: t('result.labValue'), when: shown('labValue')},
   {name: 'unit', label: t('result.unit'), when: shown('unit'), autoCapitalize: 'none', autoCorrect: false},
   {name: 'referenceRange', label: t('result.referenceRange'), when: shown('referenceRange'), autoCapitalize: 'none'},
   {

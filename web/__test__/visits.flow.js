@@ -46,6 +46,23 @@ test('a real picture is attached upright and without its tags, is cropped, and i
   await expect.poll(() => storedPictures(page)).toEqual([]);
 });
 
+test('a first lab sheet is typed line by line, with Enter between its fields', async ({app, page}) => {
+  await app.start();
+  await app.tapAll('tab.more', 'more.results', 'result.add', 'result.kind.lab');
+  await app.fill('result.date', '2025-10-01');
+  for (const line of ['Leukocytes\n5,2\nG/l\n4-10', 'IgG\n9.1\ng/l\n7-16']) {
+    await app.tap('result.title');
+    await page.keyboard.type(line);
+    await app.tap('result.saveAndAdd');
+    await expect(app.get('result.title')).toHaveValue('');
+  }
+  await app.tap('screen.back');
+  await expect(app.get('result.row')).toContainText([
+    'IgG1 Oct 2025 · Lab value · 9.1 g/l · reference 7-16',
+    'Leukocytes1 Oct 2025 · Lab value · 5.2 G/l · reference 4-10',
+  ]);
+});
+
 inEveryLook(() =>
   test('doctors, appointments, results and documents are accessible', async ({app, page}) => {
     await app.start();
@@ -86,7 +103,7 @@ inEveryLook(() =>
     await page.keyboard.type('28');
     await app.expectAccessible('result-earlier');
     await app.tap('result.save');
-    await app.get('result.row').waitFor();
+    await expect(app.get('result.row')).toHaveCount(2);
     await app.expectAccessible('results');
 
     await app.tapAll('screen.back', 'more.documents');

@@ -6,6 +6,8 @@ import {PictureNotice} from './PictureNotice';
 
 const SHARE_OF_WINDOW = 0.5;
 const MOST_ZOOM = 4;
+// In points, at normal text size. With less, two buttons side by side have room only for their words.
+const ROOM_FOR_ICONS = 335;
 
 /** The whole picture at first, or a long one's whole width, and then wider than the sheet with each step. */
 function ZoomedPicture({name, label, zoom}) {
@@ -20,8 +22,8 @@ function ZoomedPicture({name, label, zoom}) {
         <StoredPicture {...picture} size="100%" />
       ) : (
         <ScrollView nestedScrollEnabled tabIndex={0}>
-          <ScrollView horizontal tabIndex={0}>
-            <View style={{width: boardWidth * zoom}}>
+          <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.filling}>
+            <View style={[styles.filling, {width: boardWidth * zoom}]}>
               <StoredPicture {...picture} />
             </View>
           </ScrollView>
@@ -35,6 +37,7 @@ function ZoomedPicture({name, label, zoom}) {
 export function PictureSheet({name, title, notice, onLeaf, actions, onClose}) {
   const styles = useStyles();
   const {t} = useWording();
+  const {boardWidth, scale} = useTheme();
   const [zoom, setZoom] = useState(1);
   const control = (code, icon, onPress, disabled) => (
     <IconButton
@@ -56,11 +59,12 @@ export function PictureSheet({name, title, notice, onLeaf, actions, onClose}) {
       </Row>
       <PictureNotice notice={notice} />
       <TileGrid tileWidth={130} columns={2}>
-        {actions.map(({code, ...button}) => (
+        {actions.map(({code, icon, ...button}) => (
           <Button
             key={code}
             compact
             look="secondary"
+            icon={boardWidth / scale >= ROOM_FOR_ICONS && icon}
             label={t(`picture.${code}`)}
             testID={`picture.${code}`}
             {...button}
@@ -73,5 +77,6 @@ export function PictureSheet({name, title, notice, onLeaf, actions, onClose}) {
 
 const useStyles = makeStyles(({colors}) => ({
   window: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.tile},
+  filling: {flexGrow: 1},
   controls: {justifyContent: 'center'},
 }));

@@ -44,7 +44,7 @@ export function EarlierLabs({onChosen}) {
               }))}
               value={shown.findIndex(({key}) => key === labSeriesKey(values))}
               onChange={choose}
-              tileWidth={150}
+              tileWidth={130}
               testID="result.earlier"
             />
             {shown.length < open.length && (

@@ -62,11 +62,18 @@ function LoadedEditor(props) {
 
   const offersAnother = addAnother && !stored && (addAnother.when?.(formik.values) ?? true);
   const isPair = offersAnother && addAnother.besideSave && boardWidth / scale >= ROOM_FOR_TWO_BUTTONS;
-  const saveButton = <Button label={t('common.save')} onPress={() => submit(false)} testID={`${testID}.save`} />;
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      onPress={() => submit(false)}
+      style={isPair && styles.half}
+      testID={`${testID}.save`}
+    />
+  );
   const anotherButton = offersAnother && (
     <Button
       look="secondary"
-      {...(isPair ? {compact: true, style: styles.besideSave} : {icon: 'plus'})}
+      {...(isPair ? {compact: true, style: styles.half} : {icon: 'plus'})}
       label={addAnother.label}
       onPress={() => submit(true)}
       testID={`${testID}.saveAndAdd`}
@@ -143,6 +150,6 @@ export function Editor({id, draftName, fields = [], defaults = {}, ...props}) {
 }
 
 const useStyles = makeStyles(({size, space}) => ({
-  besideSave: {flex: 1, minHeight: size.control},
+  half: {flex: 1, minHeight: size.control},
   farFromSave: {alignSelf: 'flex-start', marginTop: space.l, marginBottom: size.control},
 }));
