@@ -231,6 +231,21 @@ describe('a restore', () => {
     expect(await app.journal.list('emergencyInfo')).toMatchObject([{allergies: '', contactPhone: '112'}]);
   });
 
+  test.each(['', 'Penicillin'])(
+    'of a later format 1 version leaves an edit made here (it was "%s")',
+    async allergies => {
+      const createdAt = '2026-01-01T08:00:00+01:00';
+      const app = await startServices();
+      await restoreLists(app, {version: 1, emergencyInfo: {createdAt, updatedAt: createdAt, allergies}});
+      await app.journal.save('emergencyInfo', {allergies: 'Penicillin, latex'});
+      const emergencyInfo = {createdAt, updatedAt: '2027-01-07T08:00:00+01:00', allergies, contactName: 'Neighbour'};
+      await restoreLists(app, {version: 1, emergencyInfo});
+      expect(await app.journal.list('emergencyInfo')).toMatchObject([
+        {allergies: 'Penicillin, latex', contactName: 'Neighbour'},
+      ]);
+    },
+  );
+
   test('keeps fields from a newer version through an edit and a sync', async () => {
     const [a, b] = await twoPhones();
     const unknown = {video: {room: 7}, questions: [{...question('x', 0), isUrgent: true}]};

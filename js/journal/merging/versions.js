@@ -22,13 +22,17 @@ const latestFirst = (one, other) =>
 const firstCreated = (one, other) =>
   instantOf(one.createdAt) - instantOf(other.createdAt) || firstStampOf(other) - firstStampOf(one);
 
-/** A version that was saved whole, with no stamp for each part, has cleared what an earlier one of the record held. */
-function noteCleared(later, earlier) {
-  const savedAt = firstStampOf(later.record);
-  if (later.record.createdAt !== earlier.record.createdAt || savedAt <= firstStampOf(earlier.record)) return;
+/**
+ * A version that was saved whole, with no stamp for each part, has cleared what an earlier one of the record held.
+ * But whoever saves that way has not seen the parts that were edited one by one, so those stay.
+ */
+function weighWholeSave(later, earlier) {
+  const [savedAt, earlierAt] = [later, earlier].map(({record}) => firstStampOf(record));
+  if (later.record.createdAt !== earlier.record.createdAt || savedAt <= earlierAt) return;
   for (const [name, part] of earlier.parts) {
     const own = later.parts.get(name) ?? {values: {}, item: part.item, stamp: NEVER};
-    if (isFilled(part) && own.stamp === NEVER) later.parts.set(name, {...own, stamp: savedAt});
+    if (part.stamp > earlierAt) part.stamp = Math.max(part.stamp, savedAt + 1);
+    else if (isFilled(part) && own.stamp === NEVER) later.parts.set(name, {...own, stamp: savedAt});
   }
 }
 
@@ -80,7 +84,7 @@ export function mergeVersions(kind, records, {undone = [], preferred} = {}) {
   const versions = all.filter(stands);
   if (versions.length === 0) return null;
 
-  for (const later of versions) for (const earlier of versions) noteCleared(later, earlier);
+  for (const later of versions) for (const earlier of versions) weighWholeSave(later, earlier);
   const parts = latestParts(versions, preferred);
   const [origin] = versions.map(({record}) => record).sort(firstCreated);
   const moments = versions.map(({record}) => record.updatedAt);
