@@ -121,11 +121,11 @@ describe('wording', () => {
     await enterMedication(phone, '2027-01-06T07:00', {name: 'teriflunomide', remindersOn: false});
     expect((await first(phone)).body).toBe('Tec… · Capsule');
     await enterMedication(phone, '2027-01-06T07:00', {doseText: '120 mg', remindersOn: false});
-    expect((await first(phone)).body).toBe('Tec… · 240 mg · Capsule');
+    expect((await first(phone)).body).toBe('Tec… · 240\u00a0mg · Capsule');
   });
 
   test.each([
-    ['Tecfidera 240', {name: 'Tecfidera 120', doseText: '120 mg'}, 'Tec… · 240 mg · Capsule'],
+    ['Tecfidera 240', {name: 'Tecfidera 120', doseText: '120 mg'}, 'Tec… · 240\u00a0mg · Capsule'],
     ['Tecfidera', {name: 'Tecfidera starter', endDate: '2027-01-05'}, 'T… · Capsule'],
     ['Baclofen', {name: 'Baclofen pump', form: 'infusion'}, 'Bac… · Capsule'],
     ['LDN', {name: 'LDN forte'}, 'LD… · Capsule'],

@@ -1,5 +1,6 @@
 import {dayOf} from '../../utilities/moments';
 import {fold, joinFilled} from '../../utilities/text';
+import {withUnitsAttached} from '../../utilities/units';
 import {formInWords} from '../doses/wording';
 
 /** A name's first letters: never all of them, and never the two that name the illness. */
@@ -35,7 +36,7 @@ export function doseWording(medications, fullNames, wording) {
     const day = `${format.weekday(dayOf(slot))} ${format.day(dayOf(slot))}`;
     return {
       title: t('reminder.title', {time: format.time(scheduledAt), day}),
-      body: joinFilled([name, needsText && doseText, formInWords(medication.form, wording)]),
+      body: withUnitsAttached(joinFilled([name, needsText && doseText, formInWords(medication.form, wording)])),
     };
   };
 }
