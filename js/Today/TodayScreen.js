@@ -9,6 +9,7 @@ import {LogSymptomButton} from '../Symptom/LogSymptomButton';
 import {OngoingBoard} from '../Symptom/OngoingBoard';
 import {FirstSteps} from './Partials/FirstSteps';
 import {QuickAddMenu} from './Partials/QuickAddMenu';
+import {TopOnReturn} from './Partials/TopOnReturn';
 
 export function TodayScreen({navigation}) {
   const {t, format} = useWording();
@@ -23,6 +24,7 @@ export function TodayScreen({navigation}) {
   );
   return (
     <Screen isTab title={t('tab.today')} subtitle={format.longDay(day)} footer={footer}>
+      <TopOnReturn />
       <TodaysVisitsBoard />
       <CheckInBoard />
       <TodayDosesBoard />

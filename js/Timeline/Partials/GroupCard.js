@@ -14,7 +14,8 @@ function nameOf({kind, record, parent}, wording) {
 
 function roundInWords(kind, members, wording) {
   const {t, format} = wording;
-  const times = [members.at(-1), members[0]].map(({record}) => format.time(KINDS[kind].when(record)));
+  const inTime = [...members].sort((one, other) => one.instant - other.instant);
+  const times = [inTime[0], inTime.at(-1)].map(({record}) => format.time(KINDS[kind].when(record)));
   return {
     title: t(`timeline.group.${kind}`, {count: unique(members.map(({parent}) => parent.id)).length}),
     detail: unique(times).join(' – '),

@@ -28,7 +28,7 @@ test('an appointment is saved with a doctor who is created in place, and shows o
   await type('appointment.location', 'Room 4');
   await press('appointment.save');
   expect(await journal.list('doctor')).toMatchObject([{name: 'Dr Okafor', phone: '030 1234'}]);
-  expect(textsOf('today.nextAppointment')).toEqual(['Appointment | 8 Jan · 14:15 · Dr Okafor · Room 4']);
+  expect(textsOf('today.nextAppointment')).toEqual(['Appointment | 8 Jan · 14:15 · Dr Okafor\nRoom 4']);
 });
 
 test('an appointment needs a date and a time', async () => {

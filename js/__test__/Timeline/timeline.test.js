@@ -2,8 +2,9 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {MOOD_FACES} from '../../codes/moods';
 import {summaryOf} from '../../journal/entries';
 import {readTimeline} from '../../journal/timeline';
-import {addDays} from '../../utilities/days';
-import {openApp, press, settle, startServices, textsOf, type} from '../support';
+import {addDays, eachDay} from '../../utilities/days';
+import {enterMedication} from '../Medication/support';
+import {openApp, press, setNow, settle, startServices, textsOf, type} from '../support';
 
 async function seed({journal}) {
   const note = (day, text) => journal.save('note', {at: `${day}T09:00:00+01:00`, text});
@@ -120,13 +121,53 @@ test('a round of ratings or exercises is one row, which opens to its entries', a
   await openApp({seed: seedRounds});
   await press('tab.timeline');
   expect(titles().slice(0, 3)).toEqual(['2 symptoms rated', '2 exercises', 'Pain: update']);
-  expect(textsOf('timeline.row')[0]).toMatch(/20:10 – 20:12 \| Tremor\s7, Pain\s4 \| .*contact a doctor/);
+  expect(textsOf('timeline.row')[0]).toMatch(/20:10 – 20:12 \| Pain\s4, Tremor\s7 \| .*contact a doctor/);
   await press(row(0));
-  expect(titles().slice(0, 4)).toEqual(['2 symptoms rated', 'Tremor: update', 'Pain: update', '2 exercises']);
+  expect(titles().slice(0, 4)).toEqual(['2 symptoms rated', 'Pain: update', 'Tremor: update', '2 exercises']);
   await press(row(0));
   await press(row(1));
   await press(row(2), 'session.delete', 'confirm.delete');
   expect(titles()[1]).toMatch(/^(Bridge|Calf)$/);
+});
+
+describe('doses that nobody recorded', () => {
+  test('keep their day its row, beside those that were taken, and are found by name and as missed', async () => {
+    async function seedDoses(services) {
+      const {id} = await enterMedication(services, '2027-01-04T07:00:00+01:00');
+      await enterMedication(services, '2027-01-05T07:00:00+01:00', {name: 'Baclofen'});
+      const at = '2027-01-05T08:00:00+01:00';
+      await services.journal.save('doseEvent', {medicationId: id, scheduledAt: at, actedAt: at, status: 'taken'});
+      setNow('2027-01-06T10:00:00+01:00');
+    }
+    await openApp({seed: seedDoses});
+    await press('tab.timeline');
+    expect(textsOf('timeline.row')).toEqual([
+      'Doses | 1 taken · 1 missed (nothing recorded) | Baclofen, Tecfidera',
+      'Doses | 1 missed (nothing recorded) | Tecfidera',
+    ]);
+    await type('timeline.search', 'tecfidera missed');
+    expect(days()).toEqual([4]);
+    await press('timeline.filter', 'timeline.type.notes', 'timeline.apply');
+    expect(days()).toEqual([]);
+  });
+
+  test('page through a year away with no day left out or doubled', async () => {
+    const services = await startServices();
+    await enterMedication(services, '2026-01-01T07:00:00+01:00', {startDate: '2026-01-01'});
+    for (const day of ['2025-06-01', '2026-06-01'])
+      await services.journal.save('note', {at: `${day}T09:00:00+02:00`, text: 'x'});
+    setNow('2027-01-01T07:00:00+01:00');
+    const read = {note: [], doseEvent: []};
+    for (let before, page; before !== null; before = page.next) {
+      page = await readTimeline(services.journal, {}, before);
+      expect(page.entries.length).toBeLessThan(60);
+      for (const {kind, day} of page.entries) read[kind].unshift(day);
+    }
+    expect(read).toEqual({
+      note: ['2025-06-01', '2026-06-01'],
+      doseEvent: eachDay({from: '2026-01-01', to: '2026-12-31'}),
+    });
+  });
 });
 
 test('a check-in has the face of its mood', async () => {

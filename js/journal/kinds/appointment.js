@@ -28,7 +28,7 @@ export const appointment = {
     const count = questions.filter(({answered}) => !answered).length;
     return {
       title: type.trim() || t('codes.kind.appointment'),
-      detail: joinFilled([format.time(startsAt), doctor?.name, location]),
+      detail: joinFilled([joinFilled([format.time(startsAt), doctor?.name]), location], '\n'),
       text: joinFilled([count > 0 && t('appointment.openQuestions', {count}), outcome], '\n'),
     };
   },

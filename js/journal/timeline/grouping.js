@@ -14,10 +14,19 @@ function runsOf(entries) {
   return runs;
 }
 
-function asRound(members) {
-  if (unique(members.map(({parent}) => parent?.id)).length === 1) return members;
+// The oldest symptom or exercise comes first, as on Today, so that every day's round reads alike.
+function placeInRound({kind, parent}) {
+  const {when} = KINDS[KINDS[kind].parent.kinds[0]];
+  return `${when?.(parent) ?? parent.createdAt} ${parent.name} ${parent.id}`;
+}
+
+function asRound(entries) {
+  const members = entries.filter(({parent}) => parent);
+  if (unique(members.map(({parent}) => parent.id)).length < 2) return members;
   const [{kind, day, instant}] = members;
-  return {key: `round ${members.at(-1).key}`, kind, day, instant, members};
+  const key = `round ${members.at(-1).key}`;
+  members.sort((one, other) => placeInRound(one).localeCompare(placeInRound(other)));
+  return {key, kind, day, instant, members};
 }
 
 function groupedByKind(entries) {

@@ -3,9 +3,11 @@ import {grouped, indexedBy} from '../../utilities/lists';
 import {withParents} from '../entries';
 import {createFinder} from './finder';
 import {inRows} from './grouping';
+import {readMissed} from './missedDoses';
 
 const PAGE_DAYS = 7;
 const MOST_COMING_DAYS = 120;
+const MOST_DOSE_DAYS = 56;
 // After the empty day of rows that are only searched, and before any real one.
 const EARLIEST_DAY = '0';
 
@@ -40,11 +42,20 @@ async function planPage(finder, range) {
 export async function readTimeline(journal, filter, before = OPEN_END, firstDay = null) {
   const finder = createFinder(journal, filter);
   const rest = {from: filter.from || EARLIEST_DAY, to: earlierDay(filter.to || OPEN_END, addDays(before, -1))};
-  const {days, next} = firstDay
+  const plan = firstDay
     ? {days: await finder.latestDays({...rest, from: firstDay}), next: firstDay}
     : await planPage(finder, rest);
-  const rows = await finder.rowsOn(days);
+  const planned = {...rest, from: plan.next ?? rest.from};
+  const missed = await readMissed(
+    journal,
+    await finder.medicationsIfMissed(),
+    planned,
+    firstDay ? null : MOST_DOSE_DAYS,
+  );
+  const next = missed.stoppedAt ?? plan.next;
+
+  const rows = await finder.rowsOn(plan.days.filter(day => !next || day >= next));
   // A symptom or therapy belongs to every range that it overlaps.
   if (!next && filter.from) rows.push(...(await finder.rowsLastingInto(filter.from)));
-  return {entries: inRows(await entriesOf(journal, rows)), next};
+  return {entries: inRows([...(await entriesOf(journal, rows)), ...missed.entries]), next};
 }
