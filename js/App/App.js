@@ -19,7 +19,6 @@ import {
 import {LockGate} from '../Lock/LockGate';
 import {LockScreen} from '../Lock/LockScreen';
 import {deferred} from './deferredScreens';
-import {MigrationGate} from './MigrationGate';
 import {Navigator} from './Navigator';
 import {usePresence} from './usePresence';
 import {useStart} from './useStart';
@@ -27,6 +26,7 @@ import {useStart} from './useStart';
 const FirstLaunch = deferred(() => import('./FirstLaunch'), 'FirstLaunch');
 const RecoveryScreen = deferred(() => import('../Backup/RecoveryScreen'), 'RecoveryScreen');
 const ErasingScreen = deferred(() => import('../Backup/ErasingScreen'), 'ErasingScreen');
+const MigrationScreen = deferred(() => import('../Backup/MigrationScreen'), 'MigrationScreen');
 const LockedCard = deferred(() => import('./LockedCard'), 'LockedCard');
 
 /** `banner` is a line of text above every screen, by which the demo marks itself. */
@@ -49,7 +49,11 @@ function Started({services, banner}) {
                 {!start.error && <Presence />}
                 <LockGate lockScreen={<Locked isStarted={!start.error} />}>
                   <Overlays>
-                    {start.error ? <RecoveryScreen error={start.error} onRetry={start.retry} /> : <Journal />}
+                    {start.error ? (
+                      <RecoveryScreen error={start.error} onRetry={start.retry} />
+                    ) : (
+                      <Journal migrated={start.migrated} />
+                    )}
                   </Overlays>
                 </LockGate>
               </Frame>
@@ -103,10 +107,11 @@ function Locked({isStarted}) {
   );
 }
 
-function Journal() {
+function Journal({migrated}) {
   const {erasing, welcomed} = useSettings();
   if (erasing) return <ErasingScreen />;
-  return <MigrationGate>{welcomed ? <Navigator /> : <FirstLaunch />}</MigrationGate>;
+  if (migrated < 1) return <MigrationScreen progress={migrated} />;
+  return welcomed ? <Navigator /> : <FirstLaunch />;
 }
 
 const useStyles = makeStyles(({colors}) => ({

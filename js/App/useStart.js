@@ -1,4 +1,5 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useProgress} from '../controls/useProgress';
 
 const failureOf = work =>
   work.then(
@@ -6,9 +7,12 @@ const failureOf = work =>
     failure => failure,
   );
 
-/** Starts the services. `error` is set if the settings or the journal cannot be opened. */
+/** Starts the services. `error` is set if the settings or the journal cannot be opened, and `migrated` runs up to 1. */
 export function useStart(services) {
   const [outcome, setOutcome] = useState({settled: false});
+  const [migrated, setMigrated] = useProgress(1);
+  const noteMigrated = useEffectEvent(setMigrated);
+  useEffect(() => services.journal.onMigrating(fraction => noteMigrated(fraction)), [services]);
   const settle = useCallback(
     async error => {
       await services.lock.prepare(error);
@@ -30,5 +34,5 @@ export function useStart(services) {
     begin();
   }, [services, settle]);
 
-  return {...outcome, retry};
+  return {...outcome, migrated, retry};
 }

@@ -70,7 +70,20 @@ inEveryLook(() =>
     await app.get('restore.done').waitFor();
     await app.expectAccessible('restore-done');
     await app.tap('restore.close');
-    await download(app);
+    const exported = await download(app);
     await app.expectAccessible('export');
+
+    await app.tapAll('tab.more', 'more.documents', 'document.row', 'document.delete', 'confirm.delete');
+    await app.tapAll('tab.more', 'more.doctors', 'doctor.row', 'doctor.delete', 'confirm.delete');
+    await app.tapAll('tab.more', 'more.settings');
+    await choose(app, exported);
+    await app.get('restore.returning').waitFor();
+    await app.expectAccessible('restore-returning');
+
+    await app.page.clock.setSystemTime(Date.now() + 31 * 86400000);
+    await app.page.reload();
+    await app.tapAll('checkIn.fatigue.6', 'checkIn.save');
+    await app.get('safety.dismiss').scrollIntoViewIfNeeded();
+    await app.expectAccessible('no-copy');
   }),
 );

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Banner, Button, useFeedback, useServices, useWording} from '../../controls';
 import {ProgressBar} from '../../controls/ProgressBar';
-import {useProgress} from './useProgress';
+import {useProgress} from '../../controls/useProgress';
 
 export function ExportButton() {
   const {t} = useWording();

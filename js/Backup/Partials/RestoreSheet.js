@@ -1,11 +1,11 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Banner, Button, Column, Row, Sheet, Text, useServices, useWording} from '../../controls';
 import {ProgressBar} from '../../controls/ProgressBar';
+import {useProgress} from '../../controls/useProgress';
 import {countRecords, Refusal} from '../../journal/exchange/format';
 import {joinFilled} from '../../utilities/text';
 import {refusalInWords} from './refusalInWords';
 import {Returning} from './Returning';
-import {useProgress} from './useProgress';
 
 function Holdings({contents, names}) {
   const {t, format} = useWording();

@@ -4,7 +4,7 @@ import {useState} from 'react';
 const STEPS = 10;
 
 /** `[value, setValue]`, from 0 to 1. */
-export function useProgress() {
-  const [value, setValue] = useState(0);
+export function useProgress(initial = 0) {
+  const [value, setValue] = useState(initial);
   return [value, fraction => setValue(Math.floor(fraction * STEPS) / STEPS)];
 }
