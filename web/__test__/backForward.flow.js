@@ -7,6 +7,7 @@ test.use({launchOptions: {executablePath: findChromium(), ignoreDefaultArgs: ['-
 test('the journal opens in a tab that has been on another page, by its address and by Back', async ({app, page}) => {
   await app.start();
   await app.tapAll('checkIn.fatigue.6', 'checkIn.save');
+  await app.get('message.undo').waitFor();
   const elsewhere = new URL(await page.locator('link[rel=icon]').getAttribute('href'), process.env.APP_URL).href;
   for (let visits = 0; visits < 8; visits++) {
     await page.goto(elsewhere);
