@@ -45,7 +45,20 @@ async function connect(storage, onMigrating) {
 export function createDatabase(storage, onMigrating) {
   const enqueue = createQueue();
   let connection = null;
-  const withConnection = job => enqueue(async () => job((connection ??= await connect(storage, onMigrating))));
+  let failure = null;
+
+  function withConnection(job) {
+    const earlierFailure = failure;
+    return enqueue(async () => {
+      // Those who waited for an opening share its failure, so that a screen's reads do not each run a migration anew.
+      if (!connection && failure !== earlierFailure) throw failure.error;
+      connection ??= await connect(storage, onMigrating).catch(error => {
+        failure = {error};
+        throw error;
+      });
+      return job(connection);
+    });
+  }
 
   let reads = null;
 

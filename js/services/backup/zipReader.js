@@ -3,6 +3,7 @@
 import {Inflate, strFromU8, ZipPassThrough} from 'fflate';
 import {refusal} from '../../journal/exchange/format';
 import {createPacer} from '../../utilities/pacing';
+import {createQueue} from '../../utilities/queue';
 
 const SIGNATURE = {entry: 0x04034b50, listed: 0x02014b50, end: 0x06054b50, end64Locator: 0x07064b50};
 const END_BYTES = 22;
@@ -135,12 +136,17 @@ async function checksumOf(bytes) {
   return counter.crc | 0;
 }
 
+// Entries that are read at once would otherwise add up their turns on the thread.
+const enqueue = createQueue();
+
 /** An entry's bytes. With `isChecked`, for one that was read before, its checksum is not worked out again. */
 export async function unpack(source, entry, {isChecked = false} = {}) {
   const {size, method, isEncrypted, checksum} = entry;
   if (isEncrypted || ![STORED, DEFLATED].includes(method)) throw refusal('otherZip');
   const packed = await readPacked(source, entry);
-  const bytes = method === DEFLATED ? await inflate(packed, size) : packed;
-  if (bytes.length !== size || (!isChecked && (await checksumOf(bytes)) !== checksum)) throw refusal('damaged');
-  return bytes;
+  return enqueue(async () => {
+    const bytes = method === DEFLATED ? await inflate(packed, size) : packed;
+    if (bytes.length !== size || (!isChecked && (await checksumOf(bytes)) !== checksum)) throw refusal('damaged');
+    return bytes;
+  });
 }

@@ -2,6 +2,7 @@ import {hkdf} from '@noble/hashes/hkdf.js';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {strToU8} from 'fflate';
+import {createPacer} from '../../utilities/pacing';
 import {createPatience} from './patience';
 import {seal, sealInOnePiece, unseal, unsealInOnePiece} from './sealing';
 
@@ -61,13 +62,16 @@ export function openVault({cloudFolder, randomBytes}, {place, code, phone}, sign
     async write(type, label, bytes) {
       const sealed = await TYPES.get(type).seal(bytes, secretOf(type, label), randomBytes);
       const name = `journal-${group}-${phone}-${type}-${label}-${sealed.length}.bin`;
-      await change(() => cloudFolder.write(place, name, sealed), sealed.length);
+      await change(() => cloudFolder.write(place, name, sealed, createPacer()), sealed.length);
     },
 
     /** Null if the file has not arrived whole. */
     async read({entry, type, label, size}) {
       try {
-        return await TYPES.get(type).unseal(await ask(() => cloudFolder.read(entry), size), secretOf(type, label));
+        return await TYPES.get(type).unseal(
+          await ask(() => cloudFolder.read(entry, createPacer()), size),
+          secretOf(type, label),
+        );
       } catch (error) {
         if (error.reason === 'noAnswer') throw error;
         return null;

@@ -1,7 +1,7 @@
 import {errorCodes, pickDirectory} from '@react-native-documents/picker';
 import {AndroidScoped, FileSystem} from 'react-native-file-access';
-import {fromBase64, toBase64} from '../Files/base64';
 import {removePath} from '../Files/disk';
+import {decode, encode} from './pacedBase64';
 import {pause} from './pause';
 
 // Only the message tells a full disk or account from any other failure.
@@ -30,13 +30,13 @@ export const cloudFolder = {
     return (await FileSystem.statDir(place)).map(({filename, size, path}) => ({name: filename, size, path}));
   },
 
-  read: async ({path}) => fromBase64(await FileSystem.readFile(path, 'base64')),
+  read: async ({path}, pace) => decode(await FileSystem.readFile(path, 'base64'), pace),
   remove: ({path}) => removePath(path),
 
   /** For new names only: writing over a file does not shorten it. */
-  async write(place, name, bytes) {
+  async write(place, name, bytes, pace) {
     try {
-      await FileSystem.writeFile(AndroidScoped.appendPath(place, name), toBase64(bytes), 'base64');
+      await FileSystem.writeFile(AndroidScoped.appendPath(place, name), await encode(bytes, pace), 'base64');
     } catch (error) {
       throw NO_ROOM.test(error.message) ? pause('full') : error;
     }

@@ -1,5 +1,5 @@
 import {iCloudSync} from '../../../app.json';
-import {fromBase64, toBase64} from '../Files/base64';
+import {decode, encode} from './pacedBase64';
 import {pause} from './pause';
 
 // How iCloud lists a file that it has not downloaded yet.
@@ -26,16 +26,16 @@ export const cloudFolder = {
   },
 
   /** Asks iCloud for a file that is not here yet, so that a later read succeeds. */
-  async read({name}) {
+  async read({name}, pace) {
     const storage = await iCloud();
     try {
-      return fromBase64(await storage.readFile(name));
+      return await decode(await storage.readFile(name), pace);
     } catch (error) {
       await storage.triggerSync(name);
       throw error;
     }
   },
 
-  write: async (place, name, bytes) => (await iCloud()).writeFile(name, toBase64(bytes)),
+  write: async (place, name, bytes, pace) => (await iCloud()).writeFile(name, await encode(bytes, pace)),
   remove: async ({name}) => (await iCloud()).unlink(name),
 };

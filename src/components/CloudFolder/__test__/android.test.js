@@ -63,3 +63,12 @@ test('a folder that is no longer ours does not pass for an empty one, and a full
   FileSystem.writeFile.mockRejectedValueOnce(new Error('write failed: ENOSPC (No space left on device)'));
   await expect(cloudFolder.write(mockTree, 'one.bin', Uint8Array.of(1))).rejects.toMatchObject({reason: 'full'});
 });
+
+test('a large file comes back whole, with pauses on both ways', async () => {
+  const bytes = Uint8Array.from({length: 500001}, (_, index) => index % 251);
+  const pace = jest.fn();
+  await cloudFolder.write(mockTree, 'large.bin', bytes, pace);
+  const [entry] = await cloudFolder.list(mockTree);
+  expect(Buffer.compare(await cloudFolder.read(entry, pace), bytes)).toBe(0);
+  expect(pace.mock.calls.length).toBeGreaterThan(4);
+});
