@@ -1,5 +1,6 @@
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {useIsAway} from './presence';
 
 const PLAIN_MS = 4000;
 const SLOW_HAND_MS = 60000;
@@ -13,12 +14,14 @@ const isFresh = message => Date.now() - message.shownAt < FRESH_MS && !message.f
 
 function usePassingMessage() {
   const [message, setMessage] = useState(null);
+  // A phone may hold the timer while the app is away, so a return sets it anew.
+  const isAway = useIsAway();
   useEffect(() => {
     if (!message) return;
     const lifetime = message.undo || message.failed ? SLOW_HAND_MS : PLAIN_MS;
     const timer = setTimeout(() => setMessage(null), Math.min(lifetime, message.shownAt + lifetime - Date.now()));
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [message, isAway]);
   return [message, setMessage];
 }
 

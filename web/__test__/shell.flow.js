@@ -54,6 +54,23 @@ test('the timeline pages through months and back with no day left out or doubled
   const down = await daysWhileScrolling(700);
   expect(down.size).toBeGreaterThan(30);
   expect(await app.get('timeline.day').count()).toBeLessThan(down.size);
+
+  const place = () =>
+    app.get('timeline.list').evaluate(list => {
+      const {left, top} = list.getBoundingClientRect();
+      const [pinned, row] = [10, 300].map(down => document.elementFromPoint(left + 200, top + down));
+      return {scrollTop: list.scrollTop, pinned: pinned.dataset.testid, text: row.textContent};
+    });
+  const before = await place();
+  expect(before.pinned).toBe('timeline.day');
+  const index = await app
+    .get('timeline.row')
+    .evaluateAll(rows => rows.findIndex(row => !row.ariaExpanded && row.getBoundingClientRect().top > 200));
+  await app.tap('timeline.row', {index});
+  await app.tap('screen.back');
+  await page.waitForTimeout(1000);
+  expect(await place()).toEqual(before);
+
   const up = await daysWhileScrolling(-700);
   expect([...down].filter(day => !up.has(day))).toEqual([]);
   await expect(app.get('timeline.row').first()).toBeInViewport();
