@@ -68,3 +68,18 @@ test('any zip reader finds journal.json and the pages, large ones too', async ()
   await restore(other, file);
   expect(Buffer.compare(await other.device.files.read(pageFiles[0]), page)).toBe(0);
 });
+
+test('long texts come back whole, wherever their characters fall among the slices', async () => {
+  const [one, other] = [await startServices(), await startServices()];
+  for (let count = 0; count < 40; count++) await addExample(one, 'note', 'ü頭😀},\n'.repeat(2000 + count));
+  await restore(other, await exportOf(one));
+  expect(await everythingIn(other)).toEqual(await everythingIn(one));
+});
+
+test('what exports at a limit restores, and what would not restore is not exported', async () => {
+  const [one, other] = [await startServices(), await startServices()];
+  const {pageFiles} = await addExample(one, 'document', 'Scan', new Uint8Array(50e6));
+  expect(await restore(other, await exportOf(one))).toMatchObject({added: 1});
+  await one.device.files.write(pageFiles[0], new Uint8Array(50e6 + 1));
+  await expect(exportOf(one)).rejects.toThrow('tooLarge');
+});

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {restore} from '../Backup/support';
-import {launch, openApp, press, relaunch, setNow, textsOf, type} from '../support';
+import {launch, openApp, press, quickAdd, relaunch, setNow, textsOf, type} from '../support';
 import {bytesOf, CODE, deviceAtOldFolder, updatedDevice} from './support';
 
 beforeEach(() => setNow('2027-01-05T10:00:00+01:00'));
@@ -83,6 +83,18 @@ describe('a draft of version 1.0 can be finished', () => {
     await press('tab.more', 'more.documents', 'document.add', 'document.save');
     const {title, pageFiles} = await newest('document');
     expect([title, app.device.files.stored.get(pageFiles[0])[2]]).toEqual(['Half scanned', 3]);
+  });
+
+  test('of a note', async () => {
+    await quickAdd('note');
+    await press('note.save');
+    expect(await newest('note')).toMatchObject({text: 'Not saved yet', at: '2027-01-05T09:10:00+01:00'});
+  });
+
+  test('of a change to a medication', async () => {
+    await press('tab.medications');
+    await press((await screen.findAllByText(/^Kesimpta/))[0], 'medication.edit', 'medication.save');
+    expect(await app.journal.list('medication')).toContainEqual(expect.objectContaining({substance: 'Ofatumumab'}));
   });
 
   test('of a new medication', async () => {
