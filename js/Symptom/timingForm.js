@@ -23,7 +23,7 @@ export function typedStart({startedAt, startPrecision}) {
 
 function typedDuration(stored) {
   const {durationMinutes: minutes = null, endedAt, startPrecision, endPrecision} = stored ?? {};
-  const typed = {amount: '', unit: 'hours', end: typedMoment(endedAt ?? now())};
+  const typed = {amount: '', unit: 'hours', end: {...typedMoment(endedAt ?? now()), ...(endPrecision && {clock: ''})}};
   if (minutes === null) return {...typed, choice: 'ongoing'};
   const preset = PRESET_MINUTES.find(one => one === minutes);
   if (minutes === 0 || endPrecision) {

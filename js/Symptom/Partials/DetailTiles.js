@@ -1,6 +1,17 @@
 import {View} from 'react-native';
 import {DETAILS, sideAndPart} from '../../codes/regions';
-import {Icon, Labelled, makeStyles, Text, Tile, TileGrid, Touch, useWording} from '../../controls';
+import {
+  Icon,
+  Labelled,
+  LargerText,
+  makeStyles,
+  Text,
+  Tile,
+  TileGrid,
+  Touch,
+  useTheme,
+  useWording,
+} from '../../controls';
 import {capitalized} from '../../utilities/text';
 
 function useDetails({region, regions, onToggle}) {
@@ -36,6 +47,7 @@ export function DetailTiles(props) {
 /** The same as one small card, which fits the free space beside the figure's legs. */
 export function DetailCard({style, ...props}) {
   const styles = useStyles();
+  const {scale} = useTheme();
   const {details, question} = useDetails(props);
   return (
     <View role="group" aria-label={question} style={[styles.card, style]}>
@@ -45,9 +57,11 @@ export function DetailCard({style, ...props}) {
           aria-checked={isChosen}
           style={[styles.cell, details.length > 3 && styles.half, isChosen && styles.chosen]}
           {...touch}>
-          <Text size="small" tone={isChosen ? 'onFill' : 'onQuiet'} centered style={styles.name}>
-            {name}
-          </Text>
+          <LargerText by={Math.min(1, 1 / scale)}>
+            <Text size="small" tone={isChosen ? 'onFill' : 'onQuiet'} centered style={styles.name}>
+              {name}
+            </Text>
+          </LargerText>
           {isChosen && <Icon name="check-bold" size={10} tone="onFill" style={styles.tick} />}
         </Touch>
       ))}
@@ -67,6 +81,6 @@ const useStyles = makeStyles(({colors, radius, size}) => ({
   },
   half: {width: '50%'},
   chosen: {backgroundColor: colors.fill},
-  name: {fontSize: 15, lineHeight: 17},
+  name: {letterSpacing: -0.3},
   tick: {position: 'absolute', top: 1, right: 1},
 }));

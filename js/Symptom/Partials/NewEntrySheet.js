@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Row, Tile, useMinute, useWording} from '../../controls';
+import {Button, Row, Tile, useMinute, useTheme, useWording} from '../../controls';
 import {circumstancesInWords} from '../../journal/symptoms/circumstances';
 import {durationInWords, spanInWords} from '../../journal/symptoms/wording';
 import {capitalized} from '../../utilities/text';
@@ -10,11 +10,13 @@ import {OccurrenceTiles} from './OccurrenceTiles';
 import {RatingSheet} from './RatingSheet';
 
 const LENGTHS = ['ongoing', 0, 5, 30, 60];
+const ROOM_FOR_ALL_LENGTHS = 320;
 
 /** Finishes a new entry of `type`. It works on a copy of the `form`'s values, so that closing it changes nothing. */
 export function NewEntrySheet({type, form, onSave, onGoOn, onClose}) {
   const wording = useWording();
   const {t} = wording;
+  const {boardWidth} = useTheme();
   const [chosen, setChosen] = useState(() => ({...form, ...withType(form, type)}));
   const [followsClock] = useState(() => isStillNow(form.start) && !form.start.isKept);
   useMinute();
@@ -24,7 +26,7 @@ export function NewEntrySheet({type, form, onSave, onGoOn, onClose}) {
 
   const lengths = (
     <Row wrap role="radiogroup" aria-label={t('symptom.howLong')} style={styles.lengths}>
-      {LENGTHS.map(choice => (
+      {(boardWidth >= ROOM_FOR_ALL_LENGTHS ? LENGTHS : LENGTHS.slice(0, -1)).map(choice => (
         <Tile
           key={choice}
           size="small"
@@ -52,7 +54,7 @@ export function NewEntrySheet({type, form, onSave, onGoOn, onClose}) {
         timing && spanInWords({...timing, type, occurrences: countOf(chosen)}, wording),
         circumstancesInWords(chosen.circumstances, wording),
       ]}
-      {...(type !== 'fall' && {choices: lengths, revealed: times})}
+      {...(type !== 'fall' && {choices: lengths, revealed: times, linesChange: true})}
       mark={{value: chosen.isNewOrWorse, onChange: isNewOrWorse => change({isNewOrWorse})}}
       footer={
         <Button

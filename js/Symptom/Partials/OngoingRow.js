@@ -6,7 +6,7 @@ import {fold, joinFilled} from '../../utilities/text';
 import {RateButtons} from './RateButtons';
 
 // In points, at normal text size.
-const ROOM_FOR_BUTTONS_BESIDE = 270;
+const ROOM_FOR_BUTTONS_BESIDE = 300;
 
 export function OngoingRow({trail, isRated, isDated, circumstances}) {
   const styles = useStyles();

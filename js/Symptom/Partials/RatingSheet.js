@@ -13,13 +13,14 @@ const ROOMY_HEIGHT = 780;
  * Tiles from 0 to 10 for a symptom, where a tap saves. Above them stand its places, the `lines` that say what else is
  * saved, the `choices`, and the switch `mark` (`{value, onChange}`). `revealed` is what a choice has brought up.
  */
-export function RatingSheet({type, regions, lines, choices, revealed, mark, footer, onRate, onClose}) {
+export function RatingSheet({type, regions, lines, linesChange, choices, revealed, mark, footer, onRate, onClose}) {
   const wording = useWording();
   const {t} = wording;
   const {scale} = useTheme();
   // Nothing may move under the finger. A sheet with room grows upwards, so what appears goes above what was tapped.
   // One with none keeps its top edge, and what appears goes below.
   const growsUpwards = useWindowDimensions().height / scale >= ROOMY_HEIGHT;
+  const saysBelow = linesChange && !growsUpwards;
   const advice = mark.value && <DoctorAdvice />;
   const words = scaleInWords(type, t);
   const said = (
@@ -37,13 +38,14 @@ export function RatingSheet({type, regions, lines, choices, revealed, mark, foot
               {capitalized(regionsInWords(regions, wording))}
             </Text>
           )}
-          {said}
+          {!saysBelow && said}
         </View>
       </Row>
       {growsUpwards && advice}
       {growsUpwards && revealed}
       {choices}
       {!growsUpwards && revealed}
+      {saysBelow && said}
       <Toggle label={t('symptom.newOrWorse')} {...mark} testID="quick.newOrWorse" />
       {!growsUpwards && advice}
       <Text bold centered>

@@ -16,8 +16,7 @@ export function useRoundCircumstances(trails) {
   async function choose(codes, code) {
     const made = updatesOfRound(trails);
     const work = writer => noteCircumstance(writer, made, code, codes.includes(code));
-    if (made.length > 0)
-      await write(t('symptom.savedCircumstances', {count: made.length}), work, () => setChoice(choice));
+    if (made.length > 0) await write(t('symptom.savedCircumstances'), work, () => setChoice(choice));
     setChoice({codes, at: now()});
   }
   return [choice && isInRound(choice) ? choice.codes : [], choose];

@@ -137,7 +137,6 @@ const When = memo(function When({isStored, startProblem, ratedProblem, change, .
       )}
       {!start.isNow && !start.precision && (
         <Tile
-          role="checkbox"
           label={t('symptom.timeUnknown')}
           selected={start.clock === ''}
           onPress={() => amend({clock: ''})}

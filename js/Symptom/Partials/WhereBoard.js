@@ -13,7 +13,19 @@ import {
   spokenRegions,
   toggledPlace,
 } from '../../codes/regions';
-import {Board, Button, ChoiceTiles, makeStyles, Row, Text, Tile, TileGrid, useTheme, useWording} from '../../controls';
+import {
+  Board,
+  Button,
+  ChoiceTiles,
+  LargerText,
+  makeStyles,
+  Row,
+  Text,
+  Tile,
+  TileGrid,
+  useTheme,
+  useWording,
+} from '../../controls';
 import {withFormValue} from '../../controls/form';
 import {regionsInWords} from '../../journal/symptoms/wording';
 import {capitalized} from '../../utilities/text';
@@ -28,6 +40,7 @@ const LARGER_AREAS = ['bothHands', 'bothFeet', 'bothLegs', 'waistDown', 'chestDo
 const ROOM_FOR_TILES_BESIDE = 300;
 // On a lower screen the title shares the row of the views, so that the feet stay in sight.
 const ROOM_FOR_TITLE = 800;
+const LARGEST_SCALE_ABOVE_FIGURE = 1.5;
 
 // The pairs come first, so that left and right each keep their column.
 const ALL = [...Object.keys(REGION_GROUPS), ...REGIONS].map(sideAndPart);
@@ -98,16 +111,16 @@ export const WhereBoard = withFormValue('regions', function WhereBoard({value: r
     ];
   }
 
-  const views = (
+  const keptSmall = content => <LargerText by={Math.min(1, LARGEST_SCALE_ABOVE_FIGURE / scale)}>{content}</LargerText>;
+  const views = keptSmall(
     <ChoiceTiles
       label={t('body.view')}
       options={MODES.map(value => ({value, label: t(`body.${value}`), style: styles.view}))}
       value={mode}
       onChange={setMode}
       tileWidth={56}
-      maxScale={1.5}
       testID="symptom.view"
-    />
+    />,
   );
   const clear = (
     <Button
@@ -143,7 +156,7 @@ export const WhereBoard = withFormValue('regions', function WhereBoard({value: r
       ) : (
         <>
           <View>
-            <SideLabels view={mode} style={hasRoomBeside && styles.sidesByTheHead} />
+            {keptSmall(<SideLabels view={mode} style={hasRoomBeside && styles.sidesByTheHead} />)}
             <BodyMap
               view={mode}
               fills={fillsOf(regions, colors.fill)}
@@ -209,16 +222,19 @@ export const WhereBoard = withFormValue('regions', function WhereBoard({value: r
 });
 
 // What lies beside the figure keeps clear of its touch areas: the upper arms reach 88 pt from the midline, and the legs 52.
+const besideArms = boardWidth => Math.min(104, boardWidth / 2 - 92);
+const besideLegs = boardWidth => Math.min(160, boardWidth / 2 - 53);
+
 const useStyles = makeStyles(({boardWidth, colors, size, space}) => ({
   title: {minWidth: 72, paddingLeft: space.s},
   views: {flex: 1},
   view: {minHeight: size.touch},
   sidesByTheHead: {position: 'absolute', left: 0, right: 0},
-  beside: {position: 'absolute', width: Math.min(104, boardWidth / 2 - 92)},
+  beside: {position: 'absolute', width: besideArms(boardWidth)},
   Eye: {top: 30},
   Arm: {top: 112},
-  Leg: {top: FIGURE.height - size.touch, minHeight: size.touch, paddingVertical: 0},
-  details: {position: 'absolute', top: 311, width: Math.min(160, boardWidth / 2 - 53)},
+  Leg: {top: FIGURE.height - size.touch, width: besideLegs(boardWidth), minHeight: size.touch, paddingVertical: 0},
+  details: {position: 'absolute', top: 311, width: besideLegs(boardWidth)},
   actions: {justifyContent: 'space-between'},
   action: {flexGrow: 0, paddingHorizontal: space.xl},
   rule: {height: 1, marginVertical: space.s, backgroundColor: colors.rule},

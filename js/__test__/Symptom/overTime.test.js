@@ -1,19 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {openApp, press, relaunch, setNow, textsOf, type} from '../support';
-
-const episode = (startedAt, durationMinutes, more) => ({
-  type: 'spasticity',
-  regions: ['leftLowerLeg'],
-  intensity: 6,
-  startedAt,
-  durationMinutes,
-  ...more,
-});
-const withSymptoms = (...symptoms) => ({
-  async seed({journal}) {
-    for (const symptom of symptoms) await journal.save('symptom', symptom);
-  },
-});
+import {at, episode, nth, only, withSymptoms} from './support';
 
 test('numbness that spreads, fades and ends is one symptom with four observations', async () => {
   setNow('2027-02-01T08:00:00+01:00');
@@ -217,4 +204,59 @@ describe('an update that was left unsaved days ago', () => {
       {at: '2027-01-06T10:00:00+01:00', intensity: 3, regions: ['leftThigh', 'leftLowerLeg']},
     ]);
   });
+});
+
+test("a lasting symptom's card opens its trail, where a new rating keeps the first", async () => {
+  const {journal} = await openApp(withSymptoms(episode(at('01-01'))));
+  await press('tab.timeline', 'timeline.row');
+  expect(screen.queryByTestId('symptom.intensity.8')).toBeNull();
+  await press('trail.changed', 'quick.intensity.8');
+  expect([(await only(journal)).intensity, (await only(journal, 'symptomUpdate')).intensity]).toEqual([6, 8]);
+  expect(textsOf('trail.correct')[0]).toContain('Correct how it began');
+
+  await press('screen.back', 'timeline.row', 'symptom.trail');
+  expect(textsOf('trail.observation')).toHaveLength(2);
+});
+
+test('a forgotten update can be added to a symptom that has ended, within its days', async () => {
+  const {journal} = await openApp(withSymptoms(episode(at('01-01'), 3 * 1440)));
+  await press('tab.timeline', 'timeline.row', 'trail.addUpdate', 'symptom.intensity.9');
+  await type('symptom.at.day', '2027-01-05');
+  await press('symptom.save');
+  expect(textsOf('symptom.at.problem')).toEqual(['This is after the symptom ended.']);
+  await type('symptom.at.day', '2027-01-02');
+  await press('symptom.save');
+  expect(await only(journal, 'symptomUpdate')).toMatchObject({at: at('01-02'), intensity: 9});
+  expect(await only(journal)).toMatchObject({endedAt: at('01-04')});
+});
+
+test('"It has not ended" saves no other edit', async () => {
+  const {journal} = await openApp(withSymptoms(episode(at('01-05'), 30)));
+  await press('tab.timeline', 'timeline.row', 'symptom.intensity.1', 'symptom.trail', 'confirm.discard');
+  await press('trail.reopen', 'confirm.reopen');
+  expect(await only(journal)).toMatchObject({intensity: 6, endedAt: null});
+});
+
+test('Log again is shortened where it would overlap the last, and still offers the usual length', async () => {
+  setNow(at('01-06', '10:20'));
+  const {journal} = await openApp(withSymptoms(episode(at('01-06', '09:30'), 30)));
+  await press('today.again');
+  setNow(at('01-06', '10:25'));
+  await press('quick.intensity.4');
+  expect((await journal.list('symptom'))[1]).toMatchObject({startedAt: at('01-06', '10:00'), durationMinutes: 25});
+  expect(textsOf('today.again')).toEqual(['Spasticity | left lower leg · 30 min']);
+});
+
+test('the usual length is the median of the last five, and seconds ask how many times', async () => {
+  const spasms = [600, 600, 5, 15, 120, 5, 360].map((minutes, index) =>
+    episode(`2026-12-1${index}T08:00:00+01:00`, minutes),
+  );
+  const shock = episode(at('01-05'), 0, {type: 'electricFeeling', regions: ['spine'], occurrences: 20});
+  const {journal} = await openApp(withSymptoms(...spasms, shock));
+  expect(textsOf('today.again')).toEqual([
+    'Spasticity | left lower leg · 15 min',
+    'Electric feeling | spine · seconds',
+  ]);
+  await press(nth('today.again', 1), 'quick.times.10', 'quick.intensity.3');
+  expect((await journal.list('symptom')).at(-1)).toMatchObject({durationMinutes: 0, occurrences: 10});
 });
