@@ -73,6 +73,7 @@ function Round({trails, mayFold}) {
     unfoldLapsed();
   }
   const rateRest = () =>
+    rest.length > 0 &&
     write(t('symptom.savedSame', {count: rest.length}), async writer => {
       for (const trail of rest) await writer.save('symptomUpdate', sameAgain(trail, circumstances));
     });
@@ -108,7 +109,7 @@ function Round({trails, mayFold}) {
       {current.length > 1 && (
         <Button
           label={t(`symptom.${restLabel}`)}
-          disabled={rest.length === 0}
+          {...(rest.length === 0 && {look: 'secondary', icon: 'check-bold', 'aria-disabled': true})}
           onPress={rateRest}
           testID="ongoing.restSame"
         />
