@@ -1,5 +1,6 @@
 import {Screen, useJournal, useToday, useWording} from '../controls';
 import {Editor} from '../controls/form';
+import {isAsNeededAt} from '../journal/doses/matching';
 import {isCurrent} from '../journal/doses/plans';
 import {readMedications} from '../journal/doses/stored';
 import {nameInWords} from '../journal/doses/wording';
@@ -19,7 +20,11 @@ export function ExtraDoseEditorScreen({route}) {
   const options = [...medications]
     .sort((one, other) => isCurrent(other) - isCurrent(one))
     .map(medication => ({value: medication.id, label: nameInWords(medication, wording)}));
-  const isListed = id => medications.some(medication => medication.id === id);
+  function toRecord({medicationId}, dose) {
+    const medication = medications.find(({id}) => id === medicationId);
+    if (!medication) return {problems: {medicationId: problem('problem.choose')}};
+    return {record: {...dose, isAsNeeded: dose.actedAt !== null && isAsNeededAt(medication, dose.actedAt)}};
+  }
   return (
     <Editor
       kind="doseEvent"
@@ -36,7 +41,7 @@ export function ExtraDoseEditorScreen({route}) {
         {...doseTextField(t), hint: undefined},
         {name: 'actedAt', type: 'moment', label: t('dose.takenAt')},
       ]}
-      toRecord={({medicationId}) => ({problems: {medicationId: !isListed(medicationId) && problem('problem.choose')}})}
+      toRecord={toRecord}
       check={({actedAt}) => ({actedAt: futureProblem(actedAt)})}
       testID="extraDose"
     />

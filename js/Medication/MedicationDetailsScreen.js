@@ -1,10 +1,10 @@
 import {Board, Screen, useServices, useWording} from '../controls';
 import {Editor, Fields} from '../controls/form';
-import {firstPlanMoved, withPlanSaved} from '../journal/doses/proposals';
+import {firstPlanMoved, haveDosesBegun, withPlanSaved} from '../journal/doses/proposals';
 import {readRecordedBefore} from '../journal/doses/stored';
 import {day} from '../journal/fields';
 import {problem} from '../journal/problems';
-import {OPEN_END} from '../utilities/days';
+import {OPEN_END, today} from '../utilities/days';
 import {detailFields} from './Partials/detailFields';
 import {PreviewBoard, PreviewLine} from './Partials/DosePreview';
 import {useMedication} from './Partials/useMedication';
@@ -22,8 +22,14 @@ export function MedicationDetailsScreen({route, navigation}) {
   const {medication, hasRecorded} = known;
   const {name, ...others} = detailFields(t);
   const fields = [{...name, hint: t('medication.renameHint')}, ...Object.values(others)];
-  const movedBy = ({startDate}) => firstPlanMoved(medication, startDate, hasRecorded);
+  const hasBegun = haveDosesBegun(medication, hasRecorded);
+  const movedBy = ({startDate}) => (hasBegun ? null : firstPlanMoved(medication, startDate));
 
+  function startProblem(values) {
+    const isPutOff = values.startDate !== medication.startDate && values.startDate > today();
+    if (hasBegun && isPutOff) return problem('medication.hasBegun');
+    return movedBy(values)?.from >= medication.holding[1]?.from && problem('medication.startAfterChange');
+  }
   function propose(values) {
     const ending = {...medication, endDate: day.safeParse(values.endDate).data ?? null};
     const moved = movedBy(values);
@@ -45,9 +51,7 @@ export function MedicationDetailsScreen({route, navigation}) {
       id={id}
       title={t('codes.kind.medication')}
       fields={fields}
-      check={values => ({
-        startDate: movedBy(values)?.from >= medication.holding[1]?.from && problem('medication.startAfterChange'),
-      })}
+      check={values => ({startDate: startProblem(values)})}
       save={save}
       onSaved={close}
       deletable={false}

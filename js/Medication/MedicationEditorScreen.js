@@ -2,7 +2,7 @@ import {Board, openTab, useServices, useSettings, useWording} from '../controls'
 import {Editor, Fields} from '../controls/form';
 import {firstPlanOf, withPlans} from '../journal/doses/plans';
 import {hasPassedToday, withPlanSaved} from '../journal/doses/proposals';
-import {typeOf} from '../journal/doses/scheduleTypes';
+import {hasTimes, typeOf} from '../journal/doses/scheduleTypes';
 import {firstSlotOf} from '../journal/doses/slots';
 import {day} from '../journal/fields';
 import {KINDS} from '../journal/kinds';
@@ -38,7 +38,7 @@ async function save(writer, {plan, ...values}) {
   const medication = await writer.save('medication', values);
   const {id, medicationId} = firstPlanOf(medication);
   await writer.save('medicationPlan', {...plan, id, medicationId});
-  return medication;
+  return {...medication, plan};
 }
 
 /** A new medication, with its first plan. */
@@ -61,7 +61,7 @@ export function MedicationEditorScreen({navigation}) {
       when: values => Boolean(typeOf(values).isCounted),
     },
     endDate,
-    remindersOn,
+    {...remindersOn, when: hasTimes},
     {
       name: 'includesToday',
       type: 'toggle',
@@ -73,7 +73,7 @@ export function MedicationEditorScreen({navigation}) {
 
   function toRecord(values, typed) {
     const {plan} = planIn(values, wording);
-    return {record: {...typed, plan}, problems: problemsOf(plan, values)};
+    return {record: {...typed, remindersOn: values.remindersOn, plan}, problems: problemsOf(plan, values)};
   }
   function propose(values) {
     const ending = {...UNSAVED, endDate: day.safeParse(values.endDate).data ?? null};
@@ -82,7 +82,7 @@ export function MedicationEditorScreen({navigation}) {
   }
   function showList(saved) {
     openTab(navigation, 'Medications');
-    if (saved.remindersOn) reminders.requestPermission();
+    if (saved.remindersOn && hasTimes(saved.plan)) reminders.requestPermission();
   }
 
   return (

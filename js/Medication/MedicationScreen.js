@@ -3,7 +3,7 @@ import {readDosesAround} from '../journal/doses/history';
 import {isCurrent, isInterrupted, scheduleAt, stateAt} from '../journal/doses/plans';
 import {isAsNeeded} from '../journal/doses/scheduleTypes';
 import {readLastTaken} from '../journal/doses/stored';
-import {medicationInWords, scheduleInWords, stateInWords} from '../journal/doses/wording';
+import {detailInWords, scheduleInWords, stateInWords} from '../journal/doses/wording';
 import {today} from '../utilities/days';
 import {withUnitsAttached} from '../utilities/units';
 import {NearDoses} from './Partials/NearDoses';
@@ -74,7 +74,7 @@ export function MedicationScreen({route, navigation}) {
           <Card
             icon="pill"
             title={withUnitsAttached(scheduleInWords(scheduleAt(medication), wording))}
-            detail={medicationInWords(medication, wording).detail}
+            detail={detailInWords(medication, wording, '\n')}
             extra={
               state ? (
                 <Text bold tone="advice">

@@ -1,5 +1,6 @@
 import {Board, Button, Screen, useJournal, useMinute, useWording} from '../controls';
 import {currentMedications, pastMedications} from '../journal/doses/current';
+import {hasTimes} from '../journal/doses/scheduleTypes';
 import {DoseHistoryButton} from './Partials/DoseHistoryButton';
 import {isEmptyList, MedicationList} from './Partials/MedicationList';
 import {AddMedicationButton, NoMedications} from './Partials/NoMedications';
@@ -18,7 +19,7 @@ export function MedicationsScreen({navigation}) {
 
   const isEmpty = Object.values(lists).every(isEmptyList);
   const hasMedications = lists.current.medications.length + lists.past.medications.length > 0;
-  const reminded = lists.current.medications.filter(medication => medication.remindersOn);
+  const reminded = lists.current.medications.filter(({remindersOn, holding}) => remindersOn && holding.some(hasTimes));
   const board = name =>
     !isEmptyList(lists[name]) && (
       <Board title={t(`medication.${name}`)} testID={`medications.${name}`}>

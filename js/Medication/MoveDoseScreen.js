@@ -1,5 +1,6 @@
 import {Board, Screen, Text, useWording} from '../controls';
 import {Editor, Fields} from '../controls/form';
+import {correctPlan, earlierStart} from '../journal/doses/correcting';
 import {isPlanned} from '../journal/doses/planned';
 import {planAt} from '../journal/doses/plans';
 import {moveOf, withPlanSaved} from '../journal/doses/proposals';
@@ -13,7 +14,7 @@ import {clockOf, dayOf} from '../utilities/moments';
 import {PreviewBoard, PreviewLine} from './Partials/DosePreview';
 import {useMedication} from './Partials/useMedication';
 
-const save = (writer, {moved}) => (moved.id ? writer.save('medicationPlan', moved) : addPlan(writer, moved));
+const save = (writer, {moved}) => (moved.id ? correctPlan(writer, moved) : addPlan(writer, moved));
 
 export function MoveDoseScreen({route}) {
   const {medicationId, slot} = route.params;
@@ -37,7 +38,7 @@ export function MoveDoseScreen({route}) {
     const moved = moveOf(medication, slot, to, others === 'follow');
     const after = withPlanSaved(medication, moved);
     if (!isPlanned(after, target)) return {problems: {to: problem('plan.move.beyond')}};
-    return {record: {...moved, moved}, after, from: moved.from};
+    return {record: {...moved, moved}, after, from: moved.from, startDate: moved.id && earlierStart(medication, moved)};
   }
   const propose = values => ({before: medication, ...read(values)});
 

@@ -84,9 +84,9 @@ export function PlanChangeScreen({route}) {
     return {record: plan, problems};
   }
   function propose(values) {
-    const {plan, problems} = read(values);
+    const {plan, problems, starts} = read(values);
     const isWhole = !Object.values(problems).some(Boolean);
-    return {before: medication, after: isWhole ? withPlanSaved(medication, plan) : null, from: plan.from};
+    return {before: medication, after: isWhole ? withPlanSaved(medication, plan) : null, from: plan.from, starts};
   }
 
   return (

@@ -12,7 +12,7 @@ import {
 } from '../controls';
 import {Editor, Fields} from '../controls/form';
 import {readFields} from '../controls/form/fieldList';
-import {correctedDoses, correctPlan, readRecordedUnder} from '../journal/doses/correcting';
+import {correctedDoses, correctPlan, earlierStart, readRecordedUnder} from '../journal/doses/correcting';
 import {withPlans} from '../journal/doses/plans';
 import {readPreview} from '../journal/doses/preview';
 import {withPlanSaved} from '../journal/doses/proposals';
@@ -108,7 +108,13 @@ export function PlanCorrectionScreen({route}) {
     const corrected = {...plan, ...planIn(values)};
     const after = withPlanSaved(medication, corrected);
     const count = after && correctedDoses(recorded, medication, after, id).length;
-    return {before: medication, after, from: corrected.from, corrected: count};
+    return {
+      before: medication,
+      after,
+      from: corrected.from,
+      corrected: count,
+      startDate: after && earlierStart(medication, corrected),
+    };
   }
 
   return (

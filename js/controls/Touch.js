@@ -8,8 +8,9 @@ import {useWording} from './services';
 /**
  * What every control is pressed through. It ignores a repeated touch, unless it is `repeatable` as a stepper
  * is. If `onPress` returns a promise, presses wait for it, and its failure is shown as `failure` or "Not saved".
+ * One that is `resting` is disabled, but stays legible.
  */
-export function Touch({onPress, repeatable, failure, role = 'button', style, disabled, ...rest}) {
+export function Touch({onPress, repeatable, failure, role = 'button', style, disabled, resting, ...rest}) {
   const busy = useRef(false);
   const feedback = useFeedback();
   const {t} = useWording();
@@ -27,7 +28,7 @@ export function Touch({onPress, repeatable, failure, role = 'button', style, dis
     <Pressable
       role={role}
       onPress={press}
-      disabled={disabled}
+      disabled={disabled || resting}
       style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

@@ -1,5 +1,6 @@
 import {useEffect, useReducer} from 'react';
-import {makeStyles, Text, Tile, useFeedback, useServices, useToday, useWording} from '../../controls';
+import {View} from 'react-native';
+import {Icon, makeStyles, Text, Tile, useFeedback, useServices, useToday, useWording} from '../../controls';
 import {scheduleAt} from '../../journal/doses/plans';
 import {recordAsNeeded, restLeft} from '../../journal/doses/recording';
 import {joinFilled} from '../../utilities/text';
@@ -27,7 +28,7 @@ export function AsNeededTile({medication, last}) {
   const isResting = useIsResting(last);
   const name = withUnitsAttached(joinFilled([doseName({medication}, wording), scheduleAt(medication).doseText]));
   const when = last && format.momentSeenFrom(last.actedAt ?? last.scheduledAt, day);
-  const said = last ? t(isResting ? 'dose.justTaken' : 'dose.lastAsNeeded', {when}) : t('dose.noneAsNeeded');
+  const said = last ? t('dose.lastAsNeeded', {when}) : t('dose.noneAsNeeded');
 
   async function record() {
     const {undo} = await recordAsNeeded(journal, medication);
@@ -36,18 +37,22 @@ export function AsNeededTile({medication, last}) {
   return (
     <Tile
       aria-label={`${name}. ${said}. ${t('dose.recordNow')}`}
-      disabled={isResting}
+      resting={isResting}
       onPress={record}
       style={styles.tile}
       testID="dose.asNeeded">
-      <Text bold centered style={styles.words}>
-        {name}
-      </Text>
-      <Text size="small" tone="muted" centered style={styles.words}>
-        {said}
-      </Text>
+      <Icon name={isResting ? 'check-bold' : 'plus-circle'} size={28} />
+      <View style={styles.words}>
+        <Text bold>{name}</Text>
+        <Text size="small" tone="muted">
+          {said}
+        </Text>
+      </View>
     </Tile>
   );
 }
 
-const useStyles = makeStyles(({space}) => ({tile: {paddingHorizontal: space.m}, words: {maxWidth: '100%'}}));
+const useStyles = makeStyles(({space}) => ({
+  tile: {flexDirection: 'row', gap: space.m, paddingHorizontal: space.m},
+  words: {flex: 1},
+}));

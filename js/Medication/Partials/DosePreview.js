@@ -11,22 +11,27 @@ import {withUnitsAttached} from '../../utilities/units';
 
 function usePreview(propose) {
   const proposal = propose(useFormikContext().values);
-  const {before, after, from, corrected} = proposal;
+  const {before, after, from, corrected, startDate, starts} = proposal;
   const changed = after?.plans.filter(plan => !before.plans.includes(plan));
   const key = after && [after.endDate, from, changed.map(({createdAt, updatedAt, ...plan}) => plan)];
-  const preview = useJournal(['dosePreview', before.id, key, useMinute()], async journal =>
-    after ? readPreview(journal, proposal) : null,
+  const preview = useJournal(
+    ['dosePreview', before.plans.map(({id, updatedAt}) => id + updatedAt), key, useMinute()],
+    async journal => (after ? readPreview(journal, proposal) : null),
   );
   const plan = after && planAt(after, latest([presentSlot(), from]));
-  return after && preview && {...preview, corrected, isAsNeeded: plan?.active && isAsNeeded(plan)};
+  return after && preview && {...preview, corrected, startDate, starts, isAsNeeded: plan?.active && isAsNeeded(plan)};
 }
 
-export function warningsInWords({close, appearing, going, corrected}, wording) {
+export function warningsInWords({close, appearing, going, corrected, startDate}, wording) {
   const {t} = wording;
   const [first, second] = close?.map(slot => slotInWords(slot, wording)) ?? [];
   const counts = Object.entries({appearing, going, corrected}).filter(([, count]) => count > 0);
   return joinFilled(
-    [close && t('preview.close', {first, second}), ...counts.map(([name, count]) => t(`preview.${name}`, {count}))],
+    [
+      close && t('preview.close', {first, second}),
+      ...counts.map(([name, count]) => t(`preview.${name}`, {count})),
+      startDate && t('preview.startDate', {day: wording.format.day(startDate)}),
+    ],
     ' ',
   );
 }
@@ -49,7 +54,11 @@ export function PreviewLine({propose}) {
     : nextInWords(preview, wording);
   return (
     <Text size="pinned" tone={warnings ? 'advice' : 'text'} centered aria-live="polite" testID="medication.summary">
-      {warnings || plain}
+      {warnings ||
+        joinFilled(
+          [['now', 'tomorrow'].includes(preview.starts) && wording.t(`plan.starts.${preview.starts}`), plain],
+          '. ',
+        )}
     </Text>
   );
 }

@@ -11,6 +11,7 @@ import {
   Touch,
   useFeedback,
   useServices,
+  useTheme,
   useWording,
 } from '../../controls';
 import {recordDose} from '../../journal/doses/recording';
@@ -18,6 +19,9 @@ import {dayOfDose, outcomeOf, timeOfDose} from '../../journal/doses/status';
 import {formInWords, nameInWords} from '../../journal/doses/wording';
 import {joinFilled} from '../../utilities/text';
 import {withUnitsAttached} from '../../utilities/units';
+
+const LETTER_WIDTH = 9.6;
+const FEWEST_LETTERS = 10;
 
 export const DOSE_ICONS = {
   due: 'clock-outline',
@@ -32,6 +36,9 @@ export const doseName = ({medication}, wording) =>
 
 export const doseTitle = (dose, wording) =>
   joinFilled([wording.format.time(timeOfDose(dose)), doseName(dose, wording)]);
+
+// The buttons go below a name that would have to break in the middle of a word beside them.
+const roomFor = title => LETTER_WIDTH * Math.max(FEWEST_LETTERS, ...title.split(' ').map(word => word.length));
 
 function Answers({dose, spoken, onLayout}) {
   const styles = useStyles();
@@ -82,7 +89,9 @@ function Outcome({dose, spoken, room}) {
         room ? {width: Math.floor(room.width), minHeight: room.height} : styles.narrow,
       ]}
       testID="dose.change">
-      <Icon name={DOSE_ICONS[status]} size={20} tone={status === 'taken' ? 'accent' : 'muted'} />
+      {status !== 'missed' && (
+        <Icon name={DOSE_ICONS[status]} size={20} tone={status === 'taken' ? 'accent' : 'muted'} />
+      )}
       <Text
         bold={status === 'taken'}
         tone={status === 'taken' ? 'accent' : 'text'}
@@ -99,12 +108,13 @@ function Outcome({dose, spoken, room}) {
 export function DoseRow({dose, title, remark}) {
   const styles = useStyles();
   const wording = useWording();
+  const {scale} = useTheme();
   const [room, setRoom] = useState(null);
   const spoken = doseTitle(dose, wording);
   const detail = withUnitsAttached(joinFilled([dose.doseText, formInWords(dose.medication.form, wording)]));
   return (
     <ListRow style={styles.row} testID="dose.card">
-      <View style={styles.words}>
+      <View style={[styles.words, {flexBasis: roomFor(title ?? spoken) * scale}]}>
         <Text bold>{title ?? spoken}</Text>
         {detail ? (
           <Text size="small" tone="muted">
@@ -141,7 +151,7 @@ const useStyles = makeStyles(({scale, size, space}) => ({
     paddingRight: space.m,
     paddingVertical: space.s + 1,
   },
-  words: {flexGrow: 1000, flexShrink: 1, flexBasis: 112 * scale},
+  words: {flexGrow: 1000, flexShrink: 1},
   end: {flexGrow: 1, maxWidth: '100%'},
   answer: {minWidth: size.control + space.m, paddingHorizontal: space.m},
   outcome: {
@@ -151,7 +161,7 @@ const useStyles = makeStyles(({scale, size, space}) => ({
     gap: space.s,
     minHeight: size.touch,
   },
-  narrow: {flexBasis: 170 * scale},
+  narrow: {flexBasis: 146 * scale},
   said: {flexShrink: 1},
   chevron: {marginHorizontal: -space.s},
 }));

@@ -1,5 +1,5 @@
 import {Card, List, Text, useWording} from '../../controls';
-import {medicationInWords} from '../../journal/doses/wording';
+import {detailInWords, medicationInWords} from '../../journal/doses/wording';
 import {currentCourseInWords} from '../../journal/kinds/therapyCourse';
 
 // A schedule is never cut short, so it is no card's `text`.
@@ -17,6 +17,7 @@ export function MedicationList({medications = [], courses, navigation}) {
           key={one.id}
           icon="pill"
           {...medicationInWords(one, wording)}
+          detail={detailInWords(one, wording, '\n')}
           {...opening('Medication', one.id, 'medication.row')}
         />
       ))}

@@ -42,11 +42,13 @@ test('at first launch a restore shows what the file holds, asks, and sets the re
   app.device.sharing.chosen = await exportOf(old);
 
   await press('notice.accept', 'settings.restore');
-  expect(await textOf('restore.holds')).toBe('Medications | 1 | Documents | 1 | Your name | 1 | Pages and photos | 1');
+  expect(await textOf('restore.holds')).toBe(
+    'Medications | 1 | Medication plans | 1 | Documents | 1 | Your name | 1 | Pages and photos | 1',
+  );
   await press('restore.cancel');
   expect(await app.journal.count('document')).toBe(0);
   await press('settings.restore', 'restore.confirm');
-  expect(await textOf('restore.done')).toBe('Restored. 3 entries were added.');
+  expect(await textOf('restore.done')).toBe('Restored. 4 entries were added.');
   await press('restore.close', 'welcome.start');
   expect(await everythingIn(app)).toEqual(await everythingIn(old));
   expect(await app.device.reminderScheduler.pending()).not.toEqual([]);

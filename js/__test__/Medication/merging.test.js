@@ -30,6 +30,19 @@ describe('two phones', () => {
       expect(briefly(await phone.doses('2027-01-01', '2027-03-01'))).toEqual(['2027-01-06T08:00 missed']);
   });
 
+  test('a stop on one holds against a correction and a later change on the other, and those stay too', async () => {
+    const phones = await twoPhones();
+    await phones[0].stop('2027-01-06T07:00');
+    await phones[1].change('2027-01-07T12:00', {doseText: '120 mg'});
+    await phones[1].journal.save('medication', {id: phones[1].id, substance: 'Dimethyl fumarate'});
+    await syncPhones(...phones);
+    for (const {journal, doses, pending} of phones) {
+      expect([await doses('2027-01-01', '2027-02-01'), await pending()]).toEqual([[], []]);
+      expect(await journal.list('medication')).toMatchObject([{substance: 'Dimethyl fumarate'}]);
+      expect(await journal.count('medicationPlan')).toBe(3);
+    }
+  });
+
   test('taking back a mistaken Taken reaches the other phone', async () => {
     const phones = await twoPhones();
     await phones[0].record('2027-01-06T08:00', 'taken');

@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {readSchedule} from '../../journal/doses/history';
 import {firstPlanOf, planAt, scheduleAt} from '../../journal/doses/plans';
 import {changeOf} from '../../journal/doses/proposals';
@@ -7,7 +8,7 @@ import {scheduleOf} from '../../journal/doses/scheduleFields';
 import {readMedication} from '../../journal/doses/stored';
 import {readContents} from '../../journal/exchange/contents';
 import {mergeInto} from '../../journal/merging/merge';
-import {openApp, press, setNow, startServices} from '../support';
+import {openApp, press, setNow, startServices, textsOf} from '../support';
 
 export const DAILY = {
   name: 'Tecfidera',
@@ -110,3 +111,7 @@ export async function openAt(at, enteredAt, ...medications) {
 }
 
 export const openMedication = (...then) => press('tab.medications', 'medication.row', ...then);
+
+/** The row with this test id whose text begins with `start`. */
+export const rowOf = (start, testID = 'medication.row') =>
+  screen.getAllByTestId(testID)[textsOf(testID).findIndex(text => text.startsWith(start))];

@@ -1,7 +1,7 @@
 // Correcting a plan also corrects those of its recorded doses whose text is still the plan's.
 import {clockOf, dayOf} from '../../utilities/moments';
 import {scheduleAt} from './plans';
-import {doseTextAt} from './scheduleTypes';
+import {doseTextAt, isAsNeeded} from './scheduleTypes';
 import {minutesApart, slotAt, slotOf} from './slots';
 import {readMedication, readRecorded} from './stored';
 
@@ -26,10 +26,16 @@ export const correctedDoses = (recorded, before, after, planId) =>
   recorded.flatMap(dose => {
     const slot = dose.slot ?? slotOf(dose.actedAt);
     const plans = [before, after].map(medication => scheduleAt(medication, slot));
-    if (plans.some(plan => plan?.id !== planId) || !(dose.slot || dose.isAsNeeded)) return [];
+    if (plans.some(plan => plan?.id !== planId) || !(dose.slot || isAsNeeded(plans[0]))) return [];
     const [was, doseText] = plans.map(plan => textFor(plan, slot));
     return dose.doseText === was && doseText !== was ? {id: dose.id, doseText} : [];
   });
+
+/** The start date that a corrected plan brings with it, since nothing is taken before the start. Else null. */
+export function earlierStart({startDate, plans}, {id, active, from}) {
+  const isBroughtForward = active && from < plans.find(plan => plan.id === id).from;
+  return isBroughtForward && dayOf(from) < startDate ? dayOf(from) : null;
+}
 
 export async function correctPlan(writer, values) {
   const before = await readMedication(writer, values.medicationId);
@@ -39,6 +45,8 @@ export async function correctPlan(writer, values) {
     before,
     before.plans.find(({id}) => id === saved.id),
   );
+  const startDate = earlierStart(before, saved);
+  if (startDate) await writer.save('medication', {id: before.id, startDate});
   const after = await readMedication(writer, saved.medicationId);
   for (const dose of correctedDoses(recorded, before, after, saved.id)) await writer.save('doseEvent', dose);
   return saved;

@@ -3,8 +3,8 @@ import {grouped, unique} from '../../utilities/lists';
 import {clockOf} from '../../utilities/moments';
 import {plannedDoses} from './planned';
 import {planAt, scheduleAt} from './plans';
-import {doseTextAt} from './scheduleTypes';
-import {doseId, minutesApart, momentOfSlot, slotAt} from './slots';
+import {doseTextAt, isAsNeeded} from './scheduleTypes';
+import {doseId, minutesApart, momentOfSlot, slotAt, slotOf} from './slots';
 import {dayOfDose, statusOf} from './status';
 
 export const plannedText = (medication, slot) => doseTextAt(scheduleAt(medication, slot), clockOf(slot));
@@ -15,8 +15,12 @@ export function openDose(medication, {slot, doseText = plannedText(medication, s
   return {id, medicationId: medication.id, slot, scheduledAt, doseText, status: statusOf({scheduledAt}), actedAt: null};
 }
 
+export const isAsNeededAt = (medication, moment) => isAsNeeded(scheduleAt(medication, slotOf(moment)));
+
 const recordedDose = (medication, dose) =>
-  dose.slot ? {...dose, status: statusOf(dose), doseText: dose.doseText ?? plannedText(medication, dose.slot)} : dose;
+  dose.slot
+    ? {...dose, status: statusOf(dose), doseText: dose.doseText ?? plannedText(medication, dose.slot)}
+    : {...dose, isAsNeeded: dose.isAsNeeded || isAsNeededAt(medication, dose.actedAt)};
 
 /** The times of a day's plans that lie before the first plan, in a pause or after a stop. */
 const idleSlots = (medication, planned) =>

@@ -66,12 +66,15 @@ export function moveOf(medication, slot, to, countsOn) {
   return {...continued(plan), ...count, ...same, medicationId: medication.id, from};
 }
 
-/** Until doses have begun, the first plan goes with the start date. Null if it stays where it is. */
-export function firstPlanMoved(medication, startDate, hasRecorded) {
+export function haveDosesBegun(medication, hasRecorded) {
+  const hasPassed = firstPlannedSlot(medication, {to: today()}) <= presentSlot();
+  return hasRecorded || hasPassed || (medication.startDate < today() && planAt(medication) !== undefined);
+}
+
+/** The first plan as it goes with a new start date, for a medication whose doses have not begun. Null if it stays. */
+export function firstPlanMoved(medication, startDate) {
   const [first] = medication.holding;
-  const passed = firstPlannedSlot(medication, {to: today()}) <= presentSlot();
-  const hasBegun = hasRecorded || passed || (medication.startDate < today() && first?.from <= presentSlot());
-  if (!first?.active || hasBegun || startDate === medication.startDate) return null;
+  if (!first?.active || startDate === medication.startDate) return null;
   const firstDose = first.firstDose === medication.startDate ? startDate : first.firstDose;
   return {...first, from: latest([firstSlotOf(startDate), presentSlot()]), firstDose};
 }

@@ -1,9 +1,10 @@
+import {today} from '../../utilities/days';
 import {dayOf, instantOf, MINUTE_MS, now} from '../../utilities/moments';
 import {withUndo} from '../undo';
 import {openDose} from './matching';
 import {scheduleAt} from './plans';
 import {isActedOn} from './status';
-import {readMedications} from './stored';
+import {readLastTaken, readMedications} from './stored';
 
 // Whatever records doses resolves to `{undo}`.
 const record = (journal, doses, status, isLeftAlone) =>
@@ -28,15 +29,17 @@ export const recordDose = (journal, dose, status) =>
 export const recordAllTaken = (journal, doses) => record(journal, doses, 'taken', isActedOn);
 
 export const recordAsNeeded = (journal, medication) =>
-  withUndo(journal, writer =>
-    writer.save('doseEvent', {
+  withUndo(journal, async writer => {
+    if (restLeft(await readLastTaken(writer, medication.id, today())) > 0) return;
+    const {doseText} = scheduleAt(medication);
+    await writer.save('doseEvent', {
       medicationId: medication.id,
       status: 'taken',
       actedAt: now(),
-      doseText: scheduleAt(medication).doseText,
+      doseText,
       isAsNeeded: true,
-    }),
-  );
+    });
+  });
 
 /** The milliseconds that are left of the minute after an as-needed dose, in which no further one is recorded. */
 export function restLeft(dose) {

@@ -4,7 +4,7 @@ import {today} from '../../utilities/days';
 import {grouped, unique} from '../../utilities/lists';
 import {clockOf, dayOf} from '../../utilities/moments';
 import {capitalized, joinFilled} from '../../utilities/text';
-import {withUnitsAttached} from '../../utilities/units';
+import {NO_BREAK, withUnitsAttached} from '../../utilities/units';
 import {isAfterEnd, isInterrupted, planAt, plansAfter, scheduleAt, stateAt} from './plans';
 import {doseTextAt, typeOf} from './scheduleTypes';
 import {DOSE_STATUSES, outcomeOf} from './status';
@@ -34,7 +34,7 @@ export function scheduleInWords(plan, wording) {
   if (!plan?.scheduleType) return t('plan.none');
   const [text = plan.doseText, ...otherTexts] = unique(plan.times.map(time => doseTextAt(plan, time)));
   const ownText = time => otherTexts.length > 0 && doseTextAt(plan, time) && `(${doseTextAt(plan, time)})`;
-  const times = plan.times.map(time => joinFilled([format.clock(time), ownText(time)], ' '));
+  const times = plan.times.map(time => joinFilled([format.clock(time), ownText(time)], NO_BREAK));
   return joinFilled([typeOf(plan).inWords(plan, wording), times.join(', '), otherTexts.length === 0 && text]);
 }
 
@@ -50,7 +50,7 @@ export function stateInWords(medication, {t, format}) {
   return t(`medication.${state}`, {day: format.day(dayOf(plan.from))});
 }
 
-export function datesInWords(medication, {t, format}) {
+function datesInWords(medication, {t, format}) {
   const {startDate, endDate} = medication;
   const day = format.day(startDate);
   if (startDate > today()) {
@@ -76,10 +76,17 @@ function comingInWords(medication, wording) {
     .slice(0, COMING_PLANS_SHOWN);
 }
 
+/** Substance, form and dates. On a card, `separator` can give the dates a line of their own where all three are long. */
+export const detailInWords = (medication, wording, separator) =>
+  joinFilled(
+    [joinFilled([medication.substance, formInWords(medication.form, wording)]), datesInWords(medication, wording)],
+    medication.substance ? separator : undefined,
+  );
+
 /** `{title, detail, text}` of a medication that was read with its plans. The text has a line for each thing it says. */
 export function medicationInWords(medication, wording) {
   const {t, format} = wording;
-  const {name, substance, form, lastTaken, nextPlanned} = medication;
+  const {name, lastTaken, nextPlanned} = medication;
   const lines = [
     stateInWords(medication, wording),
     scheduleInWords(scheduleAt(medication), wording),
@@ -89,7 +96,7 @@ export function medicationInWords(medication, wording) {
   ];
   return {
     title: name,
-    detail: joinFilled([substance, formInWords(form, wording), datesInWords(medication, wording)]),
+    detail: detailInWords(medication, wording),
     text: withUnitsAttached(joinFilled(lines, '\n')),
   };
 }

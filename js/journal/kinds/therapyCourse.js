@@ -7,6 +7,7 @@ import {day, freeText, name, oneOf, optional, record, shortText, wholeNumber} fr
 import {problem} from '../problems';
 
 const LONGEST_COURSE = 36600;
+const MOST_DAYS_TOLD = 90;
 
 /** The first day counts as one. */
 export const lastDayOfCourse = ({startDate, durationDays}) =>
@@ -17,7 +18,10 @@ export const hasEnded = course => lastDayOfCourse(course) < today();
 function courseDatesInWords(course, {t, format}) {
   const {startDate: from, durationDays: count} = course;
   if (!count) return t(from > today() ? 'medication.from' : 'medication.since', {day: format.day(from)});
-  return joinFilled([format.days({from, to: lastDayOfCourse(course)}), t('duration.days', {count})]);
+  return joinFilled([
+    format.days({from, to: lastDayOfCourse(course)}),
+    count <= MOST_DAYS_TOLD && t('duration.days', {count}),
+  ]);
 }
 
 const detailOf = (course, wording) =>
