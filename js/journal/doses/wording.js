@@ -50,7 +50,7 @@ export function stateInWords(medication, {t, format}) {
   return t(`medication.${state}`, {day: format.day(dayOf(plan.from))});
 }
 
-function datesInWords(medication, {t, format}) {
+export function datesInWords(medication, {t, format}) {
   const {startDate, endDate} = medication;
   const day = format.day(startDate);
   if (startDate > today()) {
@@ -64,7 +64,7 @@ function datesInWords(medication, {t, format}) {
 }
 
 /** The changes that lie ahead. One that only moves a dose reads like the plan before it, and is left out. */
-function comingInWords(medication, wording) {
+export function comingInWords(medication, wording) {
   const plans = [planAt(medication) ?? scheduleAt(medication), ...plansAfter(medication)].filter(Boolean);
   const texts = plans.map(plan => planInWords(plan, wording));
   return plans

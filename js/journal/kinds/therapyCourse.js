@@ -15,7 +15,7 @@ export const lastDayOfCourse = ({startDate, durationDays}) =>
 
 export const hasEnded = course => lastDayOfCourse(course) < today();
 
-function courseDatesInWords(course, {t, format}) {
+export function courseDatesInWords(course, {t, format}) {
   const {startDate: from, durationDays: count} = course;
   if (!count) return t(from > today() ? 'medication.from' : 'medication.since', {day: format.day(from)});
   return joinFilled([
