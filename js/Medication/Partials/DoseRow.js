@@ -34,9 +34,6 @@ export const DOSE_ICONS = {
 export const doseName = ({medication}, wording) =>
   ['doseText', 'form'].includes(medication.mark?.field) ? medication.name : nameInWords(medication, wording);
 
-export const doseTitle = (dose, wording) =>
-  joinFilled([wording.format.time(timeOfDose(dose)), doseName(dose, wording)]);
-
 // The buttons go below a name that would have to break in the middle of a word beside them.
 const roomFor = title => LETTER_WIDTH * Math.max(FEWEST_LETTERS, ...title.split(' ').map(word => word.length));
 
@@ -110,12 +107,16 @@ export function DoseRow({dose, title, remark}) {
   const wording = useWording();
   const {scale} = useTheme();
   const [room, setRoom] = useState(null);
-  const spoken = doseTitle(dose, wording);
+  const [time, name] = [wording.format.time(timeOfDose(dose)), doseName(dose, wording)];
+  const spoken = `${time} ${name}`;
   const detail = withUnitsAttached(joinFilled([dose.doseText, formInWords(dose.medication.form, wording)]));
   return (
     <ListRow style={styles.row} testID="dose.card">
       <View style={[styles.words, {flexBasis: roomFor(title ?? spoken) * scale}]}>
-        <Text bold>{title ?? spoken}</Text>
+        <Text bold>
+          {!title && <Text bold tone="accent">{`${time} `}</Text>}
+          {title ?? name}
+        </Text>
         {detail ? (
           <Text size="small" tone="muted">
             {detail}

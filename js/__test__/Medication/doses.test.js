@@ -37,7 +37,7 @@ describe('on Today', () => {
 
   test("last night's dose stands apart, below this morning's, until it is recorded", async () => {
     const phone = await openAt('2027-01-06T07:55', '2027-01-05T12:00', TWICE);
-    expect(textsOf('today.doses')[0]).toMatch(/08:00 · Tecfidera.*20:00 · Tecfidera.*Yesterday \| 20:00 · Tecfidera/);
+    expect(textsOf('today.doses')[0]).toMatch(/08:00 Tecfidera.*20:00 Tecfidera.*Yesterday \| 20:00 Tecfidera/);
     await press('dose.taken');
     await press(screen.getAllByTestId('dose.taken').at(-1));
     expect(briefly(await phone.journal.list('doseEvent'))).toEqual([
@@ -88,11 +88,11 @@ test("a recorded dose's time and text can be corrected, and it can be taken back
   await type('doseEditor.actedAt.clock', '08:00');
   await type('doseEditor.doseText', '120 mg');
   await press('doseEditor.save');
-  expect(textsOf('dose.card')).toEqual(['08:00 · Tecfidera | 120 mg · Capsule | Taken 08:00']);
+  expect(textsOf('dose.card')).toEqual(['08:00 Tecfidera | 120 mg · Capsule | Taken 08:00']);
   await press('dose.change', 'doseEditor.status.missed', 'doseEditor.save');
   expect(await journal.count('doseEvent')).toBe(0);
   await press('dose.skip');
-  expect(textsOf('dose.card')).toEqual(['08:00 · Tecfidera | 240 mg · Capsule | Skipped']);
+  expect(textsOf('dose.card')).toEqual(['08:00 Tecfidera | 240 mg · Capsule | Skipped']);
 });
 
 test('history, adherence and timeline agree on a dose skipped early, and a missed day has its row', async () => {

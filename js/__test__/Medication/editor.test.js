@@ -79,7 +79,7 @@ describe('a new medication', () => {
     expect(screen.queryByTestId('medication.includesToday')).toBeNull();
     await type('medication.times.0', '08:00');
     await press('medication.includesToday', 'medication.save', 'tab.today');
-    expect(textsOf('dose.card')).toEqual(['08:00 · Vitamin D | Taken | Skip']);
+    expect(textsOf('dose.card')).toEqual(['08:00 Vitamin D | Taken | Skip']);
   });
 
   test('starts from the reminder defaults, and full names and the check-in reminder are choices', async () => {

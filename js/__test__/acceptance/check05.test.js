@@ -12,5 +12,5 @@ test("acceptance check 5: yesterday's dose with no action shows as missed", asyn
     },
   });
   await press('tab.medications', 'medication.history');
-  expect(textsOf('dose.card')).toEqual(['08:00 · Tecfidera | 240 mg · Capsule | Missed (nothing recorded)']);
+  expect(textsOf('dose.card')).toEqual(['08:00 Tecfidera | 240 mg · Capsule | Missed (nothing recorded)']);
 });

@@ -19,7 +19,7 @@ test('acceptance check 6: with notifications refused, a medication saves and a n
   await press('reminder.remedy');
   expect(scheduler.settingsOpened).toBe(1);
   await press('tab.today');
-  expect(textsOf('dose.card')[0]).toContain('20:00 · Tecfidera');
+  expect(textsOf('dose.card')[0]).toContain('20:00 Tecfidera');
 
   await setAppState('background');
   scheduler.setPermission('granted');
