@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
-import {Board, Button, List, RecordCard, Screen, Text, useJournal, useWording} from '../controls';
+import {useEffect, useRef} from 'react';
+import {View} from 'react-native';
+import {Board, Button, List, RecordCard, Screen, Text, useJournal, useReveal, useWording} from '../controls';
 import {useRecordList} from '../controls/useRecordList';
 import {StoredPicture} from '../Document/StoredPicture';
 import {joinFilled} from '../utilities/text';
@@ -29,6 +30,26 @@ function SessionsBoard({title, entries, onOpen, children}) {
   );
 }
 
+/** Scrolls into view when a session has been saved, however far the user had read. */
+function LastSessionBoard({entry, onOpen}) {
+  const {t} = useWording();
+  const reveal = useReveal();
+  const isFocused = useIsFocused();
+  const frame = useRef(null);
+  const shownId = useRef(null);
+  const {id} = entry.record;
+  useEffect(() => {
+    if (!isFocused || shownId.current === id) return;
+    shownId.current = id;
+    reveal(frame.current);
+  }, [id, isFocused, reveal]);
+  return (
+    <View ref={frame} collapsable={false}>
+      <SessionsBoard title={t('exercise.lastSession')} entries={[entry]} onOpen={onOpen} />
+    </View>
+  );
+}
+
 export function ExerciseScreen({route, navigation}) {
   const {id} = route.params;
   const {t} = useWording();
@@ -45,7 +66,7 @@ export function ExerciseScreen({route, navigation}) {
   const log = <Button icon="plus" label={t('session.log')} onPress={() => openSession()} testID="exercise.log" />;
   return (
     <Screen title={name} footer={log}>
-      <SessionsBoard title={t('exercise.lastSession')} entries={entries.slice(0, 1)} onOpen={openSession} />
+      {entries.length > 0 && <LastSessionBoard entry={entries[0]} onOpen={openSession} />}
       <Board>
         <Text tone="muted">
           {joinFilled([t(`codes.exerciseCategory.${category}`), isDaily && t('exercise.isDaily'), machine])}

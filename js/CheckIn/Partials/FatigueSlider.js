@@ -58,7 +58,7 @@ function Reading({value, testID}) {
   const reading = (
     <Text bold centered>
       {t('codes.scale.fatigue')}
-      {fitsBetweenEnds ? ' ' : '\n'}
+      {boardWidth / scale >= 150 ? ' ' : '\n'}
       <Text bold={value !== null} tone={value === null ? 'muted' : 'accent'} testID={testID}>
         {value === null ? t('checkIn.scale') : t('common.ofTen', {value})}
       </Text>
@@ -153,14 +153,13 @@ const useStyles = makeStyles(({colors, scale, size, space}) => ({
   track: {height: 2 * size.touch, marginHorizontal: -space.m, userSelect: 'none', touchAction: 'pan-y'},
   rail: {
     position: 'absolute',
-    top: size.touch - 2,
+    top: size.touch - 1,
     left: across(1),
     right: across(1),
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.rule,
+    height: 2,
+    backgroundColor: colors.border,
   },
-  filled: {height: 4, borderRadius: 2, backgroundColor: colors.outline},
+  filled: {top: -2, height: 6, borderRadius: 3, backgroundColor: colors.outline},
   stop: {position: 'absolute', width: across(2), height: size.touch, alignItems: 'center', justifyContent: 'flex-end'},
   above: {top: 0},
   below: {bottom: 0, flexDirection: 'column-reverse'},
@@ -175,7 +174,7 @@ const useStyles = makeStyles(({colors, scale, size, space}) => ({
     backgroundColor: colors.tile,
   },
   chosenDisc: {width: 42, height: 42, borderWidth: 3, borderColor: colors.accent, backgroundColor: colors.fill},
-  stem: {width: 2, height: 7, backgroundColor: colors.rule},
+  stem: {width: 1, height: 7, backgroundColor: colors.border},
   chosenStem: {width: 4, height: 4, backgroundColor: colors.outline},
   ends: {justifyContent: 'space-between', gap: 0},
   end: {minWidth: 66 * scale},
