@@ -2,24 +2,9 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {strFromU8, unzipSync} = require('fflate');
 const {expect, inEveryLook, test} = require('./support');
+const {choose, download, restore} = require('./support/journalFile');
 
 const FIXTURE = fs.readFileSync(path.join(__dirname, '../../js/__test__/Backup/fixtures/version1.zip'));
-
-async function download({page, tap}) {
-  const [file] = await Promise.all([page.waitForEvent('download'), tap('settings.export')]);
-  return fs.readFileSync(await file.path());
-}
-
-async function choose({page, tap}, buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('settings.restore')]);
-  await chooser.setFiles({name: 'journal.zip', mimeType: 'application/zip', buffer});
-}
-
-async function restore(app, zip) {
-  await choose(app, zip);
-  await app.tap('restore.confirm');
-  await app.get('restore.done').waitFor();
-}
 
 function contentsOf(zip) {
   const {'journal.json': journal, ...pictures} = unzipSync(zip);

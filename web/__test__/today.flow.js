@@ -242,6 +242,17 @@ for (const locale of ['en-GB', 'de-DE']) {
   });
 }
 
+test('a session that was just saved is in view, however far its exercise was scrolled', async ({app}) => {
+  await app.start();
+  await app.tapAll('tab.exercises', 'exercises.add', 'exercise.category.physio');
+  await app.fill('exercise.name', 'Bridge');
+  await app.fill('exercise.instructions', 'Lift, hold, lower.\n'.repeat(60));
+  await app.tapAll('exercise.save', 'exercise.row');
+  await app.get('exercise.edit').scrollIntoViewIfNeeded();
+  await app.tapAll('exercise.log', 'session.save');
+  await expect(app.get('session.row')).toBeInViewport({ratio: 1});
+});
+
 inEveryLook(() =>
   test('a full Today, open and folded, and its rounds in the timeline are accessible', async ({app, page}) => {
     await setClock(page, '00:30');
