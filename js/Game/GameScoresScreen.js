@@ -9,7 +9,12 @@ export function GameScoresScreen({route, navigation}) {
   const remove = useRemove();
   const {entries, moreButton} = useRecordList('gameResult', {topic: code, newestFirst: true});
   const play = (
-    <Button icon="play" label={t('game.play')} onPress={() => navigation.popTo('Game', {code})} testID="scores.play" />
+    <Button
+      icon="play"
+      label={t('game.play')}
+      onPress={() => navigation.popTo('Game', {code, visit: route.key})}
+      testID="scores.play"
+    />
   );
   return (
     <Screen title={t(`codes.game.${code}`)} footer={play}>

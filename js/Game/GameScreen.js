@@ -11,14 +11,13 @@ import {useRound} from './useRound';
 function Round({code, deal, onAgain}) {
   const {rules, Table} = GAMES[code];
   const round = {code, ...useRound(rules, deal)};
-  if (round.secondsLeft > 0) return round.isPaused ? <Paused round={round} /> : <Table round={round} />;
+  if (!round.isOver) return round.isPaused ? <Paused round={round} /> : <Table round={round} />;
   const {id, playedAt} = deal;
   const result = {id, playedAt, gameCode: code, score: round.state.score, durationSec: rules.seconds};
   return <Outcome result={result} onAgain={onAgain} />;
 }
 
-export function GameScreen({route}) {
-  const {code} = route.params;
+function Game({code}) {
   const {journal, device} = useServices();
   const words = useBundled(`words.${code}`, GAMES[code].words);
   const [deal, setDeal] = useState(null);
@@ -31,4 +30,10 @@ export function GameScreen({route}) {
 
   if (!deal) return <HowToPlay code={code} isReady={words !== undefined} onStart={start} />;
   return <Round key={deal.id} code={code} deal={deal} onAgain={start} />;
+}
+
+/** A new `visit` starts afresh, also where a finished round was left on this screen. */
+export function GameScreen({route}) {
+  const {code, visit} = route.params;
+  return <Game key={visit} code={code} />;
 }

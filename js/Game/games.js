@@ -20,6 +20,7 @@ const WORDS = {en: () => import('../../json/words/en.json'), de: () => import('.
 /**
  * `rules` are pure: `start(seed, words)` gives a state with a `score`, and each of `moves` gives the next state.
  * A round lasts `seconds`, and `finish` then counts an answer that was entered but not yet sent. `Table` shows it.
+ * Answers that are still `doubted` then are settled by the player before the score is stored.
  */
 export const GAMES = {
   cardPairs: {rules: cardPairs, Table: CardPairsTable},

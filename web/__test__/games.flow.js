@@ -7,7 +7,7 @@ const MOVES = {
   targetTapping: app => app.tap('game.sign'),
   stroopColours: app => app.tap('game.colour.red'),
   wordFinding: app => app.tap('game.choices'),
-  categoryNaming: app => app.fill('game.answer', 'quokka').then(() => app.tap('game.submit')),
+  categoryNaming: app => app.fill('game.answer', 'komodo dragon').then(() => app.tap('game.submit')),
   mentalRotation: app => app.tap('game.option.0'),
   pathRecall: app => app.tapAll('game.proceed', 'game.square', 'game.proceed'),
 };
@@ -58,6 +58,8 @@ inEveryLook(() => {
       await app.expectAccessible(`${code}-how`);
       await app.tap('game.start');
       await app.expectAccessible(code);
+      // A game takes a quick touch where "Start" was for a repeated one.
+      await page.waitForTimeout(300);
       await move(app);
       await app.expectAccessible(`${code}-moved`);
       await app.tapAll('game.pause', 'game.leave');

@@ -16,7 +16,13 @@ export function RecallPage({round, children}) {
         testID="game.takeBack"
       />
       <Column grow>
-        <Button label={t(`game.proceed.${stage}`)} onPress={play.proceed} testID="game.proceed" />
+        <Button
+          deliberate
+          label={t(`game.proceed.${stage}`)}
+          disabled={stage === 'enter' && entered.length === 0}
+          onPress={play.proceed}
+          testID="game.proceed"
+        />
       </Column>
     </Row>
   );

@@ -27,13 +27,13 @@ function Commentary({verdict, prompt}) {
 }
 
 /** The frame of every game. All that changes in height is pinned under the board, so nothing on the board moves. */
-export function RoundPage({round, prompt, actions, children}) {
+export function RoundPage({round, prompt, question, actions, children}) {
   const styles = useStyles();
   const {t} = useWording();
   const time = minutesAndSeconds(round.secondsLeft);
   const footer = (
     <>
-      <Commentary verdict={round.state.verdict} prompt={prompt} />
+      <Commentary verdict={question ? null : round.state.verdict} prompt={question ?? prompt} />
       {actions}
     </>
   );

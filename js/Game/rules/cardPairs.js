@@ -22,11 +22,12 @@ function dealt(state, puzzle) {
   };
 }
 
-/** Two cards that differ stay up until the next is turned, so there is as long to look as the eyes need. */
+/** Two cards that differ stay up for as long as the eyes need. The next try begins with any card, also one of them. */
 function turn(state, place) {
   const {cards, up, found, seen, slips} = state;
-  if (up.includes(place) || found.includes(place)) return state;
+  if (found.includes(place)) return state;
   if (up.length !== 1) return {...state, up: [place], verdict: null};
+  if (up[0] === place) return state;
 
   const both = [up[0], place];
   if (cards[up[0]] === cards[place]) {

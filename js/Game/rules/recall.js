@@ -22,6 +22,7 @@ export function recallRules({longest, sequenceOf, mayFollow}) {
     const isRight = entered.join() === sequence.join();
     if (stage === 'study') return {...state, stage: 'enter'};
     if (stage === 'review') return posed(state, puzzle + 1, sequence.length + (isRight ? 1 : -1));
+    if (entered.length === 0) return state;
     const checked = {...state, stage: 'review'};
     return isRight ? right(checked, sequence.length) : missed(checked, 'shownAgain');
   }

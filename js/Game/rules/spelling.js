@@ -1,78 +1,74 @@
-// An entry of a word list is a word and its other names, as in 'sofa/couch/settee'. `grammar` comes with the list:
-// its `fillers` are words to pass over, and its `endings` turn a word into its plural or feminine form.
+// An entry of a word list is a word and its other names, as in 'sofa/couch/settee'. json/words/README.md explains the
+// `grammar` that comes with the list.
 import {countUpTo} from '../../utilities/numbers';
-import {fold} from '../../utilities/text';
+import {foldForSearch} from '../../utilities/text';
+import {isSlipOf} from './slips';
 
-const SHORTEST_WITH_SLIP = 5;
+// Shorter parts turn up in words by chance: "Karaffe" is no "Affe".
 const SHORTEST_PART = 4;
 
 export const mainName = entry => entry.split('/')[0];
 
-/** A word without what people vary: case, accents, the way an umlaut is typed, punctuation, ph for f, doubling. */
-const skeletonOf = word =>
-  fold(word)
-    .normalize('NFD')
-    .replace(/[^\p{L}\d]/gu, '')
-    .replaceAll('ph', 'f')
-    .replace(/(.)\1+/g, '$1')
-    .replace(/([aou])e/g, '$1');
+export const wordsOf = text => text.match(/[\p{L}\d][\p{L}\p{M}\d'’\u00ad-]*/gu) ?? [];
 
-const isFiller = (word, {fillers}) => fillers.includes(fold(word));
-
-export const wordsOf = answer => answer.split(/\s+/).filter(word => skeletonOf(word) !== '');
-
-/** The words as one answer, without the articles and other fillers at either end. */
-export function answerOf(words, grammar) {
-  const meant = words.map(word => !isFiller(word, grammar));
-  return words.slice(meant.indexOf(true), meant.lastIndexOf(true) + 1).join(' ');
-}
-
-const isFormOf = (form, word, {endings}) =>
-  endings.some(([from, to]) => word.endsWith(from) && form === word.slice(0, word.length - from.length) + to);
-
-/** One letter is missing, extra or wrong, or two have changed places. */
-function isOneSlipApart(one, other) {
-  let same = 0;
-  while (same < one.length && one[same] === other[same]) same++;
-  const [rest, otherRest] = [one.slice(same), other.slice(same)];
-  return (
-    rest.slice(1) === otherRest ||
-    rest === otherRest.slice(1) ||
-    rest.slice(1) === otherRest.slice(1) ||
-    rest[1] + rest[0] + rest.slice(2) === otherRest
+/** A word without what people vary: case, spaces, accents, punctuation, the way an umlaut is typed. */
+const lettersOf = (word, {spellings}) =>
+  spellings.reduce(
+    (letters, [from, to]) => letters.replaceAll(from, to),
+    foldForSearch(word).replace(/[^\p{L}\d]/gu, ''),
   );
+
+/** The letters with each ending put on or taken off. */
+const formsOf = (letters, {endings}) =>
+  endings
+    .flatMap(([one, other]) => [
+      [one, other],
+      [other, one],
+    ])
+    .filter(([from]) => letters.endsWith(from))
+    .map(([from, to]) => letters.slice(0, letters.length - from.length) + to);
+
+/** A word list's grammar, made ready for `lexiconOf`. */
+export function grammarOf({grammar}) {
+  const setOf = key => new Set(grammar[key].split(' ').map(word => lettersOf(word, grammar)));
+  return {...grammar, fillers: setOf('fillers'), qualifiers: setOf('qualifiers'), lookalikes: setOf('lookalikes')};
 }
 
-const skeletons = new Map();
-function namesOf(entry) {
-  if (!skeletons.has(entry)) skeletons.set(entry, entry.split('/').map(skeletonOf));
-  return skeletons.get(entry);
-}
+/** What a game can tell about typed words, given the `entries` that it knows. */
+export function lexiconOf(entries, grammar) {
+  const letters = word => lettersOf(word, grammar);
+  const {fillers, qualifiers, lookalikes} = grammar;
+  const byName = new Map(entries.flatMap(entry => entry.split('/').map(name => [letters(name), entry])));
 
-const entryWhere = (entries, test) => entries.find(entry => namesOf(entry).some(test));
+  function entrySpelt(word) {
+    const typed = letters(word);
+    const forms = lookalikes.has(typed) ? [] : formsOf(typed, grammar);
+    return byName.get([typed, ...forms].find(form => byName.has(form)));
+  }
 
-/** The entry that `answer` spells, in any of its forms. */
-export function entrySpelt(answer, entries, grammar) {
-  const typed = skeletonOf(answer);
-  return (
-    entryWhere(entries, name => name === typed) ??
-    entryWhere(entries, name => isFormOf(typed, name, grammar) || isFormOf(name, typed, grammar))
-  );
-}
+  function entryMistyped(word) {
+    const typed = letters(word);
+    if ([typed, ...formsOf(typed, grammar)].some(form => lookalikes.has(form))) return undefined;
+    return byName.get([...byName.keys()].find(name => isSlipOf(name, typed, grammar.keyboard)));
+  }
 
-/** The entry that `answer` misses by one slip of the finger. Among short words, a slip makes another word. */
-export function entryMistyped(answer, entries) {
-  const typed = skeletonOf(answer);
-  return entryWhere(
-    entries,
-    name => Math.max(name.length, typed.length) >= SHORTEST_WITH_SLIP && isOneSlipApart(typed, name),
-  );
-}
+  /** Whether the word names a kind of something on the list, as "Kirschtomate" and "brown bear" do. */
+  function isCompound(word) {
+    const typed = letters(word);
+    const joinsFreely = grammar.joinsWords && wordsOf(word).length === 1 && !lookalikes.has(typed);
+    return countUpTo(1, typed.length - 1).some(cut => {
+      const [front, rest] = [typed.slice(0, cut), typed.slice(cut)];
+      if (qualifiers.has(front)) return entrySpelt(rest) || isCompound(rest);
+      return joinsFreely && Math.min(front.length, rest.length) >= SHORTEST_PART && entrySpelt(rest);
+    });
+  }
 
-/** Whether the last part of a compound is on the list, as in "Kirschtomate". */
-export function endsInEntry(answer, entries, grammar) {
-  const typed = skeletonOf(answer);
-  return countUpTo(SHORTEST_PART - 1, typed.length - SHORTEST_PART).some(start =>
-    entrySpelt(typed.slice(start), entries, grammar),
-  );
+  /** The words of a text, without the articles and other fillers at either end. */
+  function meantWords(text) {
+    const words = wordsOf(text);
+    const meant = words.map(word => !fillers.has(letters(word)));
+    return words.slice(meant.indexOf(true), meant.lastIndexOf(true) + 1);
+  }
+
+  return {entrySpelt, entryMistyped, isCompound, meantWords, isQualifier: word => qualifiers.has(letters(word))};
 }

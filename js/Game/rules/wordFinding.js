@@ -1,6 +1,6 @@
 import {chanceFor} from './chance';
 import {missed, right} from './scoring';
-import {answerOf, entryMistyped, entrySpelt, mainName, wordsOf} from './spelling';
+import {grammarOf, lexiconOf, mainName} from './spelling';
 
 const TYPED_POINTS = 3;
 const CHOSEN_POINTS = 1;
@@ -20,13 +20,14 @@ const skip = state => posed(missed(state, 'wordWas', {word: mainName(state.entry
 
 function submit(state) {
   const {typed, entry, grammar} = state;
-  const answer = answerOf(wordsOf(typed), grammar);
+  const {meantWords, entrySpelt, entryMistyped, isCompound} = lexiconOf([entry], grammar);
+  const words = meantWords(typed);
+  const answer = words.join(' ');
   if (answer === '') return state;
-  // Another word that the list knows is no slip, however close: "pilot" for "pillow".
-  const meant = entrySpelt(answer, [entry, ...otherEntries(state)], grammar) ?? entryMistyped(answer, [entry]);
-  return meant === entry
-    ? solved(state, TYPED_POINTS, 'rightWord')
-    : missed({...state, typed: '', doubted: [answer]}, 'unknown', {word: answer});
+  // Only one thing is asked for, so a word before it says which kind: "door key".
+  const isClose = entryMistyped(answer) || isCompound(answer) || entrySpelt(words.slice(1).join(' '));
+  const isRight = entrySpelt(answer) || (isClose && !lexiconOf(otherEntries(state), grammar).entrySpelt(answer));
+  return isRight ? solved(state, TYPED_POINTS, 'rightWord') : {...state, doubted: [answer], verdict: null};
 }
 
 function offerChoices(state) {
@@ -38,16 +39,16 @@ function offerChoices(state) {
 
 export const wordFinding = {
   seconds: 180,
-  start: (seed, {clues, grammar}) =>
-    posed({seed, score: 0, grammar, deck: chanceFor(seed).shuffled(Object.entries(clues))}, 0),
+  start: (seed, words) =>
+    posed({seed, score: 0, grammar: grammarOf(words), deck: chanceFor(seed).shuffled(Object.entries(words.clues))}, 0),
   moves: {
-    type: (state, typed) => ({...state, typed}),
+    type: (state, typed) => ({...state, typed, doubted: []}),
     submit,
     skip,
     offerChoices,
     choose: (state, word) => (word === mainName(state.entry) ? solved(state, CHOSEN_POINTS, 'rightWord') : skip(state)),
-    /** No list holds every right answer, so the player has the last word. */
     insist: state => (state.doubted.length > 0 ? solved(state, TYPED_POINTS, 'countedBeside') : state),
+    withdraw: state => ({...state, typed: '', doubted: []}),
   },
   finish: submit,
 };

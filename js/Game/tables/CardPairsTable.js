@@ -13,7 +13,7 @@ export function CardPairsTable({round}) {
     return (
       <Square
         key={place}
-        repeatable
+        deliberate={side === 'up'}
         height={height}
         look={{down: 'filled', found: 'marked'}[side]}
         aria-label={t(`game.cardPairs.${side}`, {number: place + 1, face: t(`game.sign.${face}`)})}

@@ -1,22 +1,22 @@
 import {Text, useWording} from '../../controls';
-import {RoundPage} from '../Partials/RoundPage';
-import {WordBox, WordButtons} from '../Partials/WordEntry';
-import {mainName} from '../rules/spelling';
+import {WordBox, WordPage} from '../Partials/WordEntry';
 
 export function CategoryNamingTable({round}) {
   const {t} = useWording();
-  const {category, named} = round.state;
+  const {category, named, doubted, typed} = round.state;
+  // A question waits while the next word is being typed.
+  const asked = typed === '' && doubted[0];
   return (
-    <RoundPage round={round} prompt={t('game.categoryNaming.prompt')} actions={<WordButtons round={round} />}>
+    <WordPage round={round} prompt={t('game.categoryNaming.prompt')} asked={asked}>
       <Text size="heading" tone="accent" centered testID="game.category">
         {category}
       </Text>
       <WordBox round={round} autoFocus />
       {named.length > 0 && (
         <Text centered testID="game.named">
-          {named.map(mainName).join(' · ')}
+          {named.map(({word}) => word).join(' · ')}
         </Text>
       )}
-    </RoundPage>
+    </WordPage>
   );
 }

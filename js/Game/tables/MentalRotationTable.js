@@ -33,6 +33,7 @@ export function MentalRotationTable({round}) {
         {options.map((option, place) => (
           <Square
             key={place}
+            deliberate
             height={height}
             aria-label={t('game.mentalRotation.option', {number: place + 1})}
             onPress={() => round.play.answer(place)}

@@ -23,6 +23,7 @@ export function StroopColoursTable({round}) {
         {Object.entries(INKS).map(([colour, backgroundColor]) => (
           <Square
             key={colour}
+            deliberate
             height={height}
             onPress={() => round.play.answer(colour)}
             testID={`game.colour.${colour}`}>

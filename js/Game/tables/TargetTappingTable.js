@@ -16,6 +16,7 @@ export function TargetTappingTable({round}) {
     return (
       <Square
         key={place}
+        deliberate
         role="checkbox"
         selected={isHit}
         height={height}

@@ -1,17 +1,13 @@
 import {View} from 'react-native';
 import {Button, makeStyles, Row, Text, Tile, TileGrid, useWording} from '../../controls';
-import {RoundPage} from '../Partials/RoundPage';
-import {WordBox, WordButtons} from '../Partials/WordEntry';
+import {WordBox, WordPage} from '../Partials/WordEntry';
 
 export function WordFindingTable({round}) {
   const styles = useStyles();
   const {t} = useWording();
   const {state, play} = round;
   return (
-    <RoundPage
-      round={round}
-      prompt={t('game.wordFinding.prompt')}
-      actions={!state.choices && <WordButtons round={round} />}>
+    <WordPage round={round} prompt={t('game.wordFinding.prompt')} asked={state.doubted[0]} canSubmit={!state.choices}>
       <View style={styles.clue}>
         <Text size="title" centered aria-live="polite" testID="game.clue">
           {state.clue}
@@ -20,7 +16,14 @@ export function WordFindingTable({round}) {
       {state.choices ? (
         <TileGrid columns={1}>
           {state.choices.map(word => (
-            <Tile key={word} size="button" label={word} onPress={() => play.choose(word)} testID="game.choice" />
+            <Tile
+              key={word}
+              deliberate
+              size="button"
+              label={word}
+              onPress={() => play.choose(word)}
+              testID="game.choice"
+            />
           ))}
         </TileGrid>
       ) : (
@@ -29,6 +32,7 @@ export function WordFindingTable({round}) {
           <Row wrap>
             <Button
               compact
+              deliberate
               look="secondary"
               label={t('game.wordFinding.choices')}
               onPress={play.offerChoices}
@@ -36,6 +40,7 @@ export function WordFindingTable({round}) {
             />
             <Button
               compact
+              deliberate
               look="secondary"
               label={t('game.wordFinding.skip')}
               onPress={play.skip}
@@ -44,7 +49,7 @@ export function WordFindingTable({round}) {
           </Row>
         </>
       )}
-    </RoundPage>
+    </WordPage>
   );
 }
 

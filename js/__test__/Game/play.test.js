@@ -1,40 +1,9 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {GAME_CODES} from '../../codes/games';
-import {newDevice, openApp, press, setAppState, settle, textsOf, type} from '../support';
-import {PLAYERS, say, wordForClue} from './players';
-
-const clocks = new Map();
-
-// The round's clock is the only thing that ticks every second, and here it ticks by hand.
-beforeEach(() => {
-  const {setInterval, clearInterval} = globalThis;
-  jest.spyOn(globalThis, 'setInterval').mockImplementation((tick, delay) => {
-    if (delay !== 1000) return setInterval(tick, delay);
-    clocks.set(tick, tick);
-    return tick;
-  });
-  jest.spyOn(globalThis, 'clearInterval').mockImplementation(timer => clocks.delete(timer) || clearInterval(timer));
-});
-afterEach(() => [setInterval, clearInterval].forEach(spy => spy.mockRestore()));
-
-async function letPass(seconds) {
-  await act(() => {
-    for (let second = 0; second < seconds; second++) clocks.forEach(tick => tick());
-  });
-  await settle();
-}
-
-async function startGame(code) {
-  const device = newDevice();
-  const {randomBytes} = device;
-  // A round's seed is four bytes.
-  device.randomBytes = count => (count === 4 ? new Uint8Array([1, 2, 3, 4]) : randomBytes(count));
-  const app = await openApp({device});
-  await press('tab.exercises', 'exercises.games', `games.${code}`);
-  await waitFor(() => expect(screen.getByTestId('game.start')).toBeEnabled());
-  await press('game.start');
-  return app;
-}
+import {cardPairs} from '../../Game/rules/cardPairs';
+import {openApp, press, setAppState, setNow, settle, textsOf, type} from '../support';
+import {labelsOf, PLAYERS, pressAt, say, wordForClue} from './players';
+import {letPass, startGame} from './rounds';
 
 test.each(GAME_CODES)('%s is played to a stored score, and good play scores higher than bad', async code => {
   const {journal} = await startGame(code);
@@ -81,7 +50,7 @@ test('a word can be chosen, insisted on, or still be in the box when the time is
   await press(screen.getByText(wordForClue()));
   expect(textsOf('game.score')).toEqual(['1 point']);
   await say('thingamajig');
-  expect(textsOf('game.says')).toEqual(['“thingamajig” is not on our list.']);
+  expect(textsOf('game.says')).toEqual(['“thingamajig” is not on our list. Does it fit?']);
   await press('game.insist');
   await type('game.answer', wordForClue());
   await letPass(180);
@@ -115,4 +84,94 @@ test("the timeline leads to a game's own scores, where a round can be deleted an
   expect(textsOf('scores.chart.latest')).toEqual(['Latest: 12 points']);
   await press('scores.play');
   expect(await screen.findByText('How to play')).toBeOnTheScreen();
+});
+
+test('"Play" after a finished round and its scores leads to a new round', async () => {
+  const {journal} = await startGame('stroopColours');
+  await letPass(60);
+  await press(await screen.findByTestId('game.scores', {}, {timeout: 10000}), 'scores.play');
+  expect(textsOf('game.outcome')).toEqual([]);
+  await press('game.start');
+  expect(textsOf('game.time')).toEqual(['1:00']);
+  expect(await journal.count('gameResult')).toBe(1);
+});
+
+test.each([0, 1])('after a miss, open card %i and its twin are a pair', async open => {
+  await startGame('cardPairs', {seed: 1});
+  const {cards} = cardPairs.start(1);
+  await pressAt('game.card', 0);
+  await pressAt('game.card', 1);
+  expect(textsOf('game.says')[0]).toContain('No pair');
+  await pressAt('game.card', open);
+  await pressAt('game.card', cards.lastIndexOf(cards[open]));
+  expect([...textsOf('game.says'), ...textsOf('game.score')]).toEqual(['A pair', '5 points']);
+});
+
+describe('a hand that touches twice, 0.6 s apart', () => {
+  let clock = 0;
+  async function touch(testID, afterMs, place = 0) {
+    const nativeEvent = {pageX: 100, pageY: 300, timestamp: (clock += afterMs)};
+    await fireEvent.press(screen.getAllByTestId(testID)[place], {nativeEvent});
+    await settle();
+  }
+  const shown = () => ['game.says', 'game.score', 'game.digits', 'game.clue', 'game.word'].flatMap(textsOf);
+
+  async function expectOneMove(first, second = first) {
+    await touch(first, 2000);
+    const afterOne = shown();
+    await touch(second, 600);
+    expect(shown()).toEqual(afterOne);
+  }
+
+  test.each([
+    ['numberSpan', 'game.digit.1'],
+    ['pathRecall', 'game.square'],
+  ])('skips no stage of %s, and an empty answer is never judged', async (code, key) => {
+    await startGame(code);
+    await expectOneMove('game.proceed');
+    expect(screen.getByTestId('game.proceed')).toBeDisabled();
+    await press(key);
+    await expectOneMove('game.proceed');
+    expect(textsOf('game.proceed')).toEqual(['Next']);
+    await expectOneMove('game.proceed');
+    expect(textsOf('game.proceed')).toEqual(['Hide it']);
+  });
+
+  test('answers one colour', async () => {
+    await startGame('stroopColours');
+    await expectOneMove('game.colour.red');
+    expect(textsOf('game.says')).not.toEqual(['What colour are the letters?']);
+  });
+
+  test('skips one clue, and picks none of the choices that it asked for', async () => {
+    await startGame('wordFinding');
+    await expectOneMove('game.skip');
+    await expectOneMove('game.choices', 'game.choice');
+    expect(textsOf('game.choice')).toHaveLength(4);
+  });
+
+  test('settles one question', async () => {
+    await startGame('categoryNaming');
+    await say('qqxq, zzvz');
+    await expectOneMove('game.withdraw');
+    expect(textsOf('game.says')[0]).toContain('zzvz');
+  });
+
+  test('leaves both cards of a miss open', async () => {
+    await startGame('cardPairs', {seed: 1});
+    await touch('game.card', 2000, 1);
+    await expectOneMove('game.card');
+    expect(labelsOf('game.card').filter(label => !label.includes('face down'))).toHaveLength(2);
+  });
+
+  test('only pauses with Back, which leaves once the pause has been seen', async () => {
+    await startGame('numberSpan');
+    await press('screen.back');
+    setNow(Date.now() + 600);
+    await press('screen.back');
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+    setNow(Date.now() + 2000);
+    await press('screen.back');
+    expect(screen.getByTestId('games.numberSpan')).toBeOnTheScreen();
+  });
 });

@@ -3,8 +3,8 @@ import {screen} from '@testing-library/react-native';
 import words from '../../../json/words/en.json';
 import {press, textsOf, type} from '../support';
 
-const labelsOf = testID => screen.getAllByTestId(testID).map(element => element.props.accessibilityLabel);
-const pressAt = (testID, place) => press(screen.getAllByTestId(testID)[place]);
+export const labelsOf = testID => screen.getAllByTestId(testID).map(element => element.props.accessibilityLabel);
+export const pressAt = (testID, place) => press(screen.getAllByTestId(testID)[place]);
 
 async function repeat(times, move) {
   for (let turn = 0; turn < times; turn++) await move();
@@ -98,5 +98,6 @@ export const PLAYERS = {
   async categoryNaming(isGood) {
     const known = words.categories[textsOf('game.category')[0]].split(', ').map(entry => entry.split('/')[0]);
     for (const word of isGood ? known.slice(0, 4) : [known[0], known[0], 'qqxq']) await say(word);
+    if (!isGood) await press('game.withdraw');
   },
 };
