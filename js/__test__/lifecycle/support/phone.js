@@ -1,8 +1,8 @@
 // A phone around the real index.js. Events come in the order of RCTAppState.mm, AppStateModule.kt, JavaTimerManager.kt
 // and the app's own NativeScreens.
+import {createNotifeeFake} from '../../../../src/components/ReminderScheduler/__test__/notifeeFake';
 import {setTimeZone} from '../../support/clock';
 import {createNativeScreens} from './nativeScreens';
-import {createNotifications} from './notifications';
 import {nextTick, startProcess} from './process';
 import {createStorage} from './storage';
 
@@ -27,7 +27,7 @@ const textOf = node => (typeof node === 'string' ? node : node.children.map(text
 export async function phoneWithApp(system, {settings, prepare} = {}) {
   const isIos = system === 'ios';
   const storage = createStorage(system);
-  const notifications = createNotifications();
+  const notifications = createNotifeeFake();
   const screens = createNativeScreens(system, storage, present);
   let state, above, closeAfterMs, leftAt, timeZone;
 
@@ -56,7 +56,7 @@ export async function phoneWithApp(system, {settings, prepare} = {}) {
   const modules = {
     ...storage.modules,
     ...screens.modules,
-    NotifeeApiModule: notifications.module,
+    NotifeeApiModule: notifications.native,
     AppState: {
       // Read as the module is made, which is before the first scene or activity is in front.
       getConstants: () => ({initialAppState: 'background'}),
@@ -89,7 +89,7 @@ export async function phoneWithApp(system, {settings, prepare} = {}) {
     app.holdTimers(!isIos);
   }
 
-  const soonest = () => [...notifications.pending.values()].sort((a, b) => a.trigger.timestamp - b.trigger.timestamp);
+  const soonest = () => [...notifications.triggers.values()].sort((a, b) => a.trigger.timestamp - b.trigger.timestamp);
 
   const phone = {
     storage,
@@ -135,7 +135,10 @@ export async function phoneWithApp(system, {settings, prepare} = {}) {
     wait(milliseconds) {
       jest.setSystemTime(Date.now() + milliseconds);
       storage.keystore.isRecentlyPassed = false;
-      notifications.showDue();
+      for (const {notification} of soonest().filter(({trigger}) => trigger.timestamp <= Date.now())) {
+        notifications.triggers.delete(notification.id);
+        notifications.displayed.set(notification.id, {notification});
+      }
     },
     /** Hermes notices only when it starts, or is told. */
     travelTo: zone => void (timeZone = zone),
@@ -152,12 +155,12 @@ export async function phoneWithApp(system, {settings, prepare} = {}) {
 
     /** The instants of the pending reminders. */
     reminders: () => soonest().map(({trigger}) => new Date(trigger.timestamp).toISOString()),
-    notices: () => [...notifications.shown.values()].map(({notification}) => notification.title),
+    notices: () => [...notifications.displayed.values()].map(({notification}) => notification.title),
     /** Waits for the next reminder, and presses its button of that name. */
     async pressOnReminder(title) {
       const [{notification, trigger}] = soonest();
       phone.wait(trigger.timestamp - Date.now());
-      notifications.shown.delete(notification.id);
+      notifications.displayed.delete(notification.id);
       const {actions} = isIos
         ? notifications.categories.find(({id}) => id === notification.ios.categoryId)
         : notification.android;
