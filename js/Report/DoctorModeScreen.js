@@ -1,24 +1,15 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
-import {
-  LargerText,
-  RangeTiles,
-  Screen,
-  Text,
-  useJournal,
-  useServices,
-  useTheme,
-  useToday,
-  useWording,
-} from '../controls';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {LargerText, Screen, Text, useJournal, useServices, useTheme, useWording} from '../controls';
 import {composeReport} from '../journal/report/compose';
-import {readSummary} from '../journal/report/summary';
+import {PARTS, readSummary} from '../journal/report/summary';
 import {useLock} from '../Lock/useLock';
-import {rangeEnding} from '../utilities/days';
 import {joinFilled} from '../utilities/text';
+import {PeriodTiles, usePeriod} from './Partials/PeriodTiles';
 import {SectionBoard} from './Partials/SectionBoard';
 
-const PARTS_SHOWN = ['medications', 'courses', 'symptoms', 'fatigue', 'questions', 'results'];
+const PARTS_SHOWN = PARTS.filter(part => part !== 'mood' && part !== 'notes');
 const LARGER_BY = 1.25;
 // Text that the user has made larger than this is large enough.
 const LARGE_SCALE = 1.6;
@@ -31,14 +22,36 @@ function useUnlockToLeave(navigation) {
   });
 }
 
-export function DoctorModeScreen({navigation}) {
+function Summary({range}) {
   const wording = useWording();
-  const {t} = wording;
   const {scale} = useTheme();
-  const [rangeCode, setRangeCode] = useState('3m');
-  const range = rangeEnding(rangeCode, useToday());
   const summary = useJournal(['doctorMode', range], journal => readSummary(journal, range, PARTS_SHOWN));
   const report = useMemo(() => summary && composeReport(summary, wording), [summary, wording]);
+  if (!report) return null;
+
+  const [overview, ...others] = report.sections;
+  return (
+    <LargerText by={Math.max(1, Math.min(LARGER_BY, LARGE_SCALE / scale))}>
+      <Text size="small" centered testID="doctorMode.period">
+        <Text bold>{report.period}</Text>
+        {report.name || report.person ? `\n${joinFilled([report.name, report.person])}` : null}
+      </Text>
+      <View testID="doctorMode.overview">
+        <SectionBoard section={overview} />
+      </View>
+      {others.map(section => (
+        <SectionBoard key={section.code} section={section} />
+      ))}
+      <Text size="small" tone="muted" centered>
+        {report.notice}
+      </Text>
+    </LargerText>
+  );
+}
+
+export function DoctorModeScreen({navigation}) {
+  const {t} = useWording();
+  const period = usePeriod();
   useUnlockToLeave(navigation);
 
   return (
@@ -47,19 +60,11 @@ export function DoctorModeScreen({navigation}) {
       backLabel={t('doctorMode.leave')}
       showsMessages={false}
       testID="doctorMode.screen">
-      <RangeTiles value={rangeCode} onChange={setRangeCode} testID="doctorMode.range" />
-      {report && (
-        <LargerText by={Math.max(1, Math.min(LARGER_BY, LARGE_SCALE / scale))}>
-          <Text bold centered testID="doctorMode.period">
-            {joinFilled([report.name, report.period], '\n')}
-          </Text>
-          {report.sections.map(section => (
-            <SectionBoard key={section.code} section={section} isLarge />
-          ))}
-          <Text size="small" tone="muted" centered>
-            {report.notice}
-          </Text>
-        </LargerText>
+      {period && (
+        <>
+          <PeriodTiles period={period} testID="doctorMode.range" />
+          <Summary range={period.range} />
+        </>
       )}
     </Screen>
   );

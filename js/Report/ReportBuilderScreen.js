@@ -1,27 +1,30 @@
 import {useState} from 'react';
-import {Board, Button, ChoiceTiles, Problem, Screen, useServices, useWording} from '../controls';
+import {Board, Button, ChoiceTiles, Problem, Screen, Text, useServices, useWording} from '../controls';
 import {AttemptContext} from '../controls/inputs/Labelled';
 import {problem} from '../journal/problems';
 import {PARTS} from '../journal/report/summary';
 import {freezeReport} from '../services/report/report';
-import {rangeEnding, today} from '../utilities/days';
 import {DocumentsBoard} from './Partials/DocumentsBoard';
 import {PeriodBoard, periodProblems} from './Partials/PeriodBoard';
+import {usePeriod} from './Partials/PeriodTiles';
 
 export function ReportBuilderScreen({navigation}) {
   const {t} = useWording();
   const services = useServices();
-  const [range, setRange] = useState(() => rangeEnding('3m', today()));
+  const period = usePeriod();
   // Free notes and documents are the most private, so they go in only when ticked.
   const [parts, setParts] = useState(PARTS.filter(part => part !== 'notes'));
   const [documentIds, setDocumentIds] = useState([]);
   const [attempts, setAttempts] = useState(0);
+  if (!period) return <Screen title={t('more.report')} />;
+
+  const {range, visit} = period;
   const problems = periodProblems(range);
   const isEmpty = parts.length + documentIds.length === 0;
 
   async function showPreview() {
     if (problems.from || problems.to || isEmpty) return setAttempts(attempts + 1);
-    navigation.navigate('ReportPreview', {report: await freezeReport(services, {range, parts, documentIds})});
+    navigation.navigate('ReportPreview', {report: await freezeReport(services, {range, visit, parts, documentIds})});
   }
 
   return (
@@ -37,7 +40,7 @@ export function ReportBuilderScreen({navigation}) {
         />
       }>
       <AttemptContext value={attempts}>
-        <PeriodBoard range={range} onChange={setRange} problems={attempts > 0 ? problems : {}} />
+        <PeriodBoard period={period} problems={attempts > 0 ? problems : {}} />
         <Board title={t('report.builder.sections')}>
           <ChoiceTiles
             multiple
@@ -48,6 +51,9 @@ export function ReportBuilderScreen({navigation}) {
             tileWidth={130}
             testID="report.section"
           />
+          <Text size="small" tone="muted">
+            {t('report.builder.hint')}
+          </Text>
           <Problem
             problem={attempts > 0 && isEmpty && problem('report.builder.nothingTicked')}
             testID="report.section.problem"

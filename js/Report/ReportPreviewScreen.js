@@ -36,7 +36,9 @@ export function ReportPreviewScreen({route}) {
             {report.title}
           </Text>
           {report.name !== '' && <Text bold>{report.name}</Text>}
-          <Text>{report.period}</Text>
+          {report.person !== '' && <Text>{report.person}</Text>}
+          <Text bold>{report.period}</Text>
+          {report.since !== '' && <Text>{report.since}</Text>}
           <Text size="small" tone="muted">
             {report.notice}
           </Text>

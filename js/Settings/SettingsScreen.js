@@ -1,6 +1,7 @@
 import {BackupBoard} from '../Backup/BackupBoard';
 import {Board, Labelled, Screen, useFeedback, useWording} from '../controls';
 import {ReminderDefaultsBoard} from '../Medication/ReminderDefaultsBoard';
+import {BirthDateInput} from './Partials/BirthDateInput';
 import {DeleteAllBoard} from './Partials/DeleteAllBoard';
 import {LanguageTiles} from './Partials/LanguageTiles';
 import {NameInput, useName} from './Partials/NameInput';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
     <Screen title={t('more.settings')}>
       <Board title={t('settings.you')}>
         <NameInput name={name} onChange={rename} testID="settings.name" />
+        <BirthDateInput />
         <Labelled label={t('settings.language')}>
           <LanguageTiles />
         </Labelled>

@@ -2,7 +2,6 @@ export {Banner} from './Banner';
 export {Board} from './Board';
 export {Button, IconButton} from './Button';
 export {Card, RecordCard} from './Card';
-export {ChartValues, RangeAxis} from './charts/ChartText';
 export {TimeChart} from './charts/TimeChart';
 export {QuestionProvider, useAsk} from './confirm';
 export {deferred, usePreloaded} from './deferred';

@@ -24,6 +24,16 @@ export const dayCount = ({from, to}) => daysBetween(from, to) + 1;
 export const eachDay = range =>
   Array.from({length: Math.max(0, dayCount(range))}, (_, index) => addDays(range.from, index));
 
+/** Days as the fewest spans `{from, to}` that hold just them, in order. */
+export function joinedDays(days) {
+  const spans = [];
+  for (const day of [...days].sort()) {
+    if (spans.length > 0 && daysBetween(spans.at(-1).to, day) <= 1) spans.at(-1).to = day;
+    else spans.push({from: day, to: day});
+  }
+  return spans;
+}
+
 const RANGE_STARTS = {
   '4w': to => addDays(to, -27),
   '3m': to => addDays(addMonths(to, -3), 1),

@@ -19,6 +19,7 @@ export function createFormat(locale) {
   const format = {
     locale,
     day: day => date(day, {day: 'numeric', month: 'short', ...yearOf(day)}),
+    dayAndMonth: day => date(day, {day: 'numeric', month: 'short'}),
     dayWithYear: day => date(day, {day: 'numeric', month: 'short', year: 'numeric'}),
     longDay: day => date(day, {weekday: 'long', day: 'numeric', month: 'long', ...yearOf(day)}),
     month: day => date(day, {month: 'short'}),

@@ -8,13 +8,22 @@ const subjects = fs
   .filter(folder => /^[A-Z]/.test(folder) && folder !== 'App' && !GATHERING.includes(folder));
 
 // From the top. A folder may import from its own layer and those below it.
-const LAYERS = [['App'], GATHERING, subjects, ['controls'], ['services'], ['journal'], ['codes', 'utilities']];
+const LAYERS = [
+  ['App'],
+  GATHERING,
+  subjects,
+  ['controls'],
+  ['services'],
+  ['drawings'],
+  ['journal'],
+  ['codes', 'utilities'],
+];
 
 const inJs = folders => folders.map(folder => `./js/${folder}`);
 const zones = [
   ...LAYERS.slice(1).map((layer, above) => ({target: inJs(layer), from: inJs(LAYERS.slice(0, above + 1).flat())})),
   {target: './src', from: './js'},
-  {target: inJs(['services', 'journal', 'codes', 'utilities']), from: './src'},
+  {target: inJs(['services', 'drawings', 'journal', 'codes', 'utilities']), from: './src'},
   {target: ['./js', './src'], from: ['./demo', './web']},
 ];
 
@@ -35,7 +44,7 @@ const banning = (...patterns) => ({'no-restricted-imports': ['error', {patterns}
 const layerRules = ignores => [
   {files: ['js/**', 'src/**'], ignores, rules: {'import-x/no-restricted-paths': ['error', {basePath: root, zones}]}},
   {files: ['js/**'], ignores: [...ignores, 'js/controls/presence.js'], rules: banning(DEVICE_LIBRARIES, PRESENCE)},
-  {files: ['js/{services,journal,codes,utilities}/**'], ignores, rules: banning(DEVICE_LIBRARIES, REACT)},
+  {files: ['js/{services,drawings,journal,codes,utilities}/**'], ignores, rules: banning(DEVICE_LIBRARIES, REACT)},
 ];
 
 module.exports = {layerRules};

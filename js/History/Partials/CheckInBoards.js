@@ -1,19 +1,18 @@
-import {Board, TimeChart, useJournal, useWording} from '../../controls';
+import {Board, Text, TimeChart, useWording} from '../../controls';
 import {
   CHECK_IN_SCALES,
+  checkInAverages,
   checkInObservations,
   checkInPoints,
-  readCheckInPeriods,
 } from '../../journal/observations/checkIns';
 import {Observation} from './Observation';
 
-export function CheckInBoards({range}) {
+export function CheckInBoards({periods}) {
   const wording = useWording();
   const {t, format} = wording;
-  const periods = useJournal(['checkInPeriods', range], journal => readCheckInPeriods(journal, range));
-  if (!periods) return null;
   return Object.entries(CHECK_IN_SCALES).map(([scale, bounds]) => {
     const points = checkInPoints(periods.current, scale);
+    const averages = checkInAverages(periods.current, scale, wording);
     const describe = ({value}) =>
       scale === 'mood' ? `${value} (${t(`codes.mood.${value}`)})` : t('common.ofTen', {value: format.number(value)});
     return (
@@ -27,9 +26,15 @@ export function CheckInBoards({range}) {
             points={points}
             range={periods.range}
             {...bounds}
+            averages={averages}
             describe={describe}
             testID={`history.${scale}`}
           />
+        )}
+        {averages.length > 0 && (
+          <Text size="small" tone="muted">
+            {t('report.legend.averages')}
+          </Text>
         )}
       </Board>
     );

@@ -1,6 +1,6 @@
-import {Board, Card, List, Text, TimeChart, useJournal, useWording} from '../../controls';
+import {Board, Card, List, Text, TimeChart, useWording} from '../../controls';
 import {labValueInWords} from '../../journal/kinds/result';
-import {labObservation, labScale, labTable, readLabSeries} from '../../journal/observations/labs';
+import {labObservation, labScale, labSeries, labTable} from '../../journal/observations/labs';
 import {joinFilled} from '../../utilities/text';
 import {Observation} from './Observation';
 
@@ -40,12 +40,10 @@ function LabBoard({series, range}) {
   );
 }
 
-export function LabBoards({range}) {
+export function LabBoards({results, range}) {
   const {t} = useWording();
-  const read = useJournal(['labSeries', range], async journal => ({range, all: await readLabSeries(journal, range)}));
-  if (!read) return null;
-  if (read.all.length > 0)
-    return read.all.map(series => <LabBoard key={series.key} series={series} range={read.range} />);
+  const all = labSeries(results);
+  if (all.length > 0) return all.map(series => <LabBoard key={series.key} series={series} range={range} />);
   return (
     <Board title={t('labs.title')}>
       <Text>{t('labs.none')}</Text>

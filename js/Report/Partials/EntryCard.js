@@ -1,86 +1,108 @@
 import {View} from 'react-native';
-import {FIGURE, viewsFor} from '../../codes/figure';
-import {makeStyles, Row, Text, useTheme} from '../../controls';
+import {ListRow, makeStyles, Row, Text, TimeChart} from '../../controls';
+import {Value, Values} from '../../controls/charts/Values';
 import {BodyThumbnail} from '../../Symptom/BodyFigure';
-import {Strip} from './Strip';
 
-// With less room than this beside it, at normal text size, the map goes above the words.
-const ROOM_FOR_WORDS = 170;
+const MAP_HEIGHT = 132;
 
-function Line({label, value, text, note}) {
+/** A row of a report's list, with its name in the first line. */
+export function NamedRow({title, subtitle, children, under, testID}) {
   const styles = useStyles();
-  if (!value) {
-    return (
-      <Text>
-        <Text bold>{label}</Text> {text}
-      </Text>
-    );
-  }
   return (
-    <View accessible style={styles.step}>
-      <Row wrap style={styles.dated}>
-        <Text>{label}</Text>
-        <Text bold>{value}</Text>
-      </Row>
-      {text ? <Text tone="muted">{text}</Text> : null}
-      {note ? <Text>{note}</Text> : null}
-    </View>
-  );
-}
-
-export function ChartCard({chart}) {
-  return (
-    <View style={useStyles().card}>
-      <Strip strip={chart} height={130} />
-    </View>
-  );
-}
-
-export function EntryCard({entry, isLarge}) {
-  const styles = useStyles();
-  const {boardWidth, scale} = useTheme();
-  const {title, facts, mark, detail, text, lines = [], regions = [], strip} = entry;
-  const mapHeight = isLarge ? 132 : 104;
-  const mapWidth = (viewsFor(regions).length * mapHeight * FIGURE.width) / FIGURE.height;
-  const isBeside = (boardWidth - mapWidth) / scale >= ROOM_FOR_WORDS;
-  const Face = isBeside ? Row : View;
-  return (
-    <View style={[styles.card, mark && styles.marked]} testID="section.entry">
-      <Face style={styles.face}>
-        {regions.length > 0 && <BodyThumbnail regions={regions} height={mapHeight} />}
-        <Text style={isBeside && styles.words}>
+    <ListRow testID={testID}>
+      <View style={styles.row}>
+        <Text>
           <Text bold>{title}</Text>
-          {facts.filter(Boolean).map(fact => `${isLarge ? '\n' : ' · '}${fact}`)}
+          {subtitle ? ` · ${subtitle}` : null}
         </Text>
-      </Face>
-      {mark && (
-        <Text bold tone="advice">
-          {mark}
+        {children}
+      </View>
+      {under}
+    </ListRow>
+  );
+}
+
+export function FactRow(fact) {
+  return (
+    <ListRow style={useStyles().row} testID="section.fact">
+      <Value {...fact} />
+    </ListRow>
+  );
+}
+
+function CaptionedMap({regions, caption}) {
+  return (
+    <View style={useStyles().map} testID="section.map">
+      <View>
+        <BodyThumbnail regions={regions} height={MAP_HEIGHT} />
+      </View>
+      {caption !== '' && (
+        <Text size="small" tone="muted" centered>
+          {caption}
         </Text>
       )}
-      {detail ? <Text tone="muted">{detail}</Text> : null}
-      {text ? <Text>{text}</Text> : null}
-      {strip && <Strip strip={strip} height={56} />}
-      {lines.map((line, index) => (
-        <Line key={index} {...line} />
-      ))}
     </View>
   );
 }
 
-const useStyles = makeStyles(({colors, radius, space}) => ({
-  card: {
-    gap: space.s,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.tile,
-  },
-  marked: {borderColor: colors.advice, boxShadow: `inset 0 0 0 1px ${colors.advice}`},
-  face: {gap: space.l},
-  words: {flex: 1},
-  step: {paddingTop: space.s, borderTopWidth: 1, borderColor: colors.rule},
+function Line({label, value, text}) {
+  const styles = useStyles();
+  if (!value) return <Text>{`${label} ${text}`}</Text>;
+  return (
+    <View accessible>
+      <Row wrap style={styles.dated}>
+        <Text size="small">{label}</Text>
+        <Text size="small" bold>
+          {value}
+        </Text>
+      </Row>
+      {text ? (
+        <Text size="small" tone="muted">
+          {text}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function EntryCard({entry: {title, subtitle, detail, text, lines = [], values, maps = [], chart}}) {
+  const styles = useStyles();
+  return (
+    <NamedRow
+      title={title}
+      subtitle={subtitle}
+      under={chart && <TimeChart {...chart} height={64} listed={false} />}
+      testID="section.entry">
+      {detail ? (
+        <Text size="small" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+      {text ? <Text>{text}</Text> : null}
+      {maps.length + lines.length > 0 && (
+        <Row wrap style={styles.beside}>
+          {maps.map(map => (
+            <CaptionedMap key={map.caption} {...map} />
+          ))}
+          {lines.length > 0 && (
+            <View style={[styles.lines, maps.length > 1 && styles.under]}>
+              {lines.map((line, index) => (
+                <Line key={index} {...line} />
+              ))}
+            </View>
+          )}
+        </Row>
+      )}
+      {values && <Values values={values} />}
+    </NamedRow>
+  );
+}
+
+const useStyles = makeStyles(({scale, space}) => ({
+  row: {gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m},
+  beside: {justifyContent: 'space-evenly', columnGap: space.l},
+  lines: {flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale, gap: space.s},
+  under: {flexBasis: '100%'},
   dated: {justifyContent: 'space-between', rowGap: 0},
+  map: {alignItems: 'center'},
 }));

@@ -1,17 +1,32 @@
 import {memo} from 'react';
-import {Board, Text} from '../../controls';
-import {ChartCard, EntryCard} from './EntryCard';
+import {Board, List, Text, TimeChart} from '../../controls';
+import {LanesChart} from '../../controls/charts/LanesChart';
+import {EntryCard, FactRow} from './EntryCard';
+import {TableGroup} from './TableGroup';
 
-/** A section from `composeReport`. `isLarge` is for doctor mode, where the facts of an entry get a line each. */
-export const SectionBoard = memo(function SectionBoard({section, isLarge}) {
-  const {code, title, remark, legend, chart, entries} = section;
+/** A section from `composeReport`. */
+export const SectionBoard = memo(function SectionBoard({section}) {
+  const {code, title, remark, legend, picture, tables = [], facts, chart, entries, rest} = section;
+  const cards = entries.map((entry, index) => <EntryCard key={index} entry={entry} />);
   return (
     <Board title={title} testID={`section.${code}`}>
       {remark && <Text>{remark}</Text>}
-      {chart && <ChartCard chart={chart} />}
-      {entries.map((entry, index) => (
-        <EntryCard key={index} entry={entry} isLarge={isLarge} />
+      {picture && <LanesChart {...picture} />}
+      {tables.flat().map(group => (
+        <TableGroup key={group.heading} group={group} />
       ))}
+      {facts && (
+        <List>
+          {facts.map(fact => (
+            <FactRow key={fact.label} {...fact} />
+          ))}
+        </List>
+      )}
+      {chart && <TimeChart {...chart} listed={false} />}
+      {entries.some(entry => entry.maps)
+        ? cards.map(card => <List key={card.key}>{card}</List>)
+        : cards.length > 0 && <List>{cards}</List>}
+      {rest && <Text>{rest}</Text>}
       {legend && (
         <Text size="small" tone="muted">
           {legend}

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {addMedication} from '../Medication/support';
 import {openApp, press, setNow, textsOf} from '../support';
+import {labelsIn} from '../support/drawings';
 
 const openHistory = () => press('tab.more', 'more.history');
 
@@ -22,7 +23,7 @@ test('taken, skipped and missed doses are counted apart; due and extra ones are 
     'Baclofen: 2 of 5 doses taken, 1 skipped, 2 missed (nothing recorded); 1 extra dose.',
   );
   expect(textsOf('history.adherence')[0]).toContain('Taken: 2 of 5 | Skipped: 1 of 5 | Missed: 2 of 5');
-  await press('history.adherence.values');
+  await press('history.doses.values');
   expect(textsOf('history.adherence')[0]).toContain('3 Jan: 0 of 1 dose taken, 1 skipped');
   await press('history.range.3m');
   expect(textsOf('history.adherence')[0]).toContain('31 Dec 2026 – 6 Jan: 2 of 5 doses taken');
@@ -46,7 +47,7 @@ test('lab values form one series for each name and unit, however these were type
     'Vitamin D: 2 values, from 0 ng/ml to 31.5 ng/ml. The latest is 31.5 ng/ml, on 20 Dec 2026.',
     'Vitamin D: one value, 80 nmol/l on 28 Dec 2026.',
   ]);
-  expect(textsOf('history.lab.chart')[0]).toMatch(/^40 \| 20 \| 0 /);
+  expect(labelsIn('history.lab.chart').slice(0, 3)).toEqual(['40', '20', '0']);
 });
 
 test('with no doses and no lab values, History says so', async () => {

@@ -4,7 +4,7 @@ import {SYMPTOM_TYPES} from '../../codes/symptomTypes';
 import {createJournal} from '../../journal/journal';
 import {checkInObservations, readCheckInPeriods} from '../../journal/observations/checkIns';
 import {doseObservation, readAdherence} from '../../journal/observations/doses';
-import {labObservation, readLabSeries} from '../../journal/observations/labs';
+import {labObservation, labSeries} from '../../journal/observations/labs';
 import {symptomsObservation, typeObservation} from '../../journal/observations/symptoms';
 import {composeReport} from '../../journal/report/compose';
 import {PARTS, readSummary} from '../../journal/report/summary';
@@ -157,7 +157,7 @@ describe.each(['en-GB', 'de-DE'])('in %s', locale => {
         await journal.save('result', {kind: 'lab', date: day(back), title: 'IgG', unit: 'g/l', labValue});
       }
       const own = all.filter(inRange).sort((one, other) => one.ago - other.ago);
-      const series = await readLabSeries(journal, range);
+      const series = labSeries(await journal.list('result', range));
       expect(series).toHaveLength(Math.min(own.length, 1));
       if (own.length === 0) return;
       const [text, date] = [labObservation(series[0], wording), wording.format.day(day(own[0].ago))];

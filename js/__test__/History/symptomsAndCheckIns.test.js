@@ -36,6 +36,14 @@ test('a sum of 107 over 20 days is 5.4, and is compared with the 28 days before'
   expect(observations()).toContain('it was logged on 2; average 6.5. Change of the average: −1.1.');
 });
 
+test('a long series has monthly averages with their counts, and a month with no entry has none', async () => {
+  await openApp(withFatigue(['2026-10-22', [...Array(9).fill(4), 9]], ['2026-12-30', [2, 3, 7]]));
+  await press('tab.more', 'more.history');
+  expect(textsOf('chart.averages')).toEqual([]);
+  await press('history.range.3m');
+  expect(textsOf('chart.averages')).toEqual(['Oct | 4.5 | 10 days | Dec | 2.5 | 2 days | Jan | 7.0 | 1 day']);
+});
+
 test.each([
   ['2027-01-06', '4w', '10 Dec 2026 – 6 Jan'],
   ['2027-05-31', '3m', '1 Mar – 31 May'],

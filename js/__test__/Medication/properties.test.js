@@ -58,7 +58,7 @@ async function expectListsToAgree({journal}) {
   await press('tab.more', 'more.info', 'info.emergency');
   expect(textsOf('medication.current')).toEqual(onTab);
   const {parts} = await readSummary(journal, {from: today(), to: today()}, ['medications']);
-  expect(parts.medications.medications).toHaveLength(onTab.length);
+  expect(parts.medications.current.medications).toHaveLength(onTab.length);
 }
 
 test('a change saves the doses that it listed, leaves all before it alone, and deleting it restores all', async () => {

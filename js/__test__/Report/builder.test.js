@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
+import {addMedication, DAILY} from '../Medication/support';
 import {newDevice, openApp, press, settle, type} from '../support';
-import {openPreview, readable, saveSymptom, shown} from './support';
+import {lanes, openDoctorMode, openPreview, readable, saveSymptom, saveUpdate, shown} from './support';
 
 const at = '2027-01-05T09:00:00+01:00';
 
@@ -14,6 +15,7 @@ test.each(['<img src="x.png"><!-- </td> $& {{name}} $t(report.title)', 'Онем
   async text => {
     async function seed({journal}) {
       await journal.save('profile', {name: text});
+      await journal.save('emergencyInfo', {diagnosisText: text});
       await journal.save('note', {at, text});
       await saveSymptom(journal, '2027-01-04', {type: text, note: text});
       await journal.save('result', {
@@ -30,8 +32,8 @@ test.each(['<img src="x.png"><!-- </td> $& {{name}} $t(report.title)', 'Онем
     await openPreview('report.section.notes');
     const {html} = await share(device);
     const times = within => within.split(text).length - 1;
-    expect(times(shown('report.preview')[0])).toBe(8);
-    expect(times(readable(html))).toBe(8);
+    expect(times(shown('report.preview')[0])).toBe(12);
+    expect(times(readable(html))).toBe(12);
     expect(html).not.toMatch(/<img|<!--/);
     expect(html.match(/<\/style>/g)).toHaveLength(1);
   },
@@ -56,7 +58,40 @@ test('what is not ticked is in neither the preview, the PDF nor its name', async
   await openPreview('report.section.results', 'report.section.courses');
   const everything = shown('report.preview') + JSON.stringify(await share(device));
   expect(everything).toContain('Pain');
-  expect(everything).not.toMatch(/CANARY|base64|steroid/);
+  expect(everything).not.toMatch(/CANARY|base64|steroid|MRI/i);
+});
+
+async function notesEverywhere({journal}) {
+  const lasting = await saveSymptom(journal, '2027-01-02', {durationMinutes: null, note: 'CANARY symptom'});
+  await saveUpdate(journal, lasting, '2027-01-03', {intensity: 9, isNewOrWorse: true, note: 'CANARY update'});
+  await saveSymptom(journal, '2027-01-04', {note: 'CANARY episode'});
+  await journal.save('checkIn', {date: '2027-01-05', fatigue: 4, note: 'CANARY checkIn'});
+  const {id: medicationId} = await addMedication(journal, DAILY);
+  await journal.save('note', {at, text: 'CANARY medication', medicationId});
+  await journal.save('note', {at: '2027-01-06T09:00:00+01:00', text: 'CANARY free'});
+  await journal.save('appointment', {startsAt: at, outcome: 'CANARY outcome'});
+}
+
+test.each([
+  [[], []],
+  [['notes'], ['symptom', 'update', 'episode', 'checkIn', 'medication', 'free']],
+  [
+    ['notes', 'symptoms', 'medications'],
+    ['checkIn', 'free'],
+  ],
+])('after a tap on the sections %j, preview and PDF have the notes %j', async (tapped, notes) => {
+  const {device} = await openApp({seed: notesEverywhere});
+  await openPreview(...tapped.map(part => `report.section.${part}`));
+  for (const text of [shown('report.preview')[0], JSON.stringify(await share(device))]) {
+    expect([...text.matchAll(/CANARY (\w+)/g)].map(([, note]) => note)).toEqual(notes);
+  }
+});
+
+test('doctor mode has no note', async () => {
+  await openApp({seed: notesEverywhere});
+  await openDoctorMode();
+  expect(shown('section.entry')).toHaveLength(2);
+  expect(shown('doctorMode.screen') + lanes()).not.toContain('CANARY');
 });
 
 test('a ticked document is printed page by page, and a page that is missing says so in both', async () => {

@@ -20,6 +20,7 @@ async function seed(services) {
 }
 
 const ENDED_LAST = /Tecfidera.*Alemtuzumab \(ended 5 Mar 2026\)(?!.*(Prednisolone|Natalizumab))/s;
+const UNDER_EARLIER = /Prednisolone.*Tecfidera.*Earlier \| Alemtuzumab.*1–5 Mar 2026 · 5 days$/s;
 
 test('the emergency card lists a therapy that ended lately as earlier, leaves out one of 2017, and has no notes', async () => {
   await openApp({seed});
@@ -33,14 +34,14 @@ test('the emergency card lists a therapy that ended lately as earlier, leaves ou
 test('so does doctor mode', async () => {
   await openApp({seed});
   await press('tab.more', 'more.doctorMode');
-  expect(shown('section.medications')[0]).toMatch(ENDED_LAST);
+  expect(shown('section.medications')[0]).toMatch(UNDER_EARLIER);
   expect(shown('doctorMode.screen')[0]).not.toContain('Private');
 });
 
 test("the report has a course's notes only with Notes ticked, and then once", async () => {
   await openApp({seed});
   await openPreview();
-  expect(shown('section.medications')[0]).toMatch(ENDED_LAST);
+  expect(shown('section.medications')[0]).toMatch(UNDER_EARLIER);
   expect(shown('report.preview')[0]).not.toContain('Private');
   await press('screen.back', 'report.section.notes', 'report.showPreview');
   expect(shown('report.preview')[0].match(/Private [a-z-]+/g)).toEqual([

@@ -1,36 +1,38 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Dimensions} from 'react-native';
-import {sampleJournal} from '../../../demo/sample/index.mjs';
-import {mergeInto} from '../../journal/merging/merge';
-import {readExport} from '../../journal/exchange/readExport';
 import {openApp, press, relaunch, settle} from '../support';
-import {shown} from './support';
+import {shown, withSample} from './support';
 
 const isInDoctorMode = () => screen.queryByTestId('doctorMode.screen') !== null;
 
-test('it opens on 3 months with what a visit needs, in larger type and without private notes', async () => {
+test('it opens on the overview, and has what a visit needs in larger type', async () => {
   Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
-  const seed = async ({journal}) => mergeInto(journal, await readExport(sampleJournal({today: '2027-01-06'})));
-  await openApp({seed});
+  await openApp(withSample('mixedYear', '2027-01-06'));
   await press('tab.more', 'more.doctorMode');
-  expect(shown('doctorMode.period')).toEqual(['Sample journal\n7 Oct 2026 – 6 Jan 2027']);
-  expect(shown(/^section\.(?!entry)/).map(section => section.split(' | ')[0])).toEqual([
-    'Current medications',
-    'Recent courses',
-    'Symptoms marked new or worse',
-    'Other symptoms',
-    'Fatigue',
+  expect(shown('doctorMode.period')).toEqual(['6 Nov 2026 – 6 Jan 2027\nSample journal · Multiple sclerosis']);
+  expect(
+    screen
+      .getAllByRole('heading')
+      .filter(({props}) => props['aria-level'] === 2)
+      .map(({children}) => children[0]),
+  ).toEqual([
+    'Overview',
+    'As of 6 Jan',
+    'Medications',
     'Open questions',
+    'Symptoms in detail',
+    'Fatigue',
+    'Courses',
     'Results',
   ]);
-  expect(shown('section.medications')[0]).toMatch(/Ocrelizumab.*Baclofen.*Gabapentin.*Vitamin D/s);
-  expect(shown('section.courses')[0]).toMatch(/^Recent courses \| Methylprednisolone.*7–9 Nov 2026/s);
+  expect(shown('section.medications')[0]).toMatch(/Ocrelizumab.*Vitamin D.*Baclofen.*Gabapentin/s);
+  expect(shown('section.courses')[0]).toMatch(/^Courses \| Methylprednisolone.*7–9 Nov 2026/s);
   expect(screen.getByRole('img', {name: 'Fatigue by day, from 0 to 10'})).toBeOnTheScreen();
   expect(screen.getByText('Baclofen')).toHaveStyle({fontSize: 21});
-  expect(shown('section.others')[0]).not.toContain('Weakness');
+  expect(shown('doctorMode.overview')[0]).not.toContain('Weakness');
 
   await press('doctorMode.range.12m');
-  expect(shown('section.others')[0]).toContain('Weakness');
+  expect(shown('doctorMode.overview')[0]).toContain('Weakness');
 });
 
 test('with the lock off, leaving asks nothing', async () => {

@@ -10,7 +10,7 @@ test('acceptance check 7: doctor mode lists the open questions read-only, with n
   await press('tab.more', 'more.doctorMode');
 
   expect(textsOf('section.questions')).toEqual([
-    'Open questions | Appointment\n14 Jan | 1. Can I travel? | 2. Is the dose right? | 3. When is the next MRI?',
+    'Open questions | Appointment · 14 Jan | 1. Can I travel? | 2. Is the dose right? | 3. When is the next MRI?',
   ]);
   const controls = screen.getAllByRole(/button|checkbox|radio$|switch|tab|slider|menuitem|link/);
   expect(controls.map(({props}) => props.testID)).toEqual([

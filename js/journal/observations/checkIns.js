@@ -1,6 +1,7 @@
 import {dayCount, rangeBefore} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
 import {sum} from '../../utilities/numbers';
+import {monthlyAverages} from './averages';
 import {statisticsOf} from './statistics';
 
 export const CHECK_IN_SCALES = {fatigue: {min: 0, max: 10}, mood: {min: 1, max: 5}};
@@ -35,6 +36,8 @@ const dailyMeans = (days, scale) =>
 /** A chart's points for 'fatigue' or 'mood': each day's mean, in tenths. A day without a value has none. */
 export const checkInPoints = (days, scale) =>
   dailyMeans(days, scale).map(({day, value}) => ({day, value: Math.round(value * 10) / 10}));
+
+export const checkInAverages = (days, scale, wording) => monthlyAverages(dailyMeans(days, scale), 'days', wording);
 
 /** Sentences about 'fatigue' or 'mood', from `readCheckInPeriods`. They describe, and never judge. */
 export function checkInObservations({range, current, earlier}, scale, {t, format}) {

@@ -1,7 +1,10 @@
 import {addDays, dayCount, daysBetween, laterDay} from '../../utilities/days';
 import {grouped} from '../../utilities/lists';
+import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
 import {readDoses} from '../doses/history';
+import {scheduleAt} from '../doses/plans';
+import {daysApart} from '../doses/scheduleTypes';
 import {dayOfDose, outcomeOf} from '../doses/status';
 import {byName} from '../doses/stored';
 import {nameInWords} from '../doses/wording';
@@ -16,13 +19,22 @@ function tally(doses) {
   return {...counts, total: counts.taken + counts.skipped + counts.missed};
 }
 
-/** The counts of each medication that has any, with the `missedSlots` of its missed doses. */
+/** `{day, status}` of those doses of one medication that are days apart, and no longer due. */
+function spacedAmong(doses) {
+  const [{medication}] = doses;
+  const spacedPlans = medication.plans.filter(plan => daysApart(plan) > 1);
+  if (spacedPlans.length === 0) return [];
+  return doses
+    .filter(({slot, status}) => slot && status !== 'due' && spacedPlans.includes(scheduleAt(medication, slot)))
+    .map(dose => ({day: dayOf((dose.status === 'taken' && dose.actedAt) || dose.slot), status: dose.status}));
+}
+
+/** The counts of each medication that has any, with its `spacedDoses`. */
 const byMedication = doses =>
   [...grouped(doses, ({medication}) => medication.id).values()]
     .map(own => {
-      const {id, name, mark} = own[0].medication;
-      const missedSlots = own.filter(({status}) => status === 'missed').map(({slot}) => slot);
-      return {id, name, mark, missedSlots, ...tally(own)};
+      const {id, name, mark, form} = own[0].medication;
+      return {id, name, mark, form, spacedDoses: spacedAmong(own), ...tally(own)};
     })
     .filter(({total, asNeeded, extra}) => total + asNeeded + extra > 0)
     .sort(byName);

@@ -31,9 +31,6 @@ export const labSeries = results =>
     }))
     .sort((one, other) => one.key.localeCompare(other.key));
 
-export const readLabSeries = async (journal, range) =>
-  labSeries(await journal.list('result', {...range, topic: 'lab'}));
-
 /**
  * `{key, title, unit, referenceRange, dates}` for each name and unit that was entered before, with the range last
  * given. Those of the latest sheet come first, in the order in which they were entered.

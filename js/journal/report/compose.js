@@ -1,77 +1,106 @@
 // Puts a summary into words. Doctor mode, the preview and the PDF only lay out what comes from here.
+import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
-import {nameInWords} from '../doses/wording';
-import {CHECK_IN_SCALES, checkInObservations, checkInPoints} from '../observations/checkIns';
-import {tallyInWords} from '../observations/doses';
-import {courseEntries, medicationEntries, noteEntries, questionEntries, resultEntries} from './entries';
-import {monthsOf} from './strip';
-import {symptomEntries} from './symptomEntries';
+import {CHECK_IN_SCALES, checkInAverages, checkInObservations, checkInPoints} from '../observations/checkIns';
+import {coursesInWords, resultsInWords} from './entries';
+import {episodesEntry} from './episodesEntry';
+import {lastDates} from './lastDates';
+import {medicationTables} from './medicationTables';
+import {notesInWords} from './notes';
+import {overviewOf} from './overview';
+import {questionsInWords} from './questions';
+import {subjectsOf} from './subjects';
+import {trailEntry} from './trailEntry';
 
-function section(code, entries, {t}, legend) {
-  const said = entries.length > 0 ? {legend} : {remark: t(`report.empty.${code}`)};
-  return {code, title: t(`report.section.${code}`), entries, ...said};
+const MOST_SUBJECTS = 15;
+const LONGEST_DIAGNOSIS = 200;
+
+function overviewSection(summary, subjects, wording) {
+  const overview = overviewOf(summary, subjects, wording);
+  const remark = summary.parts.symptoms?.trails.length === 0 && wording.t('observation.noSymptoms');
+  return (overview.picture || remark) && {...overview, remark};
 }
 
-const legendOf = (code, {marks}, {t}) =>
-  joinFilled([t(`report.legend.${code}`), marks.length > 0 && t('report.legend.steroids')], ' ');
-
-function symptomSections(trails, wording, axis) {
-  const {marked, others} = symptomEntries(trails, axis, wording);
-  const legend = legendOf('symptoms', axis, wording);
-  if (trails.length === 0) return section('symptoms', [], wording);
-  if (marked.length === 0) return [section('marked', [], wording), section('symptoms', others, wording, legend)];
-  return [
-    section('marked', marked, wording, legend),
-    ...(others.length > 0 ? [section('others', others, wording)] : []),
-  ];
+function medicationSection(summary, wording) {
+  const {tables, rest} = medicationTables(summary, wording);
+  const part = summary.parts.medications ? 'medications' : 'doses';
+  const remark = tables.length === 0 && wording.t(`report.empty.${part}`);
+  return {title: wording.t(`report.section.${part}`), remark, tables, rest};
 }
 
-const scaleSection = scale => (periods, wording, axis) => {
+function detailSection({begun, before, short}, range, wording) {
   const {t} = wording;
-  const points = checkInPoints(periods.current, scale);
+  const entries = [
+    ...[...begun, ...before].map(subject => trailEntry(subject, range, wording)),
+    ...short.map(subject => episodesEntry(subject, range, wording)),
+  ];
+  const hasAverages = entries.some(({chart}) => chart?.averages?.length > 0);
+  const legend = joinFilled([t('report.legend.symptoms'), hasAverages && t('report.legend.averages')], ' ');
+  return entries.length > 0 && {entries, legend};
+}
+
+function scaleSection(scale, periods, wording) {
+  const {t} = wording;
+  const {range, current} = periods;
+  const [points, averages] = [checkInPoints(current, scale), checkInAverages(current, scale, wording)];
+  const remark = checkInObservations(periods, scale, wording).join(' ');
+  if (points.length === 0) return {remark};
   return {
-    code: scale,
-    title: t(`report.section.${scale}`),
-    remark: checkInObservations(periods, scale, wording).join(' '),
-    entries: [],
-    chart: points.length > 0 && {...axis, ...CHECK_IN_SCALES[scale], points, label: t(`history.chart.${scale}`)},
-    legend: points.length > 0 && legendOf(scale, axis, wording),
+    remark,
+    chart: {label: t(`history.chart.${scale}`), range, ...CHECK_IN_SCALES[scale], points, averages},
+    legend: joinFilled([t(`report.legend.${scale}`), averages.length > 0 && t('report.legend.averages')], ' '),
   };
-};
+}
 
-const listed = (code, entriesOf) => (found, wording, axis, parts) =>
-  section(code, entriesOf(found, wording, parts), wording);
-
-const SECTIONS_OF = {
-  medications: listed('medications', medicationEntries),
-  questions: listed('questions', questionEntries),
-  symptoms: symptomSections,
-  courses: listed('courses', courseEntries),
-  fatigue: scaleSection('fatigue'),
-  mood: scaleSection('mood'),
-  results: listed('results', resultEntries),
-  doses: listed('doses', ({medications}, wording) =>
-    medications.map(counts => ({title: nameInWords(counts, wording), facts: [tallyInWords(counts, wording)]})),
-  ),
-  notes: listed('notes', ([notes, checkIns], wording) => noteEntries(notes, checkIns, wording)),
-};
-
-/**
- * `{title, name, period, notice, sections}`. A section is `{code, title, remark, entries, chart, legend}`.
- * An entry has a `title` and short `facts`, and may have a `mark`, a `detail`, the user's `text`, `lines` of
- * `{label, value, text, note}` (side by side in print, if it `isSeries`), `regions` for its map, and a `strip`.
- */
-export function composeReport({name, range, madeOn, parts}, wording) {
+function sectionsOf(summary, wording) {
   const {t, format} = wording;
-  const marks = (parts.courses ?? [])
-    .filter(({kind, startDate}) => kind === 'corticosteroid' && startDate >= range.from)
-    .map(({startDate}) => startDate);
-  const axis = {range, marks, months: monthsOf(range, wording)};
+  const {range, parts} = summary;
+  const {symptoms, medications, doses, questions, courses, fatigue, mood, results, notes} = parts;
+  const subjects = subjectsOf(symptoms?.trails ?? [], range, MOST_SUBJECTS);
+  const facts = lastDates(parts, wording);
+  const sections = {
+    overview: overviewSection(summary, subjects, wording),
+    dates: facts.length > 0 && {title: t('report.section.dates', {day: format.day(range.to)}), facts},
+    medications: (medications || doses) && medicationSection(summary, wording),
+    questions: questions && questionsInWords(questions, wording),
+    details: detailSection(subjects, range, wording),
+    fatigue: fatigue && scaleSection('fatigue', fatigue, wording),
+    mood: mood && scaleSection('mood', mood, wording),
+    courses: courses && coursesInWords(courses.within, wording),
+    results: results && resultsInWords(results.within, wording),
+    notes: notes && notesInWords(parts, range, wording),
+  };
+  return Object.entries(sections)
+    .filter(([, content]) => content)
+    .map(([code, content]) => ({
+      code,
+      title: content.title ?? t(`report.section.${code}`),
+      remark: content.entries?.length === 0 && t(`report.empty.${code}`),
+      entries: [],
+      ...content,
+    }));
+}
+
+function personInWords({birthDate, diagnosis}, {t, format}) {
+  const letters = [...diagnosis.trim().replace(/\s*\n\s*/g, ' · ')];
+  return joinFilled([
+    birthDate && t('report.born', {day: format.dayWithYear(birthDate)}),
+    letters.slice(0, LONGEST_DIAGNOSIS).join('') + (letters.length > LONGEST_DIAGNOSIS ? '…' : ''),
+  ]);
+}
+
+/** A report as README.md in this folder describes it. `visit` is the `{record, parent}` with which its range begins, if any. */
+export function composeReport(summary, wording, visit) {
+  const {t, format} = wording;
+  const {name, range, madeOn, parts} = summary;
+  const since = visit && parts.visits && t('report.sinceVisit', {day: format.day(dayOf(visit.record.startsAt))});
   return {
     title: t('report.title'),
     name,
+    person: parts.person ? personInWords(parts.person, wording) : '',
     period: `${format.dayWithYear(range.from)} – ${format.dayWithYear(range.to)}`,
+    since: since ? joinFilled([since, visit.parent?.name]) : '',
     notice: t('report.notice', {day: format.dayWithYear(madeOn), year: madeOn.slice(0, 4)}),
-    sections: Object.entries(parts).flatMap(([part, found]) => SECTIONS_OF[part](found, wording, axis, parts)),
+    sections: sectionsOf(summary, wording),
   };
 }

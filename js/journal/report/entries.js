@@ -1,76 +1,55 @@
-// The entries of all sections but the symptoms. Each starts from its kind's own summary, as its card does.
-import {grouped} from '../../utilities/lists';
-import {dayOf} from '../../utilities/moments';
-import {medicationInWords} from '../doses/wording';
+// Courses and results. Each starts from its kind's own summary, as its card does.
+import {joinFilled} from '../../utilities/text';
 import {summaryOf} from '../entries';
-import {currentCourseInWords} from '../kinds/therapyCourse';
-import {isInLabTable, labSeries, labTable} from '../observations/labs';
+import {isInLabTable, labObservation, labSeries, labTable} from '../observations/labs';
+import {restInWords} from './counting';
 
-function recordEntry(kind, record, wording) {
-  const {title, detail, text} = summaryOf(kind, {record}, wording);
-  return {title, facts: [detail], text};
-}
+const MOST = {courses: 8, results: 6, series: 24, values: 4};
 
-/** A course's notes are shown only if notes are asked for, and once: under the recent courses, if it is one of them. */
-export function medicationEntries({medications, courses, earlier}, wording, parts) {
-  function entryOf(course) {
-    const {title, detail} = currentCourseInWords(course, wording);
-    const isRecent = parts.courses?.some(({id}) => id === course.id);
-    return {title, facts: [detail], text: parts.notes && !isRecent ? course.notes : ''};
-  }
-  function medicationEntry(medication) {
-    const {title, detail, text} = medicationInWords(medication, wording);
-    return {title, facts: [detail], text};
-  }
-  return [...courses.map(entryOf), ...medications.map(medicationEntry), ...earlier.map(entryOf)];
-}
-
-export const courseEntries = (courses, wording, parts) =>
-  courses
-    .map(course => ({...recordEntry('therapyCourse', course, wording), text: parts.notes ? course.notes : ''}))
-    .reverse();
-
-export const questionEntries = (questions, {t, format}) =>
-  [
-    ...grouped(
-      questions.filter(({text}) => text.trim() !== ''),
-      ({appointment}) => appointment.id,
-    ).values(),
-  ].map(own => {
-    const [{appointment, doctor}] = own;
-    return {
-      title: doctor?.name ?? t('codes.kind.appointment'),
-      facts: [format.day(dayOf(appointment.startsAt)), appointment.type],
-      lines: own.map(({text}, index) => ({label: `${index + 1}.`, text})),
-    };
+export function coursesInWords(courses, wording) {
+  const entries = courses.slice(-MOST.courses).map(record => {
+    const {title, detail} = summaryOf('therapyCourse', {record}, wording);
+    return {title, subtitle: detail};
   });
+  return {entries: entries.reverse(), rest: restInWords('courses', courses, MOST.courses, wording)};
+}
 
 function labEntry(series, wording) {
-  const {title, reference, rows} = labTable(series, wording);
-  return {
-    title,
-    facts: [reference],
-    lines: rows.map(row => ({label: row.day, value: row.value, text: row.reference, note: row.note})),
-    isSeries: rows.every(row => !row.reference && !row.note),
-  };
+  const {title, reference, rows} = labTable({...series, results: series.results.slice(-MOST.values)}, wording);
+  const values = rows.map(row => ({
+    label: row.day,
+    value: row.value,
+    text: joinFilled([row.reference, row.note], '\n'),
+  }));
+  // The lowest or highest may be among those left out.
+  const detail = rows.length < series.results.length && series.measured.length > 0 && labObservation(series, wording);
+  return {title, subtitle: reference, detail, values};
 }
 
-/** Scans, check-ups and vaccinations, newest first, and then each series of lab values. */
-export const resultEntries = (results, wording) => [
-  ...results
-    .filter(result => !isInLabTable(result))
-    .reverse()
-    .map(result => {
-      const entry = recordEntry('result', result, wording);
-      return {...entry, facts: [wording.format.day(result.date), ...entry.facts]};
-    }),
-  ...labSeries(results).map(series => labEntry(series, wording)),
-];
+/** Scans, check-ups and vaccinations, newest first, and then the latest values of each lab series. */
+export function resultsInWords(results, wording) {
+  const described = results.filter(result => !isInLabTable(result));
+  const scansLast = [...described].sort((one, other) => (one.kind === 'mri') - (other.kind === 'mri'));
+  const kept = new Set(scansLast.slice(-MOST.results));
+  const lastDayOf = series => series.results.at(-1).date;
+  const labs = labSeries(results)
+    .sort((one, other) => lastDayOf(other).localeCompare(lastDayOf(one)))
+    .slice(0, MOST.series)
+    .sort((one, other) => one.key.localeCompare(other.key))
+    .map(series => labEntry(series, wording));
 
-export const noteEntries = (notes, checkIns, {t, format}) =>
-  [
-    ...checkIns.filter(({note}) => note.trim() !== '').map(({date, note}) => [date, t('codes.kind.checkIn'), note]),
-    ...notes.map(({at, text}) => [dayOf(at), format.time(at), text]),
-  ]
-    .sort(([one], [other]) => one.localeCompare(other))
-    .map(([day, fact, text]) => ({title: format.day(day), facts: [fact], text}));
+  function resultEntry(record) {
+    const {title, detail, text} = summaryOf('result', {record}, wording, {dated: true});
+    return {title, subtitle: detail, text};
+  }
+  return {
+    entries: [
+      ...described
+        .filter(result => kept.has(result))
+        .reverse()
+        .map(resultEntry),
+      ...labs,
+    ],
+    rest: restInWords('results', results, kept.size + labs.flatMap(({values}) => values).length, wording),
+  };
+}

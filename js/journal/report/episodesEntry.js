@@ -1,76 +1,64 @@
-import {grouped, unique} from '../../utilities/lists';
-import {dayOf} from '../../utilities/moments';
-import {joinFilled} from '../../utilities/text';
+import {unique} from '../../utilities/lists';
+import {capitalized, joinFilled} from '../../utilities/text';
 import {statisticsOf} from '../observations/statistics';
-import {occurrencesOf, regionsOf} from '../symptoms/trails';
-import {durationInWords, intensityInWords, regionsInWords, typeInWords} from '../symptoms/wording';
-import {intensityStrip} from './strip';
+import {affectedDays} from '../symptoms/affectedDays';
+import {hasKnownDay, regionsOf} from '../symptoms/trails';
+import {durationInWords, intensityInWords, regionsInWords, spanInWords} from '../symptoms/wording';
+import {countedInWords} from './counting';
+import {nameOf} from './subjectWording';
+import {circumstancesOf} from './trailEntry';
 
-const NOTES_SHOWN = 3;
+const MOST = {listed: 5, marked: 3, places: 4};
 
-/** "left hand (12); right hand (3)", the most frequent first. */
-const countedInWords = (items, inWords) =>
-  [...grouped(items, String).values()]
-    .sort((one, other) => other.length - one.length)
-    .map(own => `${inWords(own[0])} (${own.length})`)
-    .join('; ');
-
-function placesInWords(trails, wording) {
-  const places = trails.map(regionsOf);
-  const inWords = regions => regionsInWords(regions, wording);
-  if (unique(places.map(String)).length === 1) return inWords(places[0]);
-  return countedInWords(
-    places.filter(regions => regions.length > 0),
-    inWords,
-  );
-}
-
-/** Short episodes of one type, counted together. The group comes from `trailsByType`. */
-export function episodesEntry({type, trails, days}, axis, wording) {
+function countsInWords({type, trails}, range, wording) {
   const {t, format} = wording;
-  const observations = trails.flatMap(trail => trail.observations);
-  const ratings = statisticsOf(observations.map(({intensity}) => intensity));
-  const lengths = statisticsOf(trails.map(({symptom}) => symptom.durationMinutes));
   const fromTo = ({min, max}, inWords) =>
     min === max ? inWords(min) : t('report.episodes.fromTo', {min: inWords(min), max: inWords(max)});
-  const circumstances = countedInWords(
-    trails.flatMap(({symptom}) => symptom.circumstances),
-    code => t(`codes.circumstance.${code}`),
-  );
-  const occurrences = occurrencesOf(trails);
-  const noted = observations.filter(({note}) => note.trim() !== '');
-  return {
-    title: typeInWords(type, wording),
-    facts: [
-      placesInWords(trails, wording),
-      t('report.episodes.count', {episodes: trails.length, count: days}),
-      occurrences ? t('report.episodes.inAll', {times: t('symptom.times', {count: occurrences})}) : '',
-      t(type === 'fall' ? 'report.episodes.hurt' : 'report.episodes.ratings', {
-        ratings: fromTo(ratings, String),
-        average: format.number(ratings.average, 1),
-      }),
-    ],
-    detail: joinFilled(
-      [
-        joinFilled([
-          type !== 'fall' &&
-            t(lengths.min === 0 ? 'report.episodes.eachLasting' : 'report.episodes.each', {
-              length: fromTo(lengths, minutes => durationInWords(minutes, wording)),
-            }),
-          format.days({from: trails[0].from, to: trails.at(-1).from}),
-        ]),
-        circumstances && t('report.symptom.circumstances', {circumstances}),
-        noted.length > NOTES_SHOWN && t('report.episodes.notes', {shown: NOTES_SHOWN, notes: noted.length}),
-      ],
-      '\n',
+  const ratings = statisticsOf(trails.flatMap(({observations}) => observations.map(({intensity}) => intensity)));
+  const measured = trails.map(({symptom}) => symptom).filter(one => one.startPrecision === one.endPrecision);
+  const lengths = type !== 'fall' && statisticsOf(measured.map(({durationMinutes}) => durationMinutes));
+  return joinFilled([
+    trails.every(({entry}) => hasKnownDay(entry)) && t('report.episodes.days', {count: affectedDays(trails, range)}),
+    t(type === 'fall' ? 'report.episodes.hurt' : 'report.episodes.ratings', {
+      ratings: fromTo(ratings, String),
+      average: format.number(ratings.average, 1),
+    }),
+    lengths && t('report.episodes.each', {length: fromTo(lengths, minutes => durationInWords(minutes, wording))}),
+  ]);
+}
+
+/** The short symptoms of one type: a few each by itself, and more counted together. Their days are in the overview. */
+export function episodesEntry(subject, range, wording) {
+  const {type, trails, marks} = subject;
+  const isMarked = ({observations}) => observations.some(one => marks.includes(one));
+  const isCounted = trails.length > MOST.listed;
+  const places = trails.map(regionsOf);
+  const differ = unique(places.map(String)).length > 1;
+  const inWords = regions => regionsInWords(regions, wording);
+  const regions = unique(places.flat());
+  const said = [
+    isCounted && countsInWords(subject, range, wording),
+    isCounted &&
+      differ &&
+      countedInWords(
+        places.filter(({length}) => length > 0),
+        MOST.places,
+        wording,
+        inWords,
+      ),
+    circumstancesOf(
+      trails.flatMap(({observations}) => observations),
+      wording,
     ),
-    lines: noted.slice(-NOTES_SHOWN).map(({at, intensity, note}) => ({
-      label: format.day(dayOf(at)),
-      value: intensityInWords(intensity, wording),
-      note,
+  ];
+  return {
+    ...nameOf(subject, wording),
+    detail: said.filter(Boolean).map(capitalized).join('\n'),
+    lines: (isCounted ? trails.filter(isMarked).slice(-MOST.marked) : trails).map(trail => ({
+      label: spanInWords(trail.symptom, wording, null),
+      value: intensityInWords(trail.highest.intensity, wording, type),
+      text: joinFilled([differ && inWords(regionsOf(trail)), isMarked(trail) && wording.t('report.sign.mark')]),
     })),
-    regions: unique(trails.flatMap(regionsOf)),
-    // No line joins one episode to the next, not even within a day.
-    strip: {...intensityStrip(trails, axis), joinDays: -1},
+    maps: regions.length > 0 ? [{regions, caption: differ ? wording.t('report.episodes.allPlaces') : ''}] : [],
   };
 }

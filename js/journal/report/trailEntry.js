@@ -1,110 +1,83 @@
-import {dayCount} from '../../utilities/days';
+import {dayCount, earlierDay, laterDay} from '../../utilities/days';
 import {unique} from '../../utilities/lists';
-import {joinFilled} from '../../utilities/text';
-import {circumstancesInWords} from '../symptoms/circumstances';
-import {isLasting, observationsIn, regionsOf} from '../symptoms/trails';
-import {
-  dayInWords,
-  durationInWords,
-  entryRatingInWords,
-  intensityInWords,
-  joinNames,
-  momentInWords,
-  placeNames,
-  regionsInWords,
-  roughDayInWords,
-  spanInWords,
-  typeInWords,
-} from '../symptoms/wording';
-import {intensityStrip} from './strip';
+import {instantOf} from '../../utilities/moments';
+import {capitalized, joinFilled} from '../../utilities/text';
+import {monthlyAverages} from '../observations/averages';
+import {hasKnownDay, pointOf} from '../symptoms/trails';
+import {intensityInWords, momentInWords, regionsInWords, spanInWords} from '../symptoms/wording';
+import {countedInWords} from './counting';
+import {dateOf, nameOf} from './subjectWording';
 
-export const isShort = ({symptom}) => !isLasting(symptom);
+const MOST = {turns: 3, reratings: 5, circumstances: 7};
 
-/** "left foot, later left leg" where the later name takes in the first, and otherwise "later also". */
-function spreadInWords(trail, wording) {
-  const [first, all] = [trail.observations[0].regions, regionsOf(trail)];
-  if (first.length === 0 || first.length === all.length) return regionsInWords(all, wording);
-  const [spokenFirst, spokenAll] = [first, all].map(regions => placeNames(regions, wording));
-  const added = spokenAll.filter(name => !spokenFirst.includes(name));
-  return wording.t(added.length === spokenAll.length ? 'report.symptom.later' : 'report.symptom.laterAlso', {
-    first: regionsInWords(first, wording),
-    later: joinNames(added),
-  });
-}
-
-function timeInWords(trail, wording) {
-  const {symptom, isOngoing, from} = trail;
-  if (isShort(trail) || roughDayInWords(symptom.startedAt, symptom.startPrecision, wording))
-    return spanInWords(symptom, wording, null);
-  return isOngoing ? wording.t('symptom.ongoingSince', {start: wording.format.day(from)}) : wording.format.days(trail);
-}
-
-function ratingsInWords({symptom, observations, highest, last}, wording) {
-  if (observations.length === 1) return entryRatingInWords(symptom, wording);
-  return wording.t('report.symptom.ratings', {
-    first: observations[0].intensity,
-    highest: highest.intensity,
-    last: last.intensity,
-  });
-}
-
-function lengthInWords(trail, wording) {
-  const {t, format} = wording;
-  if (trail.isOngoing) {
-    return t(trail.last.id ? 'report.symptom.updated' : 'report.symptom.notUpdated', {day: format.day(trail.to)});
-  }
-  const {durationMinutes, startPrecision, endPrecision} = trail.symptom;
-  const isKnown = startPrecision === endPrecision;
-  return (
-    !isShort(trail) && isKnown && t('report.symptom.lasted', {duration: durationInWords(durationMinutes, wording)})
-  );
+export function circumstancesOf(observations, wording) {
+  const names = observations.flatMap(({circumstances}) => circumstances);
+  const inWords = code => wording.t(`codes.circumstance.${code}`);
+  const circumstances = countedInWords(names, MOST.circumstances, wording, inWords);
+  return circumstances && wording.t('report.symptom.circumstances', {circumstances});
 }
 
 /** The observations that tell the story. Months of "the same" would bury them. */
-function turningPoints(trail, range) {
-  const {observations, highest, last} = trail;
-  const inRange = new Set(observationsIn([trail], range));
-  return observations.filter((one, index) => {
-    if (index === 0 || one === highest || one === last) return true;
-    const differs = field => String(one[field]) !== String(observations[index - 1][field]);
-    const isNews = differs('regions') || (differs('circumstances') && one.circumstances.length > 0);
-    return inRange.has(one) && (isNews || one.isNewOrWorse || one.note.trim() !== '');
-  });
-}
-
-function stepsOf(trail, range, wording) {
-  const {t} = wording;
-  const hasMoved = unique(trail.observations.map(({regions}) => String(regions))).length > 1;
-  const lastMark = trail.latestMark;
-  return turningPoints(trail, range).map(step => ({
-    label: (dayCount(trail) > 2 ? dayInWords : momentInWords)(step.at, step.precision, wording),
-    value: intensityInWords(step.intensity, wording, trail.symptom.type),
-    // The latest mark stands above the steps already.
+function stepsOf({type, trail, marks, latest}, series, wording) {
+  const {observations, highest, widest} = trail;
+  const changesIn = field =>
+    series.filter((one, index) => index > 0 && String(one[field]) !== String(series[index - 1][field]));
+  const rerated = changesIn('intensity');
+  const moves = [...(rerated.length <= MOST.reratings ? rerated : []), ...changesIn('regions')];
+  const turns = unique([...moves, ...marks].reverse())
+    .filter(one => ![highest, widest, latest].includes(one))
+    .slice(0, MOST.turns);
+  const steps = unique([observations[0], highest, widest, ...turns, latest]).sort(
+    (one, other) => instantOf(one.at) - instantOf(other.at),
+  );
+  const hasMoved = unique(steps.map(({regions}) => String(regions))).length > 1;
+  return steps.map((step, index) => ({
+    label: dayCount(trail) > 2 ? dateOf(step, wording) : momentInWords(step.at, step.precision, wording),
+    value: intensityInWords(step.intensity, wording, type),
     text: joinFilled([
-      hasMoved && regionsInWords(step.regions, wording),
-      circumstancesInWords(step.circumstances, wording),
-      step.isNewOrWorse && step !== lastMark && t('report.symptom.marked'),
+      hasMoved && String(step.regions) !== String(steps[index - 1]?.regions) && regionsInWords(step.regions, wording),
+      marks.includes(step) && wording.t('report.sign.mark'),
     ]),
-    note: step.note,
   }));
 }
 
-/** One symptom from its start to its end, also where that reaches outside the range. */
-export function trailEntry(trail, axis, wording) {
+function mapsOf({trail: {widest}, latest}, wording) {
+  const mapOf = (observation, which) => ({
+    regions: observation.regions,
+    caption: joinFilled([which && wording.t(`report.symptom.${which}`), dateOf(observation, wording)], '\n'),
+  });
+  const maps =
+    String(widest.regions) === String(latest.regions)
+      ? [mapOf(latest)]
+      : [mapOf(widest, 'widest'), mapOf(latest, 'latest')];
+  return maps.filter(({regions}) => regions.length > 0);
+}
+
+/** A lasting symptom, on the time scale of its own ratings: all of them if its trail `isWhole`, and else the period's. */
+export function trailEntry(subject, range, wording) {
   const {t} = wording;
-  const {symptom, observations} = trail;
-  const mark = trail.latestMark;
-  const circumstances = observations.length === 1 && circumstancesInWords(symptom.circumstances, wording);
+  const {trail, rated, latest} = subject;
+  const {title, subtitle} = nameOf(subject, wording);
+  const {observations, symptom, isWhole} = trail;
+  const series = isWhole ? observations.slice(0, observations.indexOf(latest) + 1).filter(hasKnownDay) : rated;
+  const points = series.map(pointOf);
+  const days = points.map(({day}) => day);
+  const lastDay = symptom.endPrecision ? '' : earlierDay(trail.to, range.to);
+  const averages = monthlyAverages(points, 'ratings', wording);
   return {
-    title: typeInWords(symptom.type, wording),
-    facts: [spreadInWords(trail, wording), timeInWords(trail, wording), ratingsInWords(trail, wording)],
-    mark: mark && t('report.symptom.markedOn', {day: dayInWords(mark.at, mark.precision, wording)}),
-    detail: joinFilled([
-      lengthInWords(trail, wording),
-      circumstances && t('report.symptom.circumstances', {circumstances}),
-    ]),
-    ...(observations.length > 1 ? {lines: stepsOf(trail, axis.range, wording)} : {text: symptom.note}),
-    regions: regionsOf(trail),
-    strip: {...intensityStrip([trail], axis), joinDays: Infinity, lasting: {from: trail.from, to: trail.to}},
+    title,
+    subtitle,
+    detail: joinFilled([capitalized(spanInWords(symptom, wording, null)), circumstancesOf(series, wording)], '\n'),
+    lines: stepsOf(subject, series, wording),
+    maps: mapsOf(subject, wording),
+    chart: points.length > 1 && {
+      label: t('report.symptom.chart', {title}),
+      range: {from: days.reduce(earlierDay), to: days.reduce(laterDay, lastDay)},
+      min: 0,
+      max: 10,
+      points,
+      joinDays: Infinity,
+      averages,
+    },
   };
 }

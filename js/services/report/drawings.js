@@ -1,12 +1,12 @@
-// The screen's drawings as inline SVG. Their shades differ in lightness, so they survive a greyscale printer.
+// The screen's drawings as inline SVG, measured in points.
 import {FIGURE_VIEW_BOX, figureShapes, SIDES, viewsFor} from '../../codes/figure';
-import {stripShapes, ticksOf} from '../../journal/report/strip';
-import {placeInRange} from '../../utilities/plot';
-import {markup} from './markup';
+import {drawChart} from '../../drawings/chart';
+import {inked, PAPER_INKS} from '../../drawings/inks';
+import {drawLanes, drawSample} from '../../drawings/lanes';
+import {markup, named} from './markup';
 
-const LEFT = 16;
-const INSET = 5;
-const UNDER = 19;
+const FONT_SIZE = {lanes: 7.5, chart: 6.5};
+const LANE_TITLE_WIDTH = 176;
 
 function figure(view, regions, t) {
   const {outline, contours, regions: shapes} = figureShapes(view);
@@ -14,35 +14,42 @@ function figure(view, regions, t) {
   return markup`<div class="figure"><svg viewBox="${FIGURE_VIEW_BOX}">
     <path class="body ${regions.includes('wholeBody') && 'whole'}" d="${outline}"/>
     <path class="details" d="${contours}"/>
-    ${lit.map(({path, isMark}) => markup`<path class="lit ${isMark && 'small'}" d="${path}"/>`)}
+    ${lit.map(({path, isMark}) => markup`<path class="lit ${isMark && 'spot'}" d="${path}"/>`)}
   </svg><div class="sides">${SIDES[view].map(side => markup`<b>${t(`body.initial.${side}`)}</b> `)}</div></div>`;
 }
 
 export const bodyMap = (regions, {t}) => viewsFor(regions).map(view => figure(view, regions, t));
 
-function axisNames({range, months}, width, y, format) {
-  const name = (text, x, anchor) => markup`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`;
-  if (months.length > 0) {
-    return months.map(month =>
-      name(month.name, placeInRange(range, width, month.from, 0) + (month.share * width) / 2, 'middle'),
-    );
-  }
-  return [
-    name(format.day(range.from), 0, 'start'),
-    range.to !== range.from && name(format.day(range.to), width, 'end'),
-  ];
+const attributes = values =>
+  Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => markup` ${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${String(value)}"`);
+
+function svg(drawing, fontSize) {
+  const {width, height} = drawing;
+  const {shapes, labels} = inked(drawing, PAPER_INKS);
+  return markup`<svg width="${width}pt" height="${height}pt" viewBox="0 0 ${width} ${height}" font-size="${fontSize}">
+    ${shapes.map(shape => markup`<path${attributes(shape)}/>`)}
+    ${labels.map(({text, ...label}) => markup`<text${attributes(label)}>${text}</text>`)}
+  </svg>`;
 }
 
-/** `width` and `height` are those of the plot, in points. */
-export function chart(strip, width, height, {format}) {
-  const {band, grid, line, dots, triangles, isCrowded} = stripShapes(strip, width, height);
-  const [outerWidth, outerHeight] = [LEFT + width + INSET, INSET + height + UNDER];
-  const tick = (value, index) =>
-    markup`<text x="-5" y="${(index * height) / 2 + 2.5}" text-anchor="end">${value}</text>`;
-  return markup`<svg class="chart ${isCrowded && 'crowded'}" width="${outerWidth}pt" height="${outerHeight}pt"
-    viewBox="${-LEFT} ${-INSET} ${outerWidth} ${outerHeight}">
-    <path class="band" d="${band}"/><path class="grid" d="${grid}"/><path class="line" d="${line}"/>
-    <path class="dots" d="${dots}"/><path d="${triangles}"/>
-    ${ticksOf(strip).map(tick)} ${axisNames(strip, width, height + (triangles ? 16 : 10), format)}
-  </svg>`;
+export const timeChart = (chart, size, {format}) =>
+  markup`<div role="img" aria-label="${chart.label}">${svg(drawChart(chart, {...size, fontSize: FONT_SIZE.chart}, format), FONT_SIZE.chart)}</div>`;
+
+export function lanesChart(picture, width, {format}) {
+  const fontSize = FONT_SIZE.lanes;
+  const {axis, lanes, secondAxis} = drawLanes(picture, {width: width - LANE_TITLE_WIDTH, fontSize}, format);
+  const months = drawing => drawing && markup`<div class="lane">${svg(drawing, fontSize)}</div>`;
+  const lane = (
+    {title, subtitle, description},
+    index,
+  ) => markup`<div class="lane" role="img" aria-label="${description}">
+    <p>${named(title, subtitle)}</p>${svg(lanes[index], fontSize)}
+  </div>`;
+  const meaning = ({sign, text}) => markup`<div>${svg(drawSample(sign, fontSize), fontSize)}${text}</div>`;
+  return markup`<div class="lanes">
+    ${months(axis)}${picture.lanes.map(lane)}${months(secondAxis)}
+    <div class="key">${picture.signs.map(meaning)}</div>
+  </div>`;
 }

@@ -18,3 +18,6 @@ export const markup = (strings, ...values) =>
 /** Any text as a CSS string that can end neither itself nor its style element. */
 export const cssString = text =>
   new Markup(`"${text.replace(/[^\p{L}\d]/gu, character => `\\${character.codePointAt(0).toString(16)} `)}"`);
+
+export const paragraph = (text, style) => Boolean(text) && markup`<p class="${style}">${text}</p>`;
+export const named = (title, subtitle) => markup`<b>${title}</b>${subtitle && ` · ${subtitle}`}`;

@@ -1,16 +1,15 @@
 import {composeReport} from '../../journal/report/compose';
-import {PARTS, readSummary} from '../../journal/report/summary';
+import {readSummary} from '../../journal/report/summary';
 import {reportHtml} from './html';
 import {readPages} from './pages';
 import {paperFor} from './paper';
 
 /** The report as it will be previewed and printed. Nothing that is saved afterwards changes it. */
-export async function freezeReport(services, {range, parts, documentIds}) {
+export async function freezeReport(services, {range, visit, parts, documentIds}) {
   const wording = services.language.wording();
-  const inOrder = PARTS.filter(part => parts.includes(part));
-  const summary = await readSummary(services.journal, range, inOrder);
+  const summary = await readSummary(services.journal, range, parts);
   return {
-    ...composeReport(summary, wording),
+    ...composeReport(summary, wording, visit),
     pages: await readPages(services, documentIds, wording),
     fileName: `report-${summary.madeOn}`,
   };

@@ -13,51 +13,72 @@ export const printStyles = ({size, height, margin}, footer) => markup`
 @supports (-webkit-touch-callout: none) { @page { margin: 0; } }
 
 * { margin: 0; box-sizing: border-box; }
-body { font: 10pt/1.32 Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; }
-p, dd { white-space: pre-wrap; }
-header { padding-bottom: 7pt; border-bottom: 2pt solid #0f5b5b; }
-h1 { font-size: 19pt; color: #0f5b5b; }
-h2 { margin-top: 13pt; padding-bottom: 2pt; font-size: 12pt; color: #0f5b5b; border-bottom: 0.75pt solid #0f5b5b; }
-.who { display: flex; justify-content: space-between; gap: 20pt; margin-bottom: 3pt; font-size: 12pt; }
-.who :last-child { flex: none; }
+body { font: 9pt/1.25 Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; }
+p, dd, td { white-space: pre-wrap; }
+svg { flex: none; display: block; }
+header { display: flex; justify-content: space-between; align-items: flex-end; gap: 16pt; padding-bottom: 4pt; font-size: 10pt; border-bottom: 1.5pt solid #0f5b5b; }
+header b { font-size: 11pt; }
+header b:not(.period b) { padding-right: 4pt; }
+.period { flex: none; max-width: 50%; font-size: 9pt; text-align: right; }
+h1 { font-size: 15pt; color: #0f5b5b; }
+h2 { margin-top: 9pt; padding-bottom: 1pt; font-size: 10.5pt; color: #0f5b5b; border-bottom: 0.75pt solid #0f5b5b; break-after: avoid; }
 .muted, dt { color: #3c3c3c; }
-.small { font-size: 8.5pt; }
-.remark { padding-top: 3pt; }
-.together, .entry { break-inside: avoid; }
+.small { font-size: 7.5pt; }
+.remark { padding-top: 2pt; }
+.together, tr { break-inside: avoid; }
 
-.entry { display: flex; gap: 9pt; padding: 3.5pt 0; border-bottom: 0.5pt solid #ccc; }
-.entry.symptom { padding: 6pt 0 4pt; }
+.lanes { padding-top: 2pt; }
+.lane { display: flex; justify-content: flex-end; align-items: flex-end; }
+.lane p { flex: 1; padding-bottom: 2pt; font-size: 8pt; line-height: 1.1; }
+.key, .key div { display: flex; align-items: center; gap: 0 3pt; }
+.key { flex-wrap: wrap; justify-content: flex-end; column-gap: 9pt; padding-top: 1pt; font-size: 7.5pt; color: #3c3c3c; }
+
+table { width: 100%; border-collapse: collapse; font-size: 8.5pt; line-height: 1.2; }
+th, td { padding: 1.2pt 8pt 1.2pt 0; text-align: left; vertical-align: top; font-weight: normal; }
+tr > :last-child { padding-right: 0; }
+.heading { break-after: avoid; }
+.heading tr > * { padding-top: 4pt; vertical-align: bottom; }
+.heading th { font-size: 7.5pt; color: #3c3c3c; overflow-wrap: normal; }
+.heading th:first-child { font-size: 8.5pt; font-weight: bold; font-style: italic; color: #0f5b5b; }
+.row { border-top: 0.5pt solid #ccc; break-inside: avoid; }
+.row th { min-width: 112pt; }
+.brief { white-space: pre; }
+.under td { padding: 0 0 2pt 6pt; font-size: 8pt; }
+.under span { display: inline-block; max-width: 100%; padding: 0 6pt 0 3pt; vertical-align: top; border-left: 1.5pt solid #9bbcbc; }
+.under .mark { font-weight: bold; color: #6b3a00; border-color: currentColor; }
+
+.entry { padding: 2.5pt 0; border-bottom: 0.5pt solid #ccc; }
+.face { display: flex; align-items: flex-start; gap: 9pt; }
 .words { flex: 1; min-width: 0; }
-.mark { display: inline-block; margin: 2pt 0; padding: 0 4pt; font-size: 9pt; font-weight: bold; border: 1.25pt solid; border-radius: 3pt; }
-.symptom .muted, .symptom dl { font-size: 9pt; }
-dl { display: grid; grid-template-columns: max-content max-content 1fr; margin-top: 2pt; }
-dl.series { display: flex; flex-wrap: wrap; gap: 2pt 10pt; }
-dl:not(.series) > div { display: contents; }
-.fact { display: inline-block; max-width: 100%; vertical-align: top; }
-dt, .value:not(:empty) { padding-right: 7pt; }
+.lines { display: grid; grid-template-columns: fit-content(45%) max-content 1fr; margin-top: 1pt; }
+.lines > div { display: contents; }
+.lines dt, .lines .value:not(:empty) { padding-right: 7pt; }
 .value { font-weight: bold; }
-dd i { display: block; }
-.series dt { font-size: 8.5pt; }
+.values { display: flex; gap: 4pt; font-size: 7.5pt; line-height: 1.15; }
+.values > div { flex: 0 1 76pt; }
+.values .value { font-size: 9pt; }
+.face > .values { flex: 0 0 64%; }
+.face > .values > div { flex: 0 1 auto; display: flex; flex-wrap: wrap; align-content: flex-start; align-items: baseline; column-gap: 3pt; min-width: 24%; }
+.face > .values dd:last-child { flex-basis: 100%; }
+.facts { gap: 10pt; padding-top: 2pt; font-size: 8pt; }
+.facts > div { flex: 1 1 auto; min-width: 76pt; }
+.averages { gap: 0; margin-top: 3pt; text-align: center; }
+.together > .averages { margin: 1pt 3pt 0 12pt; }
+.averages > div { flex-basis: 0; min-width: 30pt; border-left: 0.5pt solid #ccc; }
+.averages > div:last-child { border-right: 0.5pt solid #ccc; }
 
-.map { flex: none; display: flex; justify-content: center; gap: 6pt; width: 72pt; }
-.figure { position: relative; align-self: flex-start; flex: 0 1 39pt; }
-.figure svg { display: block; width: 100%; }
-.sides { position: absolute; bottom: 0; display: flex; justify-content: space-between; width: 100%; padding: 0 1pt; font-size: 7.5pt; }
+.maps { flex: none; display: flex; justify-content: center; gap: 6pt; width: 104pt; }
+.views { display: flex; justify-content: center; }
+figcaption { font-size: 7pt; line-height: 1.1; color: #3c3c3c; text-align: center; white-space: pre-line; overflow-wrap: normal; }
+.figure { position: relative; flex: 0 1 auto; width: 33pt; min-width: 0; }
+.maps figure { min-width: 0; }
+.figure svg { width: 100%; }
+.sides { position: absolute; bottom: 0; display: flex; justify-content: space-between; width: 100%; padding: 0 1.5pt; font-size: 6.5pt; }
 .body, .details { fill: none; stroke: #777; stroke-width: 3; stroke-linejoin: round; }
 .details { stroke-width: 2; }
 .whole { fill: #7fb0b0; }
 .lit { fill: #0a4747; stroke: #0a4747; stroke-width: 6; stroke-linejoin: round; }
-.lit.small { stroke-width: 12; }
-
-.chart { flex: none; display: block; font-size: 7px; }
-.together > .chart { margin-top: 3pt; }
-.chart text { fill: #3c3c3c; }
-.band { fill: #bfe0e0; }
-.grid { fill: none; stroke: #b4b4b4; stroke-width: 0.4; }
-.line, .dots { fill: none; stroke: #0a4747; stroke-width: 0.9; stroke-linecap: round; stroke-linejoin: round; }
-.dots { stroke-width: 3.2; }
-.crowded .line { stroke-width: 0.5; }
-.crowded .dots { stroke-width: 2.2; }
+.lit.spot { stroke-width: 12; }
 
 .page { --room: ${height - 2 * margin - 70}pt; break-before: page; break-inside: avoid; }
 .page h2 { margin-top: 0; }

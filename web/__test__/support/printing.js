@@ -40,7 +40,7 @@ async function printToPdf(app, name) {
   const pages = execFileSync('pdftotext', ['-raw', ...area, path, '-'], {encoding: 'utf8'})
     .split('\f')
     .slice(0, -1);
-  return {...underPolicy, path, info, paper, pages};
+  return {...underPolicy, sheet, path, info, paper, pages};
 }
 
 module.exports = {printToPdf};
