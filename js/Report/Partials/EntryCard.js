@@ -47,7 +47,12 @@ function CaptionedMap({regions, caption}) {
 
 function Line({label, value, text}) {
   const styles = useStyles();
-  if (!value) return <Text>{`${label} ${text}`}</Text>;
+  if (!value)
+    return (
+      <Text>
+        <Text tone="muted">{label}</Text> {text}
+      </Text>
+    );
   return (
     <View accessible>
       <Row wrap style={styles.dated}>

@@ -25,13 +25,20 @@ export async function readQuestions(journal) {
 
 export function questionsInWords({coming, others}, wording) {
   const {t, format} = wording;
-  const entries = byVisit([...coming, ...others.slice(0, MOST_OTHERS)]).map(own => {
+  const dayOfVisit = ({startsAt}) => format.day(dayOf(startsAt));
+  const entries = byVisit(coming).map(own => {
     const [{appointment, doctor}] = own;
     return {
       title: doctor?.name ?? t('codes.kind.appointment'),
-      subtitle: joinFilled([format.day(dayOf(appointment.startsAt)), appointment.type]),
+      subtitle: joinFilled([dayOfVisit(appointment), appointment.type]),
       lines: own.map(({text}, index) => ({label: `${index + 1}.`, text})),
     };
   });
-  return {entries, rest: restInWords('questions', others, MOST_OTHERS, wording)};
+  const lines = others
+    .slice(0, MOST_OTHERS)
+    .map(({appointment, doctor, text}) => ({label: `${joinFilled([dayOfVisit(appointment), doctor?.name])}:`, text}));
+  return {
+    entries: lines.length > 0 ? [...entries, {title: t('report.otherVisits'), lines}] : entries,
+    rest: restInWords('questions', others, MOST_OTHERS, wording),
+  };
 }

@@ -59,9 +59,10 @@ function isShort({text, lines = [], values = []}) {
   return paragraphs.length + paragraphs.join('').length / KEPT_TOGETHER.lettersALine <= KEPT_TOGETHER.lines;
 }
 
-function entry(content, wording) {
+function entry(content, isFirst, wording) {
   const {title, subtitle, detail, text, lines, values, maps, chart} = content;
-  return markup`<div class="entry face ${isShort(content) && 'together'}">
+  const isHalfWide = maps?.length < 2 && !chart && !isFirst;
+  return markup`<div class="entry face ${isShort(content) && 'together'} ${isHalfWide && 'half'}">
     ${maps && markup`<div class="maps">${maps.map(one => map(one, wording))}</div>`}
     <div class="words">
       <div class="face">
@@ -78,7 +79,7 @@ function entry(content, wording) {
 
 // WebKit ignores "break-after: avoid", so a heading is boxed with what follows it.
 export function section({title, remark, legend, picture, tables, facts, chart, entries, rest}, width, wording) {
-  const [first, ...others] = entries.map(one => entry(one, wording));
+  const [first, ...others] = entries.map((one, index) => entry(one, index === 0, wording));
   return markup`<section><div class="${entries.slice(0, 1).every(isShort) && 'together'}">
     <h2>${title}</h2>
     ${paragraph(remark, 'remark')} ${paragraph(legend, 'remark muted small')}

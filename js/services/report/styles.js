@@ -47,8 +47,13 @@ tr > :last-child { padding-right: 0; }
 .under span { display: inline-block; max-width: 100%; padding: 0 6pt 0 3pt; vertical-align: top; border-left: 1.5pt solid #9bbcbc; }
 .under .mark { font-weight: bold; color: #6b3a00; border-color: currentColor; }
 
-.entry { padding: 2.5pt 0; border-bottom: 0.5pt solid #ccc; }
+.entry { padding: 2.5pt 0; }
+section > .entry { border-top: 0.5pt solid #ccc; }
 .face { display: flex; align-items: flex-start; gap: 9pt; }
+.half { display: inline-flex; width: 50%; padding-right: 6pt; vertical-align: top; }
+.half .maps { width: auto; min-width: 33pt; }
+.half .lines { grid-template-columns: auto max-content; justify-content: start; }
+.half .lines dd:last-child { grid-column: span 2; }
 .words { flex: 1; min-width: 0; }
 .lines { display: grid; grid-template-columns: fit-content(45%) max-content 1fr; margin-top: 1pt; }
 .lines > div { display: contents; }
