@@ -18,7 +18,7 @@ import {
 } from '../controls';
 import {LockGate} from '../Lock/LockGate';
 import {LockScreen} from '../Lock/LockScreen';
-import {deferred} from './deferredScreens';
+import {deferred} from '../controls/deferred';
 import {Navigator} from './Navigator';
 import {usePresence} from './usePresence';
 import {useStart} from './useStart';

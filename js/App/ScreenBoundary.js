@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ErrorBoundary} from 'react-error-boundary';
 import {Button, EmptyState, Screen, useWording} from '../controls';
 import {isDamage} from '../journal/damage';
-import {deferred} from './deferredScreens';
+import {deferred} from '../controls/deferred';
 
 const NewJournalBoard = deferred(() => import('../Backup/Partials/NewJournalBoard'), 'NewJournalBoard');
 

@@ -1,8 +1,6 @@
 import {deferred} from '../controls';
 import {SCREENS} from './screens';
 
-export {deferred};
-
 export const DEFERRED_SCREENS = Object.entries(SCREENS).map(([name, {load, ...traits}]) => ({
   name,
   component: deferred(load, `${name}Screen`),

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon, ListRow, makeStyles, Row, Text, Touch, useTheme, useWording} from '../../controls';
 import {dayInWords, intensityInWords, regionsInWords, typeInWords} from '../../journal/symptoms/wording';
@@ -8,7 +9,7 @@ import {RateButtons} from './RateButtons';
 // In points, at normal text size.
 const ROOM_FOR_BUTTONS_BESIDE = 300;
 
-export function OngoingRow({trail, isRated, isDated, circumstances}) {
+export const OngoingRow = memo(function OngoingRow({trail, isRated, isDated, circumstances}) {
   const styles = useStyles();
   const wording = useWording();
   const navigation = useNavigation();
@@ -52,7 +53,7 @@ export function OngoingRow({trail, isRated, isDated, circumstances}) {
       </Row>
     </ListRow>
   );
-}
+});
 
 const useStyles = makeStyles(({space}) => ({
   beside: {flexDirection: 'row'},

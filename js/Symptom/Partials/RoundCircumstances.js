@@ -7,6 +7,8 @@ import {now} from '../../utilities/moments';
 import {CircumstanceTiles} from '../CircumstanceTiles';
 import {useUndoableWrite} from './quickSaving';
 
+const NONE = [];
+
 /** `[codes, choose]` for the round. A choice holds for the ratings that it has made and for those that follow. */
 export function useRoundCircumstances(trails) {
   const {t} = useWording();
@@ -19,7 +21,7 @@ export function useRoundCircumstances(trails) {
     if (made.length > 0) await write(t('symptom.savedCircumstances'), work, () => setChoice(choice));
     setChoice({codes, at: now()});
   }
-  return [choice && isInRound(choice) ? choice.codes : [], choose];
+  return [choice && isInRound(choice) ? choice.codes : NONE, choose];
 }
 
 export function RoundCircumstances({value, onChange}) {

@@ -1,6 +1,6 @@
 // Two invented lives with MS, entered with no note and no keyboard.
 import {openPreview, readable} from '../Report/support';
-import {openApp, press, setNow, textsOf} from '../support';
+import {openApp, press, setNow, textsOf, type} from '../support';
 import {at, nth, reopenAt} from './support';
 
 const regions = (...codes) => codes.map(code => `symptom.region.${code}`);
@@ -60,18 +60,21 @@ test('the first year', async () => {
   );
   expect(textsOf('ongoing.card')).toEqual([
     'Numbness | 2 of 10 · both feet',
-    'Blurred vision | 2 of 10 · right eye',
-    'Pain | 2 of 10 · right eye',
+    'Blurred vision | 2 of 10 · right eye | 15 Feb',
+    'Pain | 2 of 10 · right eye | 15 Feb',
   ]);
 
   const widest = 'right cheek; left thumb, index finger and middle finger; from the chest down; saddle area';
   await press('tab.timeline');
   expectToHold(plain(textsOf('timeline.row')), [
-    'blurred vision | right eye\n6 of 10 · ongoing since 08:00\nno fever or infection | marked new or worse',
-    'pain | right eye\n4 of 10 · ongoing since 08:00\nno fever or infection | marked new or worse',
     'numbness | both feet\n3 of 10',
     `${widest}\n7 of 10`,
     'electric feeling | spine\n5 of 10 · 08:00 (seconds, 20 times)',
+  ]);
+  await type('timeline.search', 'no fever');
+  expectToHold(plain(textsOf('timeline.row')), [
+    'blurred vision | right eye\n6 of 10 · ongoing since 08:00\nno fever or infection | marked new or worse',
+    'pain | right eye\n4 of 10 · ongoing since 08:00\nno fever or infection | marked new or worse',
   ]);
   await press('tab.more', 'more.history', 'history.range.3m');
   expectToHold(plain(textsOf('history.observation')), ['20 times']);
@@ -96,8 +99,8 @@ test('the twentieth year', async () => {
     ['weakness', regions('rightHand'), 2021],
     ['blurredVision', regions('leftEye', 'rightEye'), 2024],
   ];
-  for (const [type, places, year] of lasting) {
-    await log(...places, ...since(year), 'symptom.otherTypes', `quick.type.${type}`, 'quick.intensity.4');
+  for (const [code, places, year] of lasting) {
+    await log(...places, ...since(year), 'symptom.otherTypes', `quick.type.${code}`, 'quick.intensity.4');
   }
   await reopenAt(app, at('01-08'));
   await log('symptom.otherTypes', 'quick.type.fall', 'quick.intensity.0');
@@ -106,8 +109,8 @@ test('the twentieth year', async () => {
   for (const index of lasting.keys()) await press(nth('ongoing.changed', index), 'quick.intensity.7');
 
   expect(await app.journal.list('symptom')).toMatchObject([
-    ...lasting.map(([type, , year]) => ({
-      type,
+    ...lasting.map(([code, , year]) => ({
+      type: code,
       startedAt: `${year}-01-01T00:00:00+01:00`,
       startPrecision: 'year',
       ratedAt: at('01-06', '10:00'),

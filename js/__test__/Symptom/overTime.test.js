@@ -118,12 +118,16 @@ test('an update can be corrected and deleted, and an ended symptom reopened', as
   expect(textsOf('ongoing.card')[0]).toContain('Spasticity | 6 of 10');
 });
 
-test('deleting a symptom says that its updates go too', async () => {
+test.each([
+  ['its trail', []],
+  ['its editor', ['trail.correct']],
+])('deleting a symptom from %s says that its updates go too, and leads back to Today', async (_, taps) => {
   const {journal} = await openApp(withSymptoms(episode('2027-01-04T08:00:00+01:00', null)));
-  await press('ongoing.same', 'ongoing.changed', 'quick.intensity.1', 'ongoing.card', 'symptom.delete');
+  await press('ongoing.same', 'ongoing.changed', 'quick.intensity.1', 'ongoing.card', ...taps, 'symptom.delete');
   expect(screen.getByText(/Its 2 updates are deleted with it/)).toBeOnTheScreen();
   await press('confirm.delete');
   expect([await journal.count('symptom'), await journal.count('symptomUpdate')]).toEqual([0, 0]);
+  expect(screen.getByTestId('today.logSymptom')).toBeOnTheScreen();
 });
 
 test('Log again takes over a short duration, but not the rating, the mark or an overlap', async () => {

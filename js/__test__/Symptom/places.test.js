@@ -16,6 +16,13 @@ test('a detail is stored in place of its region, lights only itself, and counts 
   expect(screen.queryByTestId('symptom.region.leftThumb')).toBeNull();
   await press('symptom.region.leftHand', 'symptom.region.leftThumb');
   expect(litOnMap()).toEqual(['leftThumb']);
+  await press(
+    'symptom.region.leftFoot',
+    'symptom.region.leftFoot',
+    'symptom.region.leftHand',
+    'symptom.region.leftPalm',
+  );
+  expect(litOnMap()).toEqual(['leftPalm', 'leftThumb']);
   await press('symptom.region.leftHand');
   expect(litOnMap()).toEqual(['leftHand']);
   await press('symptom.region.leftPalm', 'symptom.likely.tingling', 'quick.intensity.2');

@@ -50,10 +50,15 @@ function withExtremes(trail) {
 }
 
 async function trailsIn(journal, {from, to}, picks) {
-  const [symptoms, updates] = await Promise.all(
-    ['symptom', 'symptomUpdate'].map(kind => journal.list(kind, {from, to})),
-  );
-  return trailsOf(journal, symptoms, [lastBefore(from), ...picks], updates);
+  const [symptoms, updates] = await Promise.all([
+    journal.list('symptom', {from, to}),
+    journal.query(
+      `SELECT data FROM record INDEXED BY record_by_day
+       WHERE kind = 'symptomUpdate' AND day BETWEEN ? AND ? ORDER BY day, instant`,
+      [from, to],
+    ),
+  ]);
+  return trailsOf(journal, symptoms, [lastBefore(from), ...picks], parseRows(updates));
 }
 
 /** Every symptom that overlaps a range, oldest first, with the range's updates, the one before, its latest mark and its last. */
