@@ -21,7 +21,9 @@ inEveryLook(() =>
     await addTwiceDaily(app);
     await app.tapAll('medication.scheduleType.weekdays', 'medication.save');
     await app.expectAccessible('medicationEditor-problem');
-    await app.tapAll('medication.scheduleType.daily', 'medication.save', 'course.add', 'course.kind.corticosteroid');
+    await app.tapAll('medication.scheduleType.daily', 'medication.save');
+    await app.get('reminder.notice').waitFor();
+    await app.tapAll('course.add', 'course.kind.corticosteroid');
     await app.fill('course.substance', 'Prednisolon');
     await app.fill('course.durationDays', '3');
     await app.expectAccessible('courseEditor');

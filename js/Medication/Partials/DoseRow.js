@@ -164,5 +164,5 @@ const useStyles = makeStyles(({scale, size, space}) => ({
   },
   narrow: {flexBasis: 146 * scale},
   said: {flexShrink: 1},
-  chevron: {marginHorizontal: -space.s},
+  chevron: {marginLeft: -space.s, marginRight: -space.m},
 }));

@@ -1,6 +1,7 @@
 import {
   Button,
   DoneLine,
+  Icon,
   ListRow,
   makeStyles,
   Text,
@@ -10,6 +11,7 @@ import {
   useWording,
 } from '../../controls';
 import {recordAllTaken} from '../../journal/doses/recording';
+import {isActedOn} from '../../journal/doses/status';
 import {countsInWords, stateInWords} from '../../journal/doses/wording';
 import {joinFilled} from '../../utilities/text';
 import {DOSE_ICONS, doseName, DoseRow} from './DoseRow';
@@ -19,8 +21,7 @@ export const dueIn = doses => doses.filter(dose => dose.status === 'due');
 
 function Heading({time, doses, isNear, isLatest}) {
   const styles = useStyles();
-  const wording = useWording();
-  const {t} = wording;
+  const {t} = useWording();
   const {journal} = useServices();
   const feedback = useFeedback();
   // It keeps its height once its button has gone, so that no row moves.
@@ -39,11 +40,7 @@ function Heading({time, doses, isNear, isLatest}) {
       <Text role="heading" aria-level={3} size="button" tone="accent" style={styles.time}>
         {time}
       </Text>
-      {count === 0 && (
-        <Text tone="muted" style={styles.counts}>
-          {countsInWords(doses, wording)}
-        </Text>
-      )}
+      {doses.every(isActedOn) && <Icon name="check-bold" size={20} />}
       {count > 0 && isNear && (
         <Button
           compact
@@ -103,5 +100,4 @@ const useStyles = makeStyles(({space}) => ({
     paddingLeft: space.l,
   },
   time: {flexGrow: 1},
-  counts: {flexShrink: 1, paddingRight: space.s},
 }));

@@ -17,7 +17,7 @@ describe('on Today', () => {
     await openAt('2027-01-06T08:10', '2027-01-06T07:00', ...THREE);
     expect([textsOf('dose.allTaken'), textsOf('dose.folded')]).toEqual([['All 3 taken'], ['20:00 · 3 doses']]);
     await press('dose.skip');
-    expect(textsOf('dose.allTaken')).toEqual(['Other 2 taken']);
+    expect(textsOf('dose.allTaken')).toEqual(['Rest taken']);
     await press('dose.allTaken');
     expect(textsOf('dose.status')).toEqual(['Skipped', 'Taken 08:10', 'Taken 08:10']);
     await press(screen.getByText('Undo'));

@@ -15,8 +15,7 @@ export async function checkInReminders(journal, lastDay, {checkInReminderOn, che
       id: checkInId(day),
       scheduledAt: momentAt(day, checkInReminderTime),
       expiresAt: momentAt(addDays(day, 1), '00:00'),
-      title: t('reminder.checkInTitle'),
-      body: t('reminder.checkInBody'),
+      text: () => ({title: t('reminder.checkInTitle'), body: t('reminder.checkInBody')}),
     }));
   return {reminders};
 }

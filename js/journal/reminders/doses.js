@@ -39,7 +39,7 @@ export async function doseReminders(journal, lastDay, {fullNames}, wording) {
     slot: dose.slot,
     scheduledAt: putOffUntil?.[dose.id] ?? dose.scheduledAt,
     expiresAt: momentOf(missedFrom(dose)),
-    ...textOf(dose),
+    text: () => textOf(dose),
   }));
   return {
     reminders: reminders.filter(({scheduledAt, expiresAt}) => instantOf(scheduledAt) < instantOf(expiresAt)),

@@ -1,5 +1,6 @@
 // A reminder is `{id, scheduledAt, expiresAt, title, body}`. Each kind of reminder gives `{reminders, goesOn}`: its own
 // up to the window's last day, also those that may still be on show, and whether more follow after that day.
+// They come with `text()` in place of their words, since most get no place.
 import {addDays, today} from '../../utilities/days';
 import {addMinutes, dayOf, instantOf, momentAt} from '../../utilities/moments';
 import {checkInReminders} from './checkIns';
@@ -10,6 +11,7 @@ const NOTICE_TIME = '12:00';
 
 const sooner = (one, other) => (instantOf(one) <= instantOf(other) ? one : other);
 const later = (one, other) => (instantOf(one) > instantOf(other) ? one : other);
+const worded = reminders => reminders.map(({text, ...reminder}) => ({...reminder, ...text()}));
 const isAhead = ({scheduledAt}) => instantOf(scheduledAt) > Date.now();
 
 /** After the last reminder, by the first that has no place if possible, and always inside the window. */
@@ -30,12 +32,12 @@ export async function planReminders(journal, {cap, windowDays}, settings, wordin
   const all = kinds
     .flatMap(({reminders}) => reminders)
     .sort((one, other) => instantOf(one.scheduledAt) - instantOf(other.scheduledAt));
-  const [coming, onShow] = [all.filter(isAhead), all.filter(reminder => !isAhead(reminder))];
+  const [coming, onShow] = [all.filter(isAhead), worded(all.filter(reminder => !isAhead(reminder)))];
   const inWindow = coming.filter(({scheduledAt}) => dayOf(scheduledAt) <= lastDay);
   const runsOut = kinds.some(({goesOn}) => goesOn) || coming.length > Math.min(cap, inWindow.length);
-  if (!runsOut) return {pending: coming, onShow, notice: null, setUntil: coming.at(-1)?.scheduledAt ?? null};
+  if (!runsOut) return {pending: worded(coming), onShow, notice: null, setUntil: coming.at(-1)?.scheduledAt ?? null};
 
-  const pending = inWindow.slice(0, cap - 1);
+  const pending = worded(inWindow.slice(0, cap - 1));
   const notice = {
     id: 'notice',
     scheduledAt: noticeTime(pending.at(-1), coming[pending.length], lastDay),
