@@ -7,7 +7,7 @@ import {doseTextAt, isAsNeeded} from './scheduleTypes';
 import {doseId, minutesApart, momentOfSlot, slotAt, slotOf} from './slots';
 import {dayOfDose, statusOf} from './status';
 
-export const plannedText = (medication, slot) => doseTextAt(scheduleAt(medication, slot), clockOf(slot));
+const plannedText = (medication, slot) => doseTextAt(scheduleAt(medication, slot), clockOf(slot));
 
 export function openDose(medication, {slot, doseText = plannedText(medication, slot)}) {
   const scheduledAt = momentOfSlot(slot);
