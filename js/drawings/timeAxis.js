@@ -45,7 +45,7 @@ export function timeAxis(range, {left, right, fontSize}, format) {
     .map(({from, to, name, startsAtLine}) => {
       const half = widthOfText(name, fontSize) / 2;
       const middle = startsAtLine ? across(from, 0) + half : (across(from, 0) + across(to, 1)) / 2;
-      return {text: name, half, x: tenths(Math.max(half, Math.min(middle, right + fontSize / 3 - half)))};
+      return {text: name, half, startsAtLine, x: tenths(Math.max(half, Math.min(middle, right + fontSize / 3 - half)))};
     });
 
   // Names that would touch take turns on further lines.
@@ -58,11 +58,11 @@ export function timeAxis(range, {left, right, fontSize}, format) {
     height: lines * lineHeight + fontSize * 0.3,
     grid: (top, bottom) => pathOfAll(uprights, x => path`M${x},${top}V${bottom}`),
     labels: top =>
-      names.map(({text, x}, index) => ({
+      names.map(({text, x, half, startsAtLine}, index) => ({
         text,
-        x,
+        x: startsAtLine ? tenths(x - half) : x,
         y: tenths(top + fontSize + (index % lines) * lineHeight),
-        textAnchor: 'middle',
+        textAnchor: startsAtLine ? 'start' : 'middle',
         fill: 'muted',
       })),
   };

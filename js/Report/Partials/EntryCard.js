@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {ListRow, makeStyles, Row, Text, TimeChart} from '../../controls';
 import {Value, Values} from '../../controls/charts/Values';
 import {BodyThumbnail} from '../../Symptom/BodyFigure';
+import {NO_BREAK} from '../../utilities/units';
 
 const MAP_HEIGHT = 132;
 
@@ -13,7 +14,7 @@ export function NamedRow({title, subtitle, children, under, testID}) {
       <View style={styles.row}>
         <Text>
           <Text bold>{title}</Text>
-          {subtitle ? ` · ${subtitle}` : null}
+          {subtitle ? <Text size="small">{`${NO_BREAK}· ${subtitle}`}</Text> : null}
         </Text>
         {children}
       </View>
@@ -56,7 +57,9 @@ function Line({label, value, text}) {
   return (
     <View accessible>
       <Row wrap style={styles.dated}>
-        <Text size="small">{label}</Text>
+        <Text size="small" style={styles.date}>
+          {label}
+        </Text>
         <Text size="small" bold>
           {value}
         </Text>
@@ -105,9 +108,10 @@ export function EntryCard({entry: {title, subtitle, detail, text, lines = [], va
 
 const useStyles = makeStyles(({scale, space}) => ({
   row: {gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m},
-  beside: {justifyContent: 'space-evenly', columnGap: space.l},
+  beside: {justifyContent: 'space-evenly', gap: space.xl},
   lines: {flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale, gap: space.s},
   under: {flexBasis: '100%'},
   dated: {justifyContent: 'space-between', rowGap: 0},
+  date: {flexShrink: 1},
   map: {alignItems: 'center'},
 }));

@@ -98,6 +98,30 @@ test('a start in "2007" stays a year, its band is not shaded before its first ra
   expect(shown('doctorMode.screen')[0]).not.toMatch(/Jan 2007|2030/);
 });
 
+test('a start in "February" is put on neither side of 10 February, unless it was entered before that day', async () => {
+  async function seed({journal}) {
+    for (const [type, day] of [
+      ['tremor', '05'],
+      ['pain', '25'],
+    ]) {
+      const ratedAt = `2027-02-${day}T08:00:00+01:00`;
+      await saveSymptom(journal, '2027-02-01', {
+        ...ONGOING,
+        type,
+        startPrecision: 'month',
+        ratedAt,
+        createdAt: ratedAt,
+      });
+    }
+  }
+  await openApp({seed});
+  await openPreview('report.range.4w');
+  expect(shown('section.overview')[0]).toMatch(
+    /Began in or before this period \| Pain.*Ongoing from before \| Tremor/s,
+  );
+  expect(shown('section.overview')[0]).not.toContain('No symptom');
+});
+
 test('a report for a past period ends with that period’s last rating', async () => {
   async function seed({journal}) {
     const symptom = await saveSymptom(journal, '2027-01-05', ONGOING);

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {drawLanes, drawSample} from '../../drawings/lanes';
+import {NO_BREAK} from '../../utilities/units';
 import {Row} from '../Row';
 import {useWording} from '../services';
 import {Text} from '../Text';
@@ -28,7 +29,7 @@ export function LanesChart({range, lanes, signs = [], ...frame}) {
               <Text size="small" bold>
                 {title}
               </Text>
-              {subtitle ? ` · ${subtitle}` : null}
+              {subtitle ? `${NO_BREAK}· ${subtitle}` : null}
             </Text>
             {paint(drawn.lanes[index])}
           </View>
@@ -39,7 +40,7 @@ export function LanesChart({range, lanes, signs = [], ...frame}) {
         <Row wrap style={styles.key}>
           {signs.map(({sign, text}) => (
             <Row key={sign} style={styles.sign}>
-              {paint(drawSample(sign, size.fontSize))}
+              <View>{paint(drawSample(sign, size.fontSize))}</View>
               <Text size="small" tone="muted" style={styles.meaning}>
                 {text}
               </Text>

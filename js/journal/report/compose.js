@@ -28,10 +28,10 @@ function medicationSection(summary, wording) {
   return {title: wording.t(`report.section.${part}`), remark, tables, rest};
 }
 
-function detailSection({begun, before, short}, range, wording) {
+function detailSection({begun, either, before, short}, range, wording) {
   const {t} = wording;
   const entries = [
-    ...[...begun, ...before].map(subject => trailEntry(subject, range, wording)),
+    ...[...begun, ...either, ...before].map(subject => trailEntry(subject, range, wording)),
     ...short.map(subject => episodesEntry(subject, range, wording)),
   ];
   const hasAverages = entries.some(({chart}) => chart?.averages?.length > 0);

@@ -1,6 +1,7 @@
 // A report names a few of everything, and counts the rest.
 import {grouped} from '../../utilities/lists';
 import {joinFilled} from '../../utilities/text';
+import {NO_BREAK} from '../../utilities/units';
 import {joinNames} from '../symptoms/wording';
 
 /** "15 Apr, 15 May and 3 earlier" */
@@ -13,7 +14,7 @@ export function latestInWords(items, most, inWords, {t}) {
 export function countedInWords(items, most, {t}, inWords = String) {
   const groups = [...grouped(items, String).values()].sort((one, other) => other.length - one.length);
   const others = groups.slice(most).flat().length;
-  const named = groups.slice(0, most).map(own => `${inWords(own[0])} (${own.length})`);
+  const named = groups.slice(0, most).map(own => `${inWords(own[0])}${NO_BREAK}(${own.length})`);
   return joinFilled([...named, others > 0 && t('report.others', {number: others})], '; ');
 }
 

@@ -27,6 +27,14 @@ function subjectOf(trails, range) {
 /** Whether it was left ongoing, and has not been spoken of for a while. */
 export const isStale = ({isOngoing, to}, range) => isOngoing && to < addDays(range.to, -DAYS_FRESH);
 
+/** A start that is known only by the month or year in which the range begins may lie on 'either' side. */
+function onsetOf({symptom: {startPrecision, createdAt}, from, observations}, range) {
+  if (from >= range.from) return 'begun';
+  const known = from.slice(0, {year: 4, month: 7}[startPrecision]);
+  const spokenOf = [createdAt, ...observations.filter(hasKnownDay).map(({at}) => at)];
+  return range.from.startsWith(known) && spokenOf.every(at => dayOf(at) >= range.from) ? 'either' : 'before';
+}
+
 function byNumbers(numbersOf, items) {
   const ranked = items.map(item => ({item, numbers: numbersOf(item)}));
   ranked.sort((one, other) => other.numbers.map((number, index) => number - one.numbers[index]).find(Boolean) ?? 0);
@@ -39,9 +47,9 @@ function byType(trails, range) {
 }
 
 /**
- * The symptoms of a range as `{begun, before, further, short, rest}`. The first two hold a subject for each lasting
- * symptom, with its `trail`, in order of onset. If there are too many, the marked and the followed ones stay there, and
- * the others are joined by type under `further`, as all `short` ones are. `rest` is what exceeds `mostSubjects`.
+ * The symptoms of a range as `{begun, either, before, further, short, rest}`. The first three hold a subject for each
+ * lasting symptom, with its `trail`, in order of onset. Of too many, the marked and the followed ones stay there, and
+ * the others are joined by type under `further`, as all `short` ones are. `rest` is the trails beyond `mostSubjects`.
  *
  * A subject is `{type, trails, rated, marks, latest}`: its ratings and marks within the range, and its last up to then.
  */
@@ -69,10 +77,12 @@ export function subjectsOf(trails, range, mostSubjects) {
   );
   const joined = byNumbers(({marks}) => [marks.length > 0], [...short, ...further]);
   const mostTypes = mostSubjects - single.size;
+  const withOnset = onset => lasting.filter(one => single.has(one) && onsetOf(one.trail, range) === onset);
   const isShown = subject => joined.indexOf(subject) < mostTypes;
   return {
-    begun: lasting.filter(one => single.has(one) && one.trail.from >= range.from),
-    before: lasting.filter(one => single.has(one) && one.trail.from < range.from),
+    begun: withOnset('begun'),
+    either: withOnset('either'),
+    before: withOnset('before'),
     further: further.filter(isShown),
     short: short.filter(isShown),
     rest: joined.slice(mostTypes).flatMap(subject => subject.trails),

@@ -7,7 +7,7 @@ import {feverInWords} from './fever';
 import {highestOf, isStale} from './subjects';
 import {dateOf, marksInWords, nameOf, occurrencesInWords} from './subjectWording';
 
-const GROUPS = ['begun', 'before', 'further', 'short'];
+const GROUPS = ['begun', 'either', 'before', 'further', 'short'];
 const columnsOf = group => [group === 'short' ? 'first' : 'start', 'highest', 'latest', 'fever'];
 const MOST = {spells: 2, types: 6};
 
@@ -68,8 +68,9 @@ function rowOf(subject, range, wording) {
 /** A table with a row for each of `subjectsOf`, in the order of their lanes. */
 export function symptomTable(subjects, range, wording) {
   const {t} = wording;
-  const {begun, further, rest} = subjects;
-  const noneBegan = begun.length + further.length === 0 && !rest.some(({symptom}) => isLasting(symptom));
+  const {begun, either, further, rest} = subjects;
+  const noneBegan =
+    begun.length + either.length + further.length === 0 && !rest.some(({symptom}) => isLasting(symptom));
   return GROUPS.map(group => ({
     code: group,
     heading: t(`report.group.${group}`),
