@@ -39,7 +39,7 @@ export const OngoingRow = memo(function OngoingRow({trail, isRated, isDated, cir
             {isRated && <Icon name="check-circle" size={20} />}
           </View>
         </Row>
-        <Text size="small" tone="muted" numberOfLines={2}>
+        <Text size="small" tone="muted">
           {detail}
         </Text>
         {isDated && (
