@@ -1,5 +1,29 @@
 import {screen} from '@testing-library/react-native';
+import {enterMedication} from '../Medication/support';
 import {openApp, press, setAppState, settle, textsOf} from '../support';
+
+test('the boards stand in their fixed order', async () => {
+  async function seed(services) {
+    const {journal} = services;
+    await enterMedication(services, '2027-01-06T07:00:00+01:00');
+    for (const day of ['06', '20']) await journal.save('appointment', {startsAt: `2027-01-${day}T09:20:00+01:00`});
+    await journal.save('exercise', {name: 'Bridge', category: 'physio', isDaily: true});
+    const symptom = {intensity: 3, startedAt: '2027-01-05T08:00:00+01:00'};
+    await journal.save('symptom', {...symptom, type: 'numbness'});
+    await journal.save('symptom', {...symptom, type: 'pain', durationMinutes: 5});
+  }
+  await openApp({seed});
+  const order = [
+    'today.visit',
+    'checkIn',
+    'today.doses',
+    'ongoing',
+    'today.again',
+    'exercises.daily',
+    'today.nextAppointment',
+  ];
+  expect(screen.getAllByTestId(new RegExp(`^(${order.join('|')})$`)).map(({props}) => props.testID)).toEqual(order);
+});
 
 test('an empty Today says what will appear and leads to the first medication, until there is something', async () => {
   const {journal} = await openApp();
