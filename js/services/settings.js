@@ -1,6 +1,6 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {LANGUAGES} from '../codes/languages';
-import {clock, flag, moment, optional} from '../journal/fields';
+import {clock, flag, flagOn, moment, optional, withDefault} from '../journal/fields';
 import {createQueue} from '../utilities/queue';
 import {createSignal} from '../utilities/signal';
 
@@ -11,11 +11,11 @@ const schema = z.looseObject({
   language: optional(z.enum(Object.keys(LANGUAGES))),
   lockOn: flag,
 
-  remindByDefault: z.boolean().default(true),
-  defaultDoseTime: clock.default('08:00'),
+  remindByDefault: flagOn,
+  defaultDoseTime: withDefault(clock, '08:00'),
   fullNames: flag,
   checkInReminderOn: flag,
-  checkInReminderTime: clock.default('19:00'),
+  checkInReminderTime: withDefault(clock, '19:00'),
 
   healthOn: flag,
   calendarOn: flag,

@@ -1,7 +1,7 @@
 import {useFormikContext} from 'formik';
 import {Button, ClockInput, Column, IconButton, Labelled, Row, TextBox, Toggle, useWording} from '../../controls';
 import {MOST_TIMES} from '../../journal/doses/scheduleFields';
-import {shortText} from '../../journal/fields';
+import {listOf, shortText} from '../../journal/fields';
 import {problem} from '../../journal/problems';
 
 function TimesInput({value: times, onChange, invalid, testID}) {
@@ -89,5 +89,5 @@ export const textsByTime = {
   Input: TextsInput,
   showsOwnLabel: true,
   toTyped: texts => texts ?? null,
-  fromTyped: texts => ({value: texts, problem: shortText.array().safeParse(texts ?? []).error?.issues[0].message}),
+  fromTyped: texts => ({value: texts, problem: listOf(shortText).safeParse(texts ?? []).error?.issues[0].message}),
 };

@@ -1,7 +1,7 @@
 // What to take and when. A plan has these fields, and so has a medication in a file.
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {unique} from '../../utilities/lists';
-import {clock, day, oneOf, optional, shortText, wholeNumber} from '../fields';
+import {clock, day, flagOn, oneOf, optional, shortText, tidied, wholeNumber} from '../fields';
 import {problem} from '../problems';
 import {SCHEDULE_TYPES, typeOf} from './scheduleTypes';
 
@@ -9,12 +9,9 @@ export const MOST_TIMES = 24;
 const MOST_DAYS = 366;
 const MOST_MONTHS = 12;
 
-const sortedList = list => list.nullish().transform(items => unique(items ?? []).sort());
+const sortedList = list => tidied(z.nullish(list), items => unique(items ?? []).sort());
 const sortedMap = (key, value) =>
-  z
-    .record(key, value)
-    .nullish()
-    .transform(map => Object.fromEntries(Object.entries(map ?? {}).sort()));
+  tidied(z.nullish(z.record(key, value)), map => Object.fromEntries(Object.entries(map ?? {}).sort()));
 
 export const scheduleType = oneOf(Object.keys(SCHEDULE_TYPES));
 
@@ -24,15 +21,15 @@ export const scheduleFields = {
   intervalDays: optional(wholeNumber(1, MOST_DAYS)),
   intervalMonths: optional(wholeNumber(1, MOST_MONTHS)),
   times: sortedList(
-    z
-      .array(clock)
-      .max(MOST_TIMES)
-      .refine(times => unique(times).length === times.length, problem('plan.problem.sameTime')),
+    z.array(clock).check(
+      z.maxLength(MOST_TIMES),
+      z.refine(times => unique(times).length === times.length, problem('plan.problem.sameTime')),
+    ),
   ),
   doseText: shortText,
   // The times of day whose text is not `doseText`.
   doseTextAt: sortedMap(clock, shortText),
-  active: z.boolean().default(true),
+  active: flagOn,
 };
 
 export const countFields = {
@@ -47,11 +44,10 @@ const IF_MISSING = {
   intervalMonths: problem('problem.wholeNumber', {min: 1, max: MOST_MONTHS}),
 };
 
-export const withItsDays = schema =>
-  schema.superRefine((schedule, context) => {
-    const {field} = typeOf(schedule);
-    if (field && !String(schedule[field] ?? '')) context.addIssue({path: [field], message: IF_MISSING[field]});
-  });
+export const hasItsDays = z.superRefine((schedule, context) => {
+  const {field} = typeOf(schedule);
+  if (field && !String(schedule[field] ?? '')) context.addIssue({path: [field], message: IF_MISSING[field]});
+});
 
 const picked = (values, fields) => Object.fromEntries(Object.keys(fields).map(field => [field, values[field]]));
 

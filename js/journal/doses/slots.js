@@ -1,6 +1,6 @@
 // A slot is a date and a time of day with no zone, '2027-01-06T08:00'. With its medication it identifies a dose,
 // wherever the phone is. Slots sort as text, and `dayOf` and `clockOf` read them as they read moments.
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {clockOf, dayOf, MINUTE_MS, momentAt, momentOf, now} from '../../utilities/moments';
 import {problem} from '../problems';
 
@@ -20,5 +20,4 @@ export const minutesApart = (one, other) => Math.abs(Date.parse(`${one}:00Z`) - 
 const NO_SLOT = problem('problem.slot');
 export const slotField = z.iso
   .datetime({local: true, error: NO_SLOT})
-  .regex(/^(19|20|21)\d\d-\d\d-\d\dT\d\d:\d\d(:00)?$/, NO_SLOT)
-  .overwrite(slotOf);
+  .check(z.regex(/^(19|20|21)\d\d-\d\d-\d\dT\d\d:\d\d(:00)?$/, NO_SLOT), z.overwrite(slotOf));

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {instantOf, now} from '../../utilities/moments';
 import {createPacer} from '../../utilities/pacing';
 import {id, moment, oneOf, stamp} from '../fields';

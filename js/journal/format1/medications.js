@@ -1,32 +1,32 @@
 // In format 1 a medication's own fields were its newest schedule. `earlierPlans` held those before it, each up to and
 // including the slot `through`. Due and missed doses were stored.
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {addDays, OPEN_END} from '../../utilities/days';
 import {instantOf} from '../../utilities/moments';
 import {dosesToKeep} from '../doses/files';
 import {firstPlanId} from '../doses/plans';
 import {
   continued,
+  hasItsDays,
   scheduleFields,
   scheduleOf,
   scheduleType,
-  withItsDays,
   withoutSchedule,
 } from '../doses/scheduleFields';
 import {typeOf} from '../doses/scheduleTypes';
 import {earliest, firstSlotOf, latest, minutesAfter, slotField, slotOf} from '../doses/slots';
-import {day, optional} from '../fields';
+import {day, listOf, optional} from '../fields';
 import {medicationWith} from '../kinds/medication';
 import {medicationPlan} from '../kinds/medicationPlan';
 
 const SETTLING_MINUTES = 2 * 24 * 60;
 
 const schedule = {...scheduleFields, scheduleType, countedFrom: optional(day)};
-const earlierPlan = withItsDays(z.object({...schedule, startDate: day, endDate: optional(day), through: slotField}));
+const earlierPlan = z
+  .object({...schedule, startDate: day, endDate: optional(day), through: slotField})
+  .check(hasItsDays);
 
-export const format1Medication = withItsDays(
-  medicationWith({...schedule, earlierPlans: z.array(earlierPlan).default([])}),
-);
+export const format1Medication = medicationWith({...schedule, earlierPlans: listOf(earlierPlan)}).check(hasItsDays);
 
 /** One schedule's time as stretches `{from, until, old, active}`: before its start, running, and after its last day. */
 function stretchesOf(old, from, until, hasBegun) {

@@ -1,8 +1,8 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {joinFilled} from '../../utilities/text';
-import {flag, freeText, id, moment, optional, record, shortText} from '../fields';
+import {flag, freeText, id, listOf, moment, optional, record, shortText, tidied, withDefault} from '../fields';
 
-const question = z.looseObject({id, text: freeText, answered: flag, order: z.int().default(0)});
+const question = z.looseObject({id, text: freeText, answered: flag, order: withDefault(z.int(), 0)});
 
 export const appointment = {
   list: 'appointments',
@@ -11,10 +11,7 @@ export const appointment = {
     startsAt: moment,
     type: shortText,
     location: shortText,
-    questions: z
-      .array(question)
-      .default([])
-      .transform(questions => [...questions].sort((one, other) => one.order - other.order)),
+    questions: tidied(listOf(question), questions => [...questions].sort((one, other) => one.order - other.order)),
     outcome: freeText,
     calendarEventId: optional(z.string()),
   }),

@@ -1,6 +1,6 @@
 import {MOOD_FACES} from '../../codes/moods';
 import {joinFilled} from '../../utilities/text';
-import {day, freeText, optional, rating, record, wholeNumber} from '../fields';
+import {day, freeText, optional, rating, record, rule, wholeNumber} from '../fields';
 import {problem} from '../problems';
 import {circumstanceCodes, circumstances, circumstancesInWords} from '../symptoms/circumstances';
 
@@ -14,16 +14,16 @@ const checkInInWords = ({fatigue, mood}, {t}) =>
 
 export const checkIn = {
   list: 'checkIns',
-  schema: record({
-    date: day,
-    fatigue: optional(rating),
-    mood: optional(wholeNumber(1, 5)),
-    circumstances,
-    note: freeText,
-  }).refine(({fatigue, mood}) => fatigue !== null || mood !== null, {
-    path: ['mood'],
-    error: problem('checkIn.chooseOne'),
-  }),
+  schema: record(
+    {
+      date: day,
+      fatigue: optional(rating),
+      mood: optional(wholeNumber(1, 5)),
+      circumstances,
+      note: freeText,
+    },
+    rule(({fatigue, mood}) => fatigue !== null || mood !== null, 'mood', problem('checkIn.chooseOne')),
+  ),
   naturalId: ({date}) => checkInId(date),
   when: ({date}) => date,
   words: ({note}) => [note],

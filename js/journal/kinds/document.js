@@ -1,5 +1,5 @@
-import * as z from 'zod';
-import {fileName, id, oneOf, optional, optionalName, record} from '../fields';
+import * as z from 'zod/mini';
+import {fileName, id, oneOf, optional, optionalName, record, rule} from '../fields';
 import {problem} from '../problems';
 import {ownNameOfResult, RESULT_KINDS} from './result';
 
@@ -22,16 +22,21 @@ const linkInWords = ({parent}, wording) =>
 
 export const document = {
   list: 'documents',
-  schema: record({
-    title: optionalName,
-    namedAfter: optional(oneOf(['appointment', ...RESULT_KINDS])),
-    pageFiles: z
-      .array(fileName)
-      .min(1, problem('document.noPages'))
-      .max(PAGE_LIMIT, problem('document.tooManyPages', {max: PAGE_LIMIT})),
-    linkedType: optional(oneOf(LINKED_KINDS)),
-    linkedId: optional(id),
-  }).refine(({title, namedAfter}) => title || namedAfter, {path: ['title'], error: problem('problem.required')}),
+  schema: record(
+    {
+      title: optionalName,
+      namedAfter: optional(oneOf(['appointment', ...RESULT_KINDS])),
+      pageFiles: z
+        .array(fileName)
+        .check(
+          z.minLength(1, problem('document.noPages')),
+          z.maxLength(PAGE_LIMIT, problem('document.tooManyPages', {max: PAGE_LIMIT})),
+        ),
+      linkedType: optional(oneOf(LINKED_KINDS)),
+      linkedId: optional(id),
+    },
+    rule(({title, namedAfter}) => title || namedAfter, 'title', problem('problem.required')),
+  ),
   together: [['linkedId', 'linkedType']],
   parent: {kinds: LINKED_KINDS, field: 'linkedId', whenGone: {linkedType: null, linkedId: null}},
   files: ({pageFiles}) => pageFiles,

@@ -4,7 +4,7 @@ import {withoutOpenDoses} from '../doses/files';
 import {doseId, slotField, slotOf} from '../doses/slots';
 import {DOSE_STATUSES, timeOfDose} from '../doses/status';
 import {countsInWords} from '../doses/wording';
-import {flag, id, moment, oneOf, optional, record, shortText} from '../fields';
+import {flag, id, moment, oneOf, optional, record, rule, shortText, tidied} from '../fields';
 import {problem} from '../problems';
 
 const slotOfDose = ({slot, scheduledAt}) => (scheduledAt ? (slot ?? slotOf(scheduledAt)) : null);
@@ -12,25 +12,30 @@ const naturalId = dose => (dose.scheduledAt ? doseId(dose.medicationId, slotOfDo
 
 export const doseEvent = {
   list: 'doseEvents',
-  schema: record({
-    medicationId: id,
-    // Null for an extra or as-needed dose.
-    scheduledAt: optional(moment),
-    // Differs from the clock in `scheduledAt` only where a clock change skips it.
-    slot: optional(slotField),
-    // 'missed' is stored only for a dose from a file that no plan yields, and 'due' never.
-    status: oneOf(DOSE_STATUSES),
-    actedAt: optional(moment),
-    // Null where a file does not say. The plan's text is then shown.
-    doseText: optional(shortText),
-    isAsNeeded: flag,
-  })
-    .refine(dose => dose.scheduledAt !== null || (dose.status === 'taken' && dose.actedAt !== null), {
-      path: ['scheduledAt'],
-      error: problem('problem.moment'),
-    })
+  schema: tidied(
+    record(
+      {
+        medicationId: id,
+        // Null for an extra or as-needed dose.
+        scheduledAt: optional(moment),
+        // Differs from the clock in `scheduledAt` only where a clock change skips it.
+        slot: optional(slotField),
+        // 'missed' is stored only for a dose from a file that no plan yields, and 'due' never.
+        status: oneOf(DOSE_STATUSES),
+        actedAt: optional(moment),
+        // Null where a file does not say. The plan's text is then shown.
+        doseText: optional(shortText),
+        isAsNeeded: flag,
+      },
+      rule(
+        dose => dose.scheduledAt !== null || (dose.status === 'taken' && dose.actedAt !== null),
+        'scheduledAt',
+        problem('problem.moment'),
+      ),
+    ),
     // Whatever id a file gives it, one place in the schedule is one record.
-    .transform(dose => ({...dose, id: naturalId(dose) ?? dose.id, slot: slotOfDose(dose)})),
+    dose => ({...dose, id: naturalId(dose) ?? dose.id, slot: slotOfDose(dose)}),
+  ),
   naturalId,
   fromFile: withoutOpenDoses,
   together: [['status', 'actedAt']],

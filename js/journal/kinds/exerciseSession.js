@@ -1,8 +1,8 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {EXERCISE_ICONS} from '../../codes/exerciseCategories';
 import {sum} from '../../utilities/numbers';
 import {joinFilled} from '../../utilities/text';
-import {id, moment, optional, record, shortText, wholeNumber} from '../fields';
+import {flagOn, id, listOf, moment, optional, record, shortText, wholeNumber} from '../fields';
 import {problem} from '../problems';
 
 const HEAVIEST_KG = 2000;
@@ -10,7 +10,7 @@ const BAD_WEIGHT = problem('session.weightRange', {max: HEAVIEST_KG});
 
 const liftedSet = z.looseObject({
   reps: wholeNumber(1, 999),
-  weightKg: z.number(BAD_WEIGHT).min(0, BAD_WEIGHT).max(HEAVIEST_KG, BAD_WEIGHT),
+  weightKg: z.number(BAD_WEIGHT).check(z.gte(0, BAD_WEIGHT), z.lte(HEAVIEST_KG, BAD_WEIGHT)),
 });
 
 /** Repetitions times weight, in kilograms. Rounded to the gram, since 3 × 20.4 is 61.199… in floating point. */
@@ -35,8 +35,8 @@ export const exerciseSession = {
     date: moment,
     machine: shortText,
     durationMinutes: optional(wholeNumber(1, 1440)),
-    completed: z.boolean().default(true),
-    sets: z.array(liftedSet).default([]),
+    completed: flagOn,
+    sets: listOf(liftedSet),
   }),
   when: ({date}) => date,
   parent: {kinds: ['exercise'], field: 'exerciseId'},

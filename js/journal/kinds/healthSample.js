@@ -1,5 +1,5 @@
-import * as z from 'zod';
-import {day, oneOf, record} from '../fields';
+import * as z from 'zod/mini';
+import {day, oneOf, record, withDefault} from '../fields';
 
 export const HEALTH_KINDS = ['steps', 'sleepMinutes', 'restingHeartRate'];
 
@@ -8,8 +8,8 @@ export const healthSample = {
   schema: record({
     kind: oneOf(HEALTH_KINDS),
     date: day,
-    value: z.number().min(0),
-    source: z.literal('health-store').default('health-store'),
+    value: z.number().check(z.gte(0)),
+    source: withDefault(oneOf(['health-store']), 'health-store'),
   }),
   naturalId: ({kind, date}) => `${kind}-${date}`,
   when: ({date}) => date,

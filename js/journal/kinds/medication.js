@@ -1,31 +1,36 @@
+import * as z from 'zod/mini';
 import {MEDICATION_FORMS} from '../../codes/medicationForms';
 import {joinFilled} from '../../utilities/text';
 import {withImpliedPlans, withScheduleFields} from '../doses/files';
 import {plansAfter, stateAt} from '../doses/plans';
 import {stopForGood} from '../doses/saving';
-import {scheduleFields, withItsDays} from '../doses/scheduleFields';
+import {hasItsDays, scheduleFields} from '../doses/scheduleFields';
 import {earliest, presentSlot, slotOf} from '../doses/slots';
 import {readMedication} from '../doses/stored';
 import {formInWords} from '../doses/wording';
-import {day, flag, id, name, optional, record, shortText} from '../fields';
+import {day, flag, id, name, optional, record, rule, shortText} from '../fields';
 import {problem} from '../problems';
 
 /** A medication's schema, with further `fields` that a file may hold. */
 export const medicationWith = fields =>
-  record({
-    // Leaves room for the slot, which a dose's id adds to it.
-    id: id.max(180),
-    name,
-    substance: shortText,
-    form: shortText,
-    startDate: day,
-    endDate: optional(day),
-    remindersOn: flag,
-    ...fields,
-  }).refine(({startDate, endDate}) => endDate === null || endDate >= startDate, {
-    path: ['endDate'],
-    error: problem('medication.endBeforeStart'),
-  });
+  record(
+    {
+      // Leaves room for the slot, which a dose's id adds to it.
+      id: id.check(z.maxLength(180)),
+      name,
+      substance: shortText,
+      form: shortText,
+      startDate: day,
+      endDate: optional(day),
+      remindersOn: flag,
+      ...fields,
+    },
+    rule(
+      ({startDate, endDate}) => endDate === null || endDate >= startDate,
+      'endDate',
+      problem('medication.endBeforeStart'),
+    ),
+  );
 
 async function stopAsOfDeletion(writer, returned, deletedAt) {
   const withItsPlans = await readMedication(writer, returned.id);
@@ -38,7 +43,7 @@ async function stopAsOfDeletion(writer, returned, deletedAt) {
 export const medication = {
   list: 'medications',
   schema: medicationWith({}),
-  fileSchema: withItsDays(medicationWith(scheduleFields)),
+  fileSchema: medicationWith(scheduleFields).check(hasItsDays),
   toFile: withScheduleFields,
   fromFile: withImpliedPlans,
   onReturn: stopAsOfDeletion,

@@ -1,9 +1,9 @@
 import {dayOf} from '../../utilities/moments';
-import {countFields, scheduleFields, withItsDays} from '../doses/scheduleFields';
+import {countFields, hasItsDays, scheduleFields} from '../doses/scheduleFields';
 import {hasTimes, typeOf} from '../doses/scheduleTypes';
 import {slotField} from '../doses/slots';
 import {fromInWords, planInWords} from '../doses/wording';
-import {flag, id, record} from '../fields';
+import {flag, id, record, rule, tidied} from '../fields';
 import {problem} from '../problems';
 
 const planFields = {
@@ -17,17 +17,23 @@ const planFields = {
 
 export const medicationPlan = {
   list: 'medicationPlans',
-  schema: withItsDays(record({medicationId: id, ...planFields}))
-    .refine(({scheduleType, active, isStop}) => scheduleType !== null || !active || isStop, {
-      path: ['scheduleType'],
-      error: problem('problem.choose'),
-    })
-    .transform(plan => ({
+  schema: tidied(
+    record(
+      {medicationId: id, ...planFields},
+      hasItsDays,
+      rule(
+        ({scheduleType, active, isStop}) => scheduleType !== null || !active || isStop,
+        'scheduleType',
+        problem('problem.choose'),
+      ),
+    ),
+    plan => ({
       ...plan,
       times: hasTimes(plan) ? plan.times : [],
       active: plan.active && !plan.isStop,
       firstDose: typeOf(plan).isCounted ? (plan.firstDose ?? dayOf(plan.from)) : null,
-    })),
+    }),
+  ),
   together: [Object.keys(planFields)],
   returnsOnlyWithParent: true,
   when: ({from}) => dayOf(from),

@@ -1,11 +1,10 @@
-import {freeText, id, moment, optional, record} from '../fields';
-import {problem} from '../problems';
+import {id, moment, optional, record, requiredText} from '../fields';
 
 export const note = {
   list: 'notes',
   schema: record({
     at: moment,
-    text: freeText.refine(text => text.trim() !== '', problem('problem.required')),
+    text: requiredText,
     medicationId: optional(id),
   }),
   when: ({at}) => at,

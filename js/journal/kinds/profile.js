@@ -1,8 +1,8 @@
-import {day, optional, record, shortText} from '../fields';
+import {day, optional, optionalName, record} from '../fields';
 
 export const PROFILE_ID = 'profile';
 
 export const profile = {
-  schema: record({name: shortText.transform(name => name.trim()), birthDate: optional(day)}),
+  schema: record({name: optionalName, birthDate: optional(day)}),
   naturalId: () => PROFILE_ID,
 };

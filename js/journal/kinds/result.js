@@ -1,7 +1,7 @@
-import * as z from 'zod';
+import * as z from 'zod/mini';
 import {joinFilled} from '../../utilities/text';
 import {NO_BREAK} from '../../utilities/units';
-import {day, freeText, oneOf, optional, optionalName, record, shortText} from '../fields';
+import {day, freeText, oneOf, optional, optionalName, record, rule, shortText} from '../fields';
 import {problem} from '../problems';
 
 export const RESULT_KINDS = ['checkup', 'mri', 'lab', 'vaccination'];
@@ -30,17 +30,20 @@ function summary({record: entry}, wording) {
 
 export const result = {
   list: 'results',
-  schema: record({
-    kind: oneOf(RESULT_KINDS),
-    date: day,
-    title: optionalName,
-    labValue: optional(z.number(problem('problem.notANumber'))),
-    unit: shortText,
-    referenceRange: shortText,
-    vaccine: shortText,
-    batch: shortText,
-    description: freeText,
-  }).refine(({kind, title}) => kind !== 'lab' || title !== '', {path: ['title'], error: problem('problem.required')}),
+  schema: record(
+    {
+      kind: oneOf(RESULT_KINDS),
+      date: day,
+      title: optionalName,
+      labValue: optional(z.number(problem('problem.notANumber'))),
+      unit: shortText,
+      referenceRange: shortText,
+      vaccine: shortText,
+      batch: shortText,
+      description: freeText,
+    },
+    rule(({kind, title}) => kind !== 'lab' || title !== '', 'title', problem('problem.required')),
+  ),
   together: [['labValue', 'unit', 'referenceRange']],
   when: ({date}) => date,
   topic: ({kind}) => kind,

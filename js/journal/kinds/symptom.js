@@ -1,11 +1,23 @@
-import * as z from 'zod';
 import {inBodyOrder, regionOf, REGIONS} from '../../codes/regions';
 import {isListedType} from '../../codes/symptomTypes';
 import {OPEN_END} from '../../utilities/days';
 import {unique} from '../../utilities/lists';
 import {DAY_MINUTES, dayOf, instantOf, MINUTE_MS, momentOf, offsetOf} from '../../utilities/moments';
 import {capitalized, fold, joinFilled} from '../../utilities/text';
-import {day, flag, freeText, moment, name, oneOf, optional, rating, record, wholeNumber} from '../fields';
+import {
+  day,
+  flag,
+  freeText,
+  listOf,
+  moment,
+  name,
+  oneOf,
+  optional,
+  rating,
+  record,
+  tidied,
+  wholeNumber,
+} from '../fields';
 import {circumstanceCodes, circumstances, circumstancesInWords} from '../symptoms/circumstances';
 import {isLasting} from '../symptoms/trails';
 import {entryRatingInWords, regionsInWords, roughDayInWords, spanInWords, typeInWords} from '../symptoms/wording';
@@ -18,7 +30,7 @@ export const MOST_OCCURRENCES = 999;
 
 /** What is noted of a symptom at one time: in its entry, and in each update. */
 export const observationFields = {
-  regions: z.array(oneOf(REGIONS)).default([]).transform(inBodyOrder),
+  regions: tidied(listOf(oneOf(REGIONS)), inBodyOrder),
   intensity: rating,
   isNewOrWorse: flag,
   toldDoctorOn: optional(day),
@@ -44,21 +56,24 @@ function withEnd(symptom) {
 
 export const symptom = {
   list: 'symptoms',
-  schema: record({
-    startedAt: moment,
-    startPrecision: precision,
-    type: name,
-    ...observationFields,
-    // When the entry's rating held, if not at the start.
-    ratedAt: optional(moment),
-    durationMinutes: optional(wholeNumber(0, CENTURY_IN_MINUTES)),
-    endedAt: optional(moment),
-    // An end that follows from a rough start and a length is as rough as that start.
-    endPrecision: precision,
-    occurrences: optional(wholeNumber(1, MOST_OCCURRENCES)),
-    // When the user last said, with no rating, that it was still there. Null stands for `createdAt`.
-    confirmedAt: optional(moment),
-  }).transform(withEnd),
+  schema: tidied(
+    record({
+      startedAt: moment,
+      startPrecision: precision,
+      type: name,
+      ...observationFields,
+      // When the entry's rating held, if not at the start.
+      ratedAt: optional(moment),
+      durationMinutes: optional(wholeNumber(0, CENTURY_IN_MINUTES)),
+      endedAt: optional(moment),
+      // An end that follows from a rough start and a length is as rough as that start.
+      endPrecision: precision,
+      occurrences: optional(wholeNumber(1, MOST_OCCURRENCES)),
+      // When the user last said, with no rating, that it was still there. Null stands for `createdAt`.
+      confirmedAt: optional(moment),
+    }),
+    withEnd,
+  ),
   together: [['startedAt', 'startPrecision', 'durationMinutes', 'endedAt', 'endPrecision', 'ratedAt']],
   // A restore is not the user saying that it is still there.
   ifUndated: ({startedAt}) => ({confirmedAt: startedAt}),

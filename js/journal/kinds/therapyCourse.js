@@ -3,7 +3,7 @@ import {addDays, OPEN_END, today} from '../../utilities/days';
 import {joinFilled} from '../../utilities/text';
 import {withUnitsAttached} from '../../utilities/units';
 import {routeInWords} from '../doses/wording';
-import {day, freeText, name, oneOf, optional, record, shortText, wholeNumber} from '../fields';
+import {day, freeText, name, oneOf, optional, record, rule, shortText, wholeNumber} from '../fields';
 import {problem} from '../problems';
 
 const LONGEST_COURSE = 36600;
@@ -41,19 +41,23 @@ export function currentCourseInWords(course, wording) {
 
 export const therapyCourse = {
   list: 'therapyCourses',
-  schema: record({
-    kind: oneOf(THERAPY_KINDS),
-    substance: name,
-    doseText: shortText,
-    route: shortText,
-    startDate: day,
-    // Null for a therapy that is still running.
-    durationDays: optional(wholeNumber(1, LONGEST_COURSE)),
-    notes: freeText,
-  }).refine(({kind, durationDays}) => kind !== 'corticosteroid' || durationDays !== null, {
-    path: ['durationDays'],
-    error: problem('course.needsDuration'),
-  }),
+  schema: record(
+    {
+      kind: oneOf(THERAPY_KINDS),
+      substance: name,
+      doseText: shortText,
+      route: shortText,
+      startDate: day,
+      // Null for a therapy that is still running.
+      durationDays: optional(wholeNumber(1, LONGEST_COURSE)),
+      notes: freeText,
+    },
+    rule(
+      ({kind, durationDays}) => kind !== 'corticosteroid' || durationDays !== null,
+      'durationDays',
+      problem('course.needsDuration'),
+    ),
+  ),
   together: [['startDate', 'durationDays']],
   when: ({startDate}) => startDate,
   lastDay: lastDayOfCourse,
