@@ -3,7 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useFeedback, useTheme} from '../controls';
+import {UpToDate, useFeedback, useTheme} from '../controls';
 import {TodayScreen} from '../Today/TodayScreen';
 import {BottomBar} from './BottomBar';
 import {DEFERRED_SCREENS} from './deferredScreens';
@@ -28,7 +28,11 @@ function WithBar({state, navigation, children}) {
 }
 
 const layout = props => <WithBar {...props} />;
-const screenLayout = ({children}) => <ScreenBoundary>{children}</ScreenBoundary>;
+const screenLayout = ({children}) => (
+  <ScreenBoundary>
+    <UpToDate>{children}</UpToDate>
+  </ScreenBoundary>
+);
 
 export function Navigator() {
   const {dark, colors} = useTheme();

@@ -1,6 +1,7 @@
-import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {useIsFocused} from '@react-navigation/native';
+import {useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {useServices, useWording} from '../controls';
+import {useJournalOptions, useServices, useWording} from '../controls';
 import {readTimeline} from '../journal/timeline';
 import {OPEN_END} from '../utilities/days';
 import {searchableLabels} from './searchableLabels';
@@ -20,12 +21,13 @@ function nearness(pages, {first, last}) {
  * near them are read again. The others are marked, and read when they come near.
  */
 export function useTimeline(filter) {
-  const {journal, language} = useServices();
+  const {language} = useServices();
+  const isFocused = useIsFocused();
   const [inView, setInView] = useState(AT_THE_TOP);
   const latestInView = useRef(inView);
   latestInView.current = inView;
 
-  async function readPage({client, queryKey, pageParam: before}) {
+  async function readPage(journal, {client, queryKey, pageParam: before}) {
     const {pages = [], pageParams = []} = client.getQueryData(queryKey) ?? {};
     const index = pageParams.indexOf(before);
     const known = pages[index];
@@ -34,20 +36,19 @@ export function useTimeline(filter) {
     return {filter, ...(await readTimeline(journal, {...filter, labels}, before, known?.next))};
   }
   const {data, hasNextPage, isFetching, fetchNextPage, refetch} = useInfiniteQuery({
-    queryKey: ['timeline', filter, useWording().language],
-    queryFn: readPage,
+    ...useJournalOptions(['timeline', filter, useWording().language], readPage),
     initialPageParam: OPEN_END,
     getNextPageParam: page => page.next,
-    placeholderData: keepPreviousData,
   });
   const pages = useMemo(() => data?.pages ?? [], [data]);
 
   useEffect(() => {
-    if (isFetching) return;
+    // A further page must not take the place of a reading that is due, or under way: the others would stay old.
+    if (isFetching || !isFocused) return;
     const isNear = nearness(pages, inView);
     if (pages.some((page, index) => page.isOutdated && isNear(index))) refetch();
-    else if (hasNextPage && isNear(pages.length)) fetchNextPage();
-  }, [pages, inView, isFetching, hasNextPage, fetchNextPage, refetch]);
+    else if (hasNextPage && isNear(pages.length)) fetchNextPage({cancelRefetch: false});
+  }, [pages, inView, isFetching, isFocused, hasNextPage, fetchNextPage, refetch]);
   useEffect(() => () => setInView(AT_THE_TOP), [filter]);
 
   return {pages, setInView};

@@ -1,12 +1,38 @@
-import {keepPreviousData, QueryClient, QueryClientProvider, useQuery} from '@tanstack/react-query';
-import {createContext, useContext, useEffect, useState, useSyncExternalStore} from 'react';
+import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
+import {
+  keepPreviousData,
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {createContext, useContext, useEffect, useLayoutEffect, useState, useSyncExternalStore} from 'react';
 import {I18nextProvider, useTranslation} from 'react-i18next';
+import {ANY_RECORD, createReader} from '../journal/reading';
 
 const ServicesContext = createContext(null);
 const WordingContext = createContext(null);
 
 // Nothing is cached once its screen has gone, so no screen ever opens on old data.
 const READS = {networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, throwOnError: true};
+const OUTDATED_IN_VIEW = {
+  type: 'active',
+  predicate: ({state}) => state.status === 'pending' || (state.status === 'success' && state.isInvalidated),
+};
+
+const sourcesByQuery = new WeakMap();
+
+function readAgain(client, hasChanged) {
+  function predicate(query) {
+    const sources = sourcesByQuery.get(query);
+    // One that has drawn on nothing may have gone through a service.
+    return (sources?.size > 0 ? [...sources] : [ANY_RECORD]).some(hasChanged);
+  }
+  // A first read that is under way would otherwise be kept, though it began before the change.
+  client.cancelQueries({predicate});
+  return client.invalidateQueries({predicate});
+}
 
 function WordingProvider({children}) {
   // Renders again when the language changes. One subscription here is cheaper than one in every tile.
@@ -17,14 +43,9 @@ function WordingProvider({children}) {
 export function ServicesProvider({services, children}) {
   const [client] = useState(() => new QueryClient({defaultOptions: {queries: READS}}));
   useEffect(() => {
-    async function readAgain() {
-      // A first read that is under way would otherwise be kept, though it began before the change.
-      await client.cancelQueries();
-      await client.invalidateQueries();
-    }
     const subscriptions = [
-      services.journal.subscribe(readAgain),
-      services.opened.subscribe(({isReturn}) => isReturn && readAgain()),
+      services.journal.onOutdated(hasChanged => readAgain(client, hasChanged)),
+      services.opened.subscribe(({isReturn}) => isReturn && readAgain(client, () => true)),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [services, client]);
@@ -50,11 +71,41 @@ export function useSettings() {
   return useSyncExternalStore(settings.subscribe, settings.get);
 }
 
-/**
- * What `read(journal)` gives, read again after every write. `key` lists all that the read depends on.
- * Undefined until the first result; when the key changes, the last result stays until the next is there.
- */
-export function useJournal(key, read) {
+/** The options of a query that runs `read(journal, context)`. It rests while its screen lies under another. */
+export function useJournalOptions(key, read) {
   const {journal} = useServices();
-  return useQuery({queryKey: key, queryFn: () => read(journal), placeholderData: keepPreviousData}).data;
+  const navigation = useContext(NavigationContext);
+  // Each screen has its own, since that of a covered one may be old.
+  const queryKey = [useContext(NavigationRouteContext)?.key, ...key];
+  function queryFn(context) {
+    const query = context.client.getQueryCache().find({queryKey});
+    if (!sourcesByQuery.has(query)) sourcesByQuery.set(query, new Set());
+    return read(createReader(journal.query, sourcesByQuery.get(query)), context);
+  }
+  return {queryKey, queryFn, enabled: () => navigation?.isFocused() ?? true, placeholderData: keepPreviousData};
+}
+
+/**
+ * What `read(journal)` gives, read again after each write to something that it has read. `key` lists all else that
+ * it depends on. Undefined until the first result; when the key changes, the last result stays until the next is there.
+ */
+export const useJournal = (key, read) => useQuery(useJournalOptions(key, journal => read(journal))).data;
+
+/** Whether a screen is back in view, and still reading what has changed meanwhile. */
+export function useIsBehind(isInView) {
+  const client = useQueryClient();
+  const [isBehind, setIsBehind] = useState(false);
+  if (!isInView && !isBehind) setIsBehind(true);
+  useLayoutEffect(() => {
+    let isWanted = isInView && isBehind;
+    function catchUp() {
+      if (!isWanted) return;
+      if (client.getQueryCache().findAll(OUTDATED_IN_VIEW).length === 0) setIsBehind(false);
+      // Scheduled, so that the screen has been handed its results by then.
+      else client.refetchQueries(OUTDATED_IN_VIEW, {cancelRefetch: false}).then(() => notifyManager.schedule(catchUp));
+    }
+    catchUp();
+    return () => void (isWanted = false);
+  }, [client, isInView, isBehind]);
+  return isInView && isBehind;
 }

@@ -11,8 +11,9 @@ import {markUnsent} from './unsent';
 
 const filesOf = (kind, record) => (record && KINDS[kind].files?.(record)) ?? [];
 
-/** The repository inside a transaction. What it touches is noted in `change`. */
-export function createWriter(query, newId, change) {
+/** The repository inside a transaction. What it touches is noted in its `change`. */
+export function createWriter(query, newId) {
+  const change = {kinds: new Set(), localKeys: new Set(), droppedFiles: []};
   const reader = createReader(query);
   /** The user's writes, as `{kind, id, stamp}`, and the versions that they replaced, as `{kind, record}`. */
   const log = {writes: [], replaced: []};
@@ -75,13 +76,17 @@ export function createWriter(query, newId, change) {
       record[field] === null || present.has(record[field]) ? record : whenGone ? {...record, ...whenGone} : null;
   }
 
+  async function removeLocal(keys) {
+    await query('DELETE FROM local_value WHERE key IN (SELECT value FROM json_each(?))', [JSON.stringify(keys)]);
+    keys.forEach(key => change.localKeys.add(key));
+  }
+
   /** Takes records out, and deletes or unlinks their children. Those get no marker: they return with their parent. */
   async function drop(kind, records) {
     if (records.length === 0) return;
     const ids = records.map(record => record.id);
     for (const table of ['record', 'timeline', 'overruled']) await deleteRows(query, table, kind, ids);
-    const drafts = JSON.stringify(ids.map(id => draftKey(kind, id)));
-    await query('DELETE FROM local_value WHERE key IN (SELECT value FROM json_each(?))', [drafts]);
+    await removeLocal(ids.map(id => draftKey(kind, id)));
     for (const record of records) {
       log.replaced.push({kind, record});
       change.droppedFiles.push(...filesOf(kind, record));
@@ -96,6 +101,7 @@ export function createWriter(query, newId, change) {
 
   return {
     ...reader,
+    change,
     log,
     save,
     store,
@@ -113,8 +119,9 @@ export function createWriter(query, newId, change) {
     },
     /** Null removes the value. */
     async setLocal(key, value) {
-      if (value === null) await query('DELETE FROM local_value WHERE key = ?', [key]);
-      else await replaceRows(query, 'local_value', [[key, JSON.stringify(value)]]);
+      if (value === null) return removeLocal([key]);
+      change.localKeys.add(key);
+      return replaceRows(query, 'local_value', [[key, JSON.stringify(value)]]);
     },
   };
 }

@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {Banner, Button, useJournal, useWording} from '../../controls';
 import {draftKey} from '../../journal/drafts';
 
@@ -19,9 +19,7 @@ async function readUnfinished(journal, {id}) {
 export function UnfinishedNotice({medication}) {
   const navigation = useNavigation();
   const {t} = useWording();
-  const editor = useJournal(['unfinished', medication.id, useIsFocused()], journal =>
-    readUnfinished(journal, medication),
-  );
+  const editor = useJournal(['unfinished', medication.id], journal => readUnfinished(journal, medication));
   return (
     editor && (
       <Banner text={t('medication.unfinished')}>

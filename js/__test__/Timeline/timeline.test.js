@@ -183,7 +183,7 @@ test('a write reads only the pages near the view again, and the others when they
         await writer.save('note', {id: `note${ago}`, at: `${addDays('2027-01-06', -ago)}T09:00:00+01:00`, text: 'Old'});
       }
     });
-  const {journal} = await openApp({seed: seedYears});
+  const {device, journal} = await openApp({seed: seedYears});
   await press('tab.timeline');
   async function look(page) {
     await fireEvent(screen.getByTestId('timeline.list'), 'viewableItemsChanged', {viewableItems: [{item: {page}}]});
@@ -192,10 +192,11 @@ test('a write reads only the pages near the view again, and the others when they
   await look(40);
   await waitFor(() => expect(screen.getByTestId('timeline.list').props.data.at(-1).page).toBe(41));
 
-  const getMany = jest.spyOn(journal, 'getMany');
+  const statements = [];
+  device.storage.beforeStatement = sql => statements.push(sql);
   await journal.save('note', {id: 'note0', text: 'New'});
   await settle();
-  expect(getMany.mock.calls.filter(([kind]) => kind === 'note')).toHaveLength(3);
+  expect(statements.filter(sql => sql.includes('AS isEnd'))).toHaveLength(3);
   await look(0);
   expect(textsOf('timeline.row')[0]).toBe('Note | 09:00 | New');
 });

@@ -129,8 +129,10 @@ export function Editor({id, draftName, fields = [], defaults = {}, ...props}) {
   const storageKey = draftKey(kind, id ?? draftName);
   const [{turn, carriedOver}, setTurn] = useState({turn: 0});
   const key = `${storageKey} ${turn}`;
+  // Not through the read's own journal, which would read it again at every keystroke.
+  const {getLocal: readDraft} = useServices().journal;
   const loaded = useJournal(['editor', key], async journal => {
-    const [stored, savedDraft] = await Promise.all([id ? journal.get(kind, id) : null, journal.getLocal(storageKey)]);
+    const [stored, savedDraft] = await Promise.all([id ? journal.get(kind, id) : null, readDraft(storageKey)]);
     const [entry] = stored ? await withParents(journal, kind, [stored]) : [];
     return {stored, savedDraft, parent: entry?.parent, loadedFor: key};
   });

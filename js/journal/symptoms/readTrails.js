@@ -17,19 +17,17 @@ const LANDMARKS = [FIRST, HIGHEST, WIDEST, LATEST_MARK, LAST];
 const lastBefore = day => ({...LAST, where: 'day < ?', values: [day]});
 
 /** One update of each symptom. One that a wrong clock has dated in the future is never picked. */
-const pickUpdates = async (journal, symptoms, {index, where = 'true', values = [], order}) =>
-  parseRows(
-    await journal.query(
-      `SELECT data FROM record WHERE rowid IN (
-         SELECT (
-           SELECT rowid FROM record INDEXED BY ${index}
-           WHERE kind = 'symptomUpdate' AND parent_id = symptom.value AND +instant < ? AND ${where}
-           ORDER BY ${order} LIMIT 1
-         ) FROM json_each(?) AS symptom
-       )`,
-      [nextMinute(), ...values, JSON.stringify(symptoms.map(({id}) => id))],
-    ),
+async function pickUpdates(journal, symptoms, {index, where = 'true', values = [], order}) {
+  const rows = await journal.query(
+    `SELECT (
+       SELECT data FROM record INDEXED BY ${index}
+       WHERE kind = 'symptomUpdate' AND parent_id = symptom.value AND +instant < ? AND ${where}
+       ORDER BY ${order} LIMIT 1
+     ) AS data FROM json_each(?) AS symptom WHERE data NOT NULL`,
+    [nextMinute(), ...values, JSON.stringify(symptoms.map(({id}) => id))],
   );
+  return parseRows(rows);
+}
 
 async function trailsOf(journal, symptoms, picks, listed = []) {
   if (symptoms.length === 0) return [];
