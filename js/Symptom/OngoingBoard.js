@@ -74,9 +74,12 @@ function Round({trails, mayFold}) {
   }
   const rateRest = () =>
     rest.length > 0 &&
-    write(t('symptom.savedSame', {count: rest.length}), async writer => {
-      for (const trail of rest) await writer.save('symptomUpdate', sameAgain(trail, circumstances));
-    });
+    write(t('symptom.savedSame', {count: rest.length}), writer =>
+      writer.saveAll(
+        'symptomUpdate',
+        rest.map(trail => sameAgain(trail, circumstances)),
+      ),
+    );
   const rowOf = trail => (
     <OngoingRow
       key={trail.symptom.id}

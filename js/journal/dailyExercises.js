@@ -20,9 +20,8 @@ export async function markDone(writer, ids) {
   const daily = await readDailyExercises(writer, today());
   const open = daily.filter(({exercise, session}) => !session && ids.includes(exercise.id));
   const date = now();
-  for (const {exercise} of open) {
-    await writer.save('exerciseSession', {exerciseId: exercise.id, date, completed: true, machine: exercise.machine});
-  }
+  const sessions = open.map(({exercise: {id, machine}}) => ({exerciseId: id, date, completed: true, machine}));
+  await writer.saveAll('exerciseSession', sessions);
   return open.length;
 }
 

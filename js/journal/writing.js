@@ -1,3 +1,4 @@
+import {indexedBy} from '../utilities/lists';
 import {instantOf, momentOf} from '../utilities/moments';
 import {draftKey} from './drafts';
 import {childKindsOf, KINDS} from './kinds';
@@ -9,6 +10,7 @@ import {createReader} from './reading';
 import {deleteRows, replaceRows, writeRecords} from './rows';
 import {markUnsent} from './unsent';
 
+const idOf = ({id}) => id;
 const filesOf = (kind, record) => (record && KINDS[kind].files?.(record)) ?? [];
 
 /** The repository inside a transaction. What it touches is noted in its `change`. */
@@ -19,16 +21,20 @@ export function createWriter(query, newId) {
   const log = {writes: [], replaced: []};
   const editing = new Map();
 
-  async function nextWriteTo(kind, id) {
-    const stored = await reader.get(kind, id);
-    const {deletedAt, undone} = (await readMarkers(query, kind, [id]))(id);
-    const stamp = stampAfter([...stampsOf(stored), ...undone, ...(deletedAt ? [instantOf(deletedAt)] : [])]);
-    return {stored, deletedAt, stamp};
+  async function nextWritesTo(kind, ids) {
+    const storedById = indexedBy(await reader.getMany(kind, ids), idOf);
+    const markersOf = await readMarkers(query, kind, ids);
+    return ids.map(id => {
+      const stored = storedById.get(id) ?? null;
+      const {deletedAt, undone} = markersOf(id);
+      const stamp = stampAfter([...stampsOf(stored), ...undone, ...(deletedAt ? [instantOf(deletedAt)] : [])]);
+      return {id, stored, deletedAt, stamp};
+    });
   }
 
-  async function noteWrite(kind, id, stamp) {
-    log.writes.push({kind, id, stamp});
-    await markUnsent(query, kind, [id]);
+  async function noteWrites(kind, writes) {
+    for (const {id, stamp} of writes) log.writes.push({kind, id, stamp});
+    await markUnsent(query, kind, writes.map(idOf));
   }
 
   /** Stores records that have passed their schema, as they are, in the place of their `earlier` versions. */
@@ -43,21 +49,25 @@ export function createWriter(query, newId) {
     change.kinds.add(kind);
   }
 
-  /** Creates a record, or changes the given fields of the one that has this id or natural key. */
-  async function save(kind, values) {
-    const id = values.id ?? KINDS[kind].naturalId?.(values) ?? newId();
-    const {stored, deletedAt, stamp} = await nextWriteTo(kind, id);
+  function versionAfter(kind, {id, stored, deletedAt, stamp}, values) {
     const {seen = stored} = editing.get(`${kind} ${id}`) ?? {};
     if (seen && !stored) throw new Error(problem('editor.deletedMeanwhile'));
     const wanted = withValues(kind, seen, {...values, id});
-    const version = stored
-      ? editedVersion(kind, stored, seen, wanted, stamp)
-      : firstVersion(kind, wanted, stamp, deletedAt);
-    if (version === stored) return stored;
-    const saved = (await underParents(kind, [version]))(version);
-    if (!saved) throw new Error(problem('editor.deletedMeanwhile'));
-    await store(kind, [saved], stored ? [stored] : []);
-    await noteWrite(kind, id, stamp);
+    return stored ? editedVersion(kind, stored, seen, wanted, stamp) : firstVersion(kind, wanted, stamp, deletedAt);
+  }
+
+  /** Saves several different records, in as few statements as one. */
+  async function saveAll(kind, list) {
+    const ids = list.map(values => values.id ?? KINDS[kind].naturalId?.(values) ?? newId());
+    const writes = await nextWritesTo(kind, ids);
+    const versions = writes.map((write, index) => versionAfter(kind, write, list[index]));
+    const saved = versions.map(await underParents(kind, versions));
+    if (saved.includes(null)) throw new Error(problem('editor.deletedMeanwhile'));
+    const isChanged = (_, index) => versions[index] !== writes[index].stored;
+    const made = writes.filter(isChanged);
+    const earlier = made.flatMap(({stored}) => stored ?? []);
+    await store(kind, saved.filter(isChanged), earlier);
+    await noteWrites(kind, made);
     return saved;
   }
 
@@ -84,7 +94,7 @@ export function createWriter(query, newId) {
   /** Takes records out, and deletes or unlinks their children. Those get no marker: they return with their parent. */
   async function drop(kind, records) {
     if (records.length === 0) return;
-    const ids = records.map(record => record.id);
+    const ids = records.map(idOf);
     for (const table of ['record', 'timeline', 'overruled']) await deleteRows(query, table, kind, ids);
     await removeLocal(ids.map(id => draftKey(kind, id)));
     for (const record of records) {
@@ -103,7 +113,9 @@ export function createWriter(query, newId) {
     ...reader,
     change,
     log,
-    save,
+    /** Creates a record, or changes the given fields of the one that has this id or natural key. */
+    save: async (kind, values) => (await saveAll(kind, [values]))[0],
+    saveAll,
     store,
     drop,
     underParents,
@@ -111,11 +123,11 @@ export function createWriter(query, newId) {
     editFrom: (kind, id, seen) => void editing.set(`${kind} ${id}`, {seen}),
     /** Deletes a record, and deletes or unlinks those that belong to it. */
     async remove(kind, id) {
-      const {stored, stamp} = await nextWriteTo(kind, id);
+      const [{stored, stamp}] = await nextWritesTo(kind, [id]);
       if (!stored) return;
       await writeMarkers(query, kind, [{id, deletedAt: momentOf(stamp), undone: []}]);
       await drop(kind, [stored]);
-      await noteWrite(kind, id, stamp);
+      await noteWrites(kind, [{id, stamp}]);
     },
     /** Null removes the value. */
     async setLocal(key, value) {

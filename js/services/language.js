@@ -7,8 +7,14 @@ const languageOf = locale => locale.split('-')[0];
 
 export function createLanguage({device, settings}) {
   const i18n = createInstance();
-  // Screens show text as text, and the report escapes its own.
-  i18n.init({resources: {}, fallbackLng: false, initAsync: false, interpolation: {escapeValue: false}});
+  // Screens show text as text, and the report escapes its own. Naming the separator spares each text a guess.
+  i18n.init({
+    resources: {},
+    fallbackLng: false,
+    keySeparator: '.',
+    initAsync: false,
+    interpolation: {escapeValue: false},
+  });
   let wording;
 
   const deviceLanguage = () =>

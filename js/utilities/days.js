@@ -1,12 +1,13 @@
 // A day is a local calendar date, 'YYYY-MM-DD'. The arithmetic runs in UTC, where every day has 24 hours.
 import dayjs from 'dayjs';
+import {dayOf, now} from './moments';
 
 const DAY_MS = 86400000;
 
 /** The last day of whatever is still going on. */
 export const OPEN_END = '9999-12-31';
 
-export const today = () => dayjs().format('YYYY-MM-DD');
+export const today = () => dayOf(now());
 export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 export const addMonths = (day, count) => dayjs(`${day}T12:00`).add(count, 'month').format('YYYY-MM-DD');
 export const daysBetween = (first, last) => (Date.parse(last) - Date.parse(first)) / DAY_MS;

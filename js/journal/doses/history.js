@@ -38,10 +38,6 @@ export const isHistory = dose => dose.status !== 'due' || !isInFuture(dose.sched
 /** As `readSchedule`: those that are recorded, or whose time has come. */
 export const readDoses = async (...query) => (await readSchedule(...query)).filter(isHistory);
 
-/** As `readSchedule`: the missed ones that follow from the plans and are not stored. */
-export const readMissedDoses = async (...query) =>
-  (await readSchedule(...query)).filter(dose => dose.status === 'missed' && !dose.createdAt);
-
 /** The last day before `day` on which a dose was planned or recorded, or null: of one medication, or of all. */
 export async function readDoseDayBefore(journal, medications, day) {
   const recorded = await readRecordedBefore(journal, day, medications.length === 1 ? medications[0].id : null);

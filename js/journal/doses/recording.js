@@ -1,4 +1,5 @@
 import {today} from '../../utilities/days';
+import {indexedBy} from '../../utilities/lists';
 import {dayOf, instantOf, MINUTE_MS, now} from '../../utilities/moments';
 import {withUndo} from '../undo';
 import {openDose} from './matching';
@@ -6,19 +7,23 @@ import {scheduleAt} from './plans';
 import {isActedOn} from './status';
 import {readLastTaken, readMedications} from './stored';
 
+const idOf = ({id}) => id;
+const byId = records => indexedBy(records, idOf);
+
 // Whatever records doses resolves to `{undo}`.
 const record = (journal, doses, status, isLeftAlone) =>
   withUndo(journal, async writer => {
-    const medications = await readMedications(writer, dayOf(doses[0].slot));
-    for (const {medicationId, slot} of doses) {
-      const medication = medications.find(({id}) => id === medicationId);
-      if (!medication) continue;
-      const planned = openDose(medication, {slot});
-      const stored = await writer.get('doseEvent', planned.id);
-      if (stored && isLeftAlone(stored)) continue;
-      const doseText = stored?.doseText ?? planned.doseText;
-      await writer.save('doseEvent', {...planned, ...stored, doseText, status, actedAt: now()});
-    }
+    const medications = byId(await readMedications(writer, dayOf(doses[0].slot)));
+    const planned = doses
+      .filter(({medicationId}) => medications.has(medicationId))
+      .map(({medicationId, slot}) => openDose(medications.get(medicationId), {slot}));
+    const storedById = byId(await writer.getMany('doseEvent', planned.map(idOf)));
+    const recorded = planned.flatMap(dose => {
+      const stored = storedById.get(dose.id);
+      if (stored && isLeftAlone(stored)) return [];
+      return {...dose, ...stored, doseText: stored?.doseText ?? dose.doseText, status, actedAt: now()};
+    });
+    await writer.saveAll('doseEvent', recorded);
   });
 
 /** `status` is 'taken' or 'skipped'. Saying the same again keeps the first time, and a deleted medication takes nothing. */

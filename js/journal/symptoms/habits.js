@@ -73,8 +73,8 @@ async function withEpisodes(journal, {topic}) {
  */
 export async function readFrequent(journal) {
   const [habits, ongoing] = await Promise.all([readHabits(journal), readOngoing(journal)]);
-  const isOver = ({type, regions}) =>
-    !ongoing.some(trail => fold(trail.symptom.type) === fold(type) && sharePlace(regionsOf(trail), regions));
+  const byType = grouped(ongoing, ({symptom}) => fold(symptom.type));
+  const isOver = ({type, regions}) => !byType.get(fold(type))?.some(trail => sharePlace(regionsOf(trail), regions));
   const offered = await Promise.all(
     habits
       .filter(isOver)

@@ -8,6 +8,9 @@ export const isUntold = observation => Boolean(observation?.isNewOrWorse) && !ob
 export async function noteDoctorTold(writer, symptom) {
   const toldDoctorOn = today();
   if (isUntold(symptom)) await writer.save('symptom', {id: symptom.id, toldDoctorOn});
-  for (const {id} of await readUntoldUpdates(writer, symptom.id))
-    await writer.save('symptomUpdate', {id, toldDoctorOn});
+  const updates = await readUntoldUpdates(writer, symptom.id);
+  await writer.saveAll(
+    'symptomUpdate',
+    updates.map(({id}) => ({id, toldDoctorOn})),
+  );
 }

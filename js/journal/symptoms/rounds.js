@@ -25,8 +25,8 @@ export const isInRound = ({at}) => minutesBetween(at, now()) <= ROUND_MINUTES;
 export const updatesOfRound = trails => trails.map(({last}) => last).filter(last => last.id && isInRound(last));
 
 /** Adds a circumstance to each of these updates, or takes it from them, and leaves their others alone. */
-export async function noteCircumstance(writer, updates, code, isChosen) {
-  for (const {id, circumstances} of updates) {
-    await writer.save('symptomUpdate', {id, circumstances: withCircumstance(circumstances, code, isChosen)});
-  }
-}
+export const noteCircumstance = (writer, updates, code, isChosen) =>
+  writer.saveAll(
+    'symptomUpdate',
+    updates.map(({id, circumstances}) => ({id, circumstances: withCircumstance(circumstances, code, isChosen)})),
+  );

@@ -28,24 +28,26 @@ function conditionFor({types = [], search = '', labels}) {
   return parts.length > 0 ? every(parts) : null;
 }
 
-/** The reads for a filter's `types` and `search`. A row is `{day, instant, kind, id, isEnd}`. */
+/** The reads for a filter's `types` and `search`. A row is `{day, instant, kind, isEnd, data}`. */
 export function createFinder(journal, filter) {
   const condition = conditionFor(filter);
 
   /** Runs `query` on `matching`: those of `source` that pass the filter, by what they or their parents hold. */
-  const among = (source, columns, query) =>
-    journal.query(
-      `WITH candidate AS MATERIALIZED (
-         SELECT ${columns}, own.words || ' ' || coalesce(parent.passed_words, parent.words, '') AS words,
-           ' kind.' || own.kind || own.codes || coalesce(parent.passed_codes, parent.codes, '') AS codes
-         FROM (${source.sql}) AS own LEFT JOIN timeline AS parent ON ${IS_PARENT}
-       ), matching AS (SELECT * FROM candidate WHERE ${condition?.sql ?? 'TRUE'})
-       ${query.sql}`,
-      [source, condition, query].flatMap(part => part?.values ?? []),
-    );
+  function among(source, columns, query) {
+    const matching = condition
+      ? `candidate AS MATERIALIZED (
+           SELECT ${columns}, own.words || ' ' || coalesce(parent.passed_words, parent.words, '') AS words,
+             ' kind.' || own.kind || own.codes || coalesce(parent.passed_codes, parent.codes, '') AS codes
+           FROM (${source.sql}) AS own LEFT JOIN timeline AS parent ON ${IS_PARENT}
+         ), matching AS (SELECT * FROM candidate WHERE ${condition.sql})`
+      : `matching AS (SELECT ${columns} FROM (${source.sql}) AS own)`;
+    const values = [source, condition, query].flatMap(part => part?.values ?? []);
+    return journal.query(`WITH ${matching} ${query.sql}`, values);
+  }
   const rowsWhere = (sql, values) =>
     among({sql: `SELECT * FROM timeline WHERE ${sql}`, values}, 'own.day, own.instant, own.kind, own.id, own.is_end', {
-      sql: `SELECT day, instant, kind, id, is_end AS isEnd FROM matching ${NEWEST_FIRST}`,
+      sql: `SELECT matching.day AS day, matching.instant AS instant, kind, is_end AS isEnd, data
+        FROM matching CROSS JOIN record USING (kind, id) ${NEWEST_FIRST}`,
     });
 
   return {

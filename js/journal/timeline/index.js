@@ -1,6 +1,7 @@
 import {addDays, earlierDay, laterDay, OPEN_END, today} from '../../utilities/days';
-import {grouped, indexedBy} from '../../utilities/lists';
+import {grouped} from '../../utilities/lists';
 import {withParents} from '../entries';
+import {parseRows} from '../reading';
 import {createFinder} from './finder';
 import {inRows} from './grouping';
 import {readMissed} from './missedDoses';
@@ -13,12 +14,11 @@ const EARLIEST_DAY = '0';
 
 async function entriesOf(journal, rows) {
   const byKind = [...grouped(rows, row => row.kind)].map(async ([kind, own]) => {
-    const ids = own.map(row => row.id);
-    const entries = await withParents(journal, kind, await journal.getMany(kind, ids));
-    const byId = indexedBy(entries, ({record}) => record.id);
-    return own
-      .filter(({id}) => byId.has(id))
-      .map(({id, isEnd, ...row}) => ({key: `${kind} ${id} ${isEnd}`, isEnd: Boolean(isEnd), ...row, ...byId.get(id)}));
+    const entries = await withParents(journal, kind, parseRows(own));
+    return entries.map((entry, index) => {
+      const {day, instant, isEnd} = own[index];
+      return {key: `${kind} ${entry.record.id} ${isEnd}`, kind, day, instant, isEnd: Boolean(isEnd), ...entry};
+    });
   });
   return (await Promise.all(byKind)).flat();
 }
@@ -46,16 +46,12 @@ export async function readTimeline(journal, filter, before = OPEN_END, firstDay 
     ? {days: await finder.latestDays({...rest, from: firstDay}), next: firstDay}
     : await planPage(finder, rest);
   const planned = {...rest, from: plan.next ?? rest.from};
-  const missed = await readMissed(
-    journal,
-    await finder.medicationsIfMissed(),
-    planned,
-    firstDay ? null : MOST_DOSE_DAYS,
-  );
+  const [missed, stored] = await Promise.all([
+    finder.medicationsIfMissed().then(ids => readMissed(journal, ids, planned, firstDay ? null : MOST_DOSE_DAYS)),
+    finder.rowsOn(plan.days).then(rows => entriesOf(journal, rows)),
+  ]);
   const next = missed.stoppedAt ?? plan.next;
-
-  const rows = await finder.rowsOn(plan.days.filter(day => !next || day >= next));
   // A symptom or therapy belongs to every range that it overlaps.
-  if (!next && filter.from) rows.push(...(await finder.rowsLastingInto(filter.from)));
-  return {entries: inRows([...(await entriesOf(journal, rows)), ...missed.entries]), next};
+  const lasting = !next && filter.from ? await entriesOf(journal, await finder.rowsLastingInto(filter.from)) : [];
+  return {entries: inRows([...stored.filter(({day}) => !next || day >= next), ...lasting, ...missed.entries]), next};
 }

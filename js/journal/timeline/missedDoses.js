@@ -1,7 +1,7 @@
 // A missed dose is not stored. It follows from its medication's plans, and still has its place in the timeline.
 import {addDays, earlierDay, laterDay, today} from '../../utilities/days';
 import {instantOf} from '../../utilities/moments';
-import {readDoseDayBefore, readMissedDoses} from '../doses/history';
+import {readDoseDayBefore, readDosesOf} from '../doses/history';
 import {dayOfDose} from '../doses/status';
 import {readMedications} from '../doses/stored';
 
@@ -23,6 +23,7 @@ export async function readMissed(journal, medicationIds, range, mostDays) {
   const to = await readDoseDayBefore(journal, medications, addDays(earlierDay(range.to, today()), 1));
   if (!to || to < range.from) return {entries: []};
   const from = mostDays ? laterDay(range.from, addDays(to, 1 - mostDays)) : range.from;
-  const doses = await readMissedDoses(journal, {from, to}, medicationIds);
-  return {entries: doses.map(entryOf), stoppedAt: from > range.from ? from : null};
+  const doses = await readDosesOf(journal, medications, {from, to});
+  const missed = doses.filter(dose => dose.status === 'missed' && !dose.createdAt);
+  return {entries: missed.map(entryOf), stoppedAt: from > range.from ? from : null};
 }
