@@ -23,7 +23,7 @@ export function MedicationsScreen({navigation}) {
   const board = name =>
     !isEmptyList(lists[name]) && (
       <Board title={t(`medication.${name}`)} testID={`medications.${name}`}>
-        <MedicationList {...lists[name]} navigation={navigation} />
+        <MedicationList {...lists[name]} navigation={navigation} isShort={name === 'past'} />
       </Board>
     );
 

@@ -1,21 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {
-  Board,
-  deferred,
-  Icon,
-  List,
-  ListRow,
-  makeStyles,
-  Text,
-  Touch,
-  useJournal,
-  usePreloaded,
-  useWording,
-} from '../controls';
-import {readFrequent} from '../journal/symptoms/habits';
+import {Board, deferred, Icon, List, ListRow, makeStyles, Text, Touch, usePreloaded, useWording} from '../controls';
 import {durationInWords, regionsInWords, typeInWords} from '../journal/symptoms/wording';
 import {joinFilled} from '../utilities/text';
+import {useOffered} from './OngoingBoard';
 
 const AgainSheet = deferred(() => import('./Partials/AgainSheet'), 'AgainSheet');
 
@@ -45,7 +33,7 @@ function AgainRow({habit: {last, usualMinutes}, onPress}) {
 /** The symptoms that the user logs most, each two taps from being logged again. */
 export function LogAgainBoard() {
   const {t} = useWording();
-  const habits = useJournal(['frequent'], readFrequent);
+  const habits = useOffered()?.frequent;
   const [chosen, setChosen] = useState(null);
   return (
     <>

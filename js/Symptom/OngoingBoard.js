@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Button, DoneLine, FoldingBoard, List, ListRow, useFolded, useJournal, useToday, useWording} from '../controls';
+import {readOffered} from '../journal/symptoms/habits';
 import {isUntold} from '../journal/symptoms/marks';
-import {readOngoing} from '../journal/symptoms/readTrails';
 import {DAYS_UNTIL_LAPSED, isLapsed, isRatedOn, sameAgain} from '../journal/symptoms/rounds';
 import {typeInWords} from '../journal/symptoms/wording';
 import {unique} from '../utilities/lists';
@@ -12,6 +12,8 @@ import {useNoteDoctorTold, useUndoableWrite} from './Partials/quickSaving';
 import {RoundCircumstances, useRoundCircumstances} from './Partials/RoundCircumstances';
 
 const LAPSED_A_PAGE = 20;
+
+export const useOffered = () => useJournal(['offeredSymptoms', useToday()], readOffered);
 
 /** One line of advice for all that are marked. On the day on which a doctor is told, it says that instead. */
 function Marks({trails}) {
@@ -125,7 +127,7 @@ function Round({trails, mayFold}) {
 
 /** Every symptom that has not ended, to be rated in one round. */
 export function OngoingBoard() {
-  const trails = useJournal(['ongoing', useToday()], readOngoing);
+  const trails = useOffered()?.ongoing;
   // A board that appears with the first symptom stays open, though that symptom is rated.
   const [mayFold] = useFolded(trails && trails.length > 0);
   return trails?.length > 0 && <Round trails={trails} mayFold={mayFold} />;

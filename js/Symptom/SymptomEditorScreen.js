@@ -54,6 +54,10 @@ export function SymptomEditorScreen({route, navigation}) {
     const reopens = trail && !trail.isOngoing && record.endedAt === null;
     return writer.save('symptom', {...record, ...(reopens && {confirmedAt: now()})});
   }
+  function saveQuickly(saveValues, values) {
+    isQuick.current = true;
+    return saveValues(values).finally(() => (isQuick.current = false));
+  }
   function leave(saved, undo) {
     if (isQuick.current) feedback.say(savedInWords(saved.type, saved.intensity, wording), {undo});
     if (returns) navigation.goBack();
@@ -72,8 +76,8 @@ export function SymptomEditorScreen({route, navigation}) {
       dating={DRAFT_DATING}
       addAnother={{label: t('symptom.saveAndAdd'), keep: keptForAnother}}
       summary={<SummaryLine partsOf={summaryParts} />}
-      footer={saveButton => (
-        <LikelyTypes habits={habits} ownTypes={ownTypes} onQuickSave={isSaving => (isQuick.current = isSaving)}>
+      footer={(saveButton, saveValues) => (
+        <LikelyTypes habits={habits} ownTypes={ownTypes} onQuickSave={values => saveQuickly(saveValues, values)}>
           {saveButton}
         </LikelyTypes>
       )}

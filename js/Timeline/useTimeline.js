@@ -1,9 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {replaceEqualDeep, useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useJournalOptions, useServices, useWording} from '../controls';
 import {readTimeline} from '../journal/timeline';
 import {OPEN_END} from '../utilities/days';
+import {indexedBy} from '../utilities/lists';
 import {searchableLabels} from './searchableLabels';
 
 const AT_THE_TOP = {first: 0, last: 0};
@@ -33,12 +34,16 @@ export function useTimeline(filter) {
     const known = pages[index];
     if (known && !nearness(pages, latestInView.current)(index)) return {...known, isOutdated: true};
     const labels = filter.search && searchableLabels(language.i18n);
-    return {filter, ...(await readTimeline(journal, {...filter, labels}, before, known?.next))};
+    const {entries, next} = await readTimeline(journal, {...filter, labels}, before, known?.next);
+    // By key and not by place, so that a row that comes or goes does not have all below it drawn again.
+    const shown = indexedBy(known?.entries ?? [], ({key}) => key);
+    return {filter, next, entries: entries.map(entry => replaceEqualDeep(shown.get(entry.key), entry))};
   }
   const {data, hasNextPage, isFetching, fetchNextPage, refetch} = useInfiniteQuery({
     ...useJournalOptions(['timeline', filter, useWording().language], readPage),
     initialPageParam: OPEN_END,
     getNextPageParam: page => page.next,
+    structuralSharing: false,
   });
   const pages = useMemo(() => data?.pages ?? [], [data]);
 

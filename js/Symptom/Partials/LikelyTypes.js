@@ -10,12 +10,12 @@ const MOST_TYPES = 3;
 // A type's longest word takes about this many times the font's size.
 const WIDTH_IN_EMS = 5.4;
 
-/** Pinned in place of Save (`children`) until a type is chosen. `onQuickSave` hears when a sheet's save begins and ends. */
+/** Pinned in place of Save (`children`) until a type is chosen. `onQuickSave` saves a sheet's values. */
 export function LikelyTypes({habits = [], ownTypes, onQuickSave, children}) {
   const styles = useStyles();
   const wording = useWording();
   const {font, size, space, width} = useTheme();
-  const {values, setValues, setFieldValue, submitForm} = useFormikContext();
+  const {values, setValues, setFieldValue} = useFormikContext();
   const [isListing, setIsListing] = useState(false);
   const [quickType, setQuickType] = useState(null);
   const room = Math.min(width, size.column) - 2 * space.l - size.touch;
@@ -31,9 +31,7 @@ export function LikelyTypes({habits = [], ownTypes, onQuickSave, children}) {
     setQuickType(null);
   }
   async function save(chosen) {
-    await setValues(chosen);
-    onQuickSave(true);
-    await submitForm().finally(() => onQuickSave(false));
+    await onQuickSave(chosen);
     // If the form holds a problem, it is shown there.
     setQuickType(null);
   }

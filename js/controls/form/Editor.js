@@ -34,7 +34,7 @@ function LoadedEditor(props) {
   const remove = useRemove();
   const [isResumed] = useState(savedDraft !== null);
   const wantsAnother = useRef(false);
-  const {formik, draft, begunOn} = useRecordForm({...props, onValid: commit});
+  const {formik, submitValues, draft, begunOn} = useRecordForm({...props, onValid: commit});
   const finished = useDraft(storageKey, draft, onDiscard);
 
   async function commit(record, seen, values) {
@@ -49,9 +49,9 @@ function LoadedEditor(props) {
     else await (onSaved ? onSaved(saved, undo) : navigation.goBack());
   }
 
-  function submit(thenAnother) {
+  function submit(thenAnother, values) {
     wantsAnother.current = thenAnother;
-    return formik.submitForm();
+    return submitValues(values);
   }
 
   async function removeAndClose() {
@@ -91,6 +91,7 @@ function LoadedEditor(props) {
         ) : (
           saveButton
         ),
+        values => submit(false, values),
       )}
     </>
   );

@@ -40,8 +40,20 @@ export function useRecordForm(editor) {
     onSubmit: values => onValid(read(values).record, seen, values),
   });
 
+  /** Saves the form's values or others. The form is drawn again, and takes the others over, only if that fails. */
+  async function submitValues(others) {
+    const values = others ?? formik.values;
+    const takeOver = async () => others && formik.setValues(others);
+    const {record, problems} = read(values);
+    if (Object.keys(problems).length > 0) return takeOver().then(formik.submitForm);
+    return onValid(record, seen, values).catch(async error => {
+      await takeOver();
+      throw error;
+    });
+  }
+
   // A stored record's draft holds only what was changed, so it cannot undo what has happened to the record since.
   const changed = those(formik.values, (name, value) => JSON.stringify(value) !== JSON.stringify(base[name]));
   const kept = seen ? {values: changed, seen: those(seen, name => name in changed)} : {values: formik.values};
-  return {formik, begunOn, draft: Object.keys(changed).length === 0 ? null : {id, begunOn, ...kept}};
+  return {formik, submitValues, begunOn, draft: Object.keys(changed).length === 0 ? null : {id, begunOn, ...kept}};
 }

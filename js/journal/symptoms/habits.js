@@ -71,8 +71,7 @@ async function withEpisodes(journal, {topic}) {
  * The symptoms logged most of late, leaving out what is ongoing, each as `{last, usualMinutes}`. The minutes are null for
  * what usually lasts a day or more. They stand in the order of their first use, so that using one never moves it.
  */
-export async function readFrequent(journal) {
-  const [habits, ongoing] = await Promise.all([readHabits(journal), readOngoing(journal)]);
+async function readFrequent(journal, habits, ongoing) {
   const byType = grouped(ongoing, ({symptom}) => fold(symptom.type));
   const isOver = ({type, regions}) => !byType.get(fold(type))?.some(trail => sharePlace(regionsOf(trail), regions));
   const offered = await Promise.all(
@@ -89,6 +88,12 @@ export async function readFrequent(journal) {
     );
 }
 
+/** `{ongoing, frequent}`, as Today shows them. */
+export async function readOffered(journal) {
+  const [habits, ongoing] = await Promise.all([readHabits(journal), readOngoing(journal)]);
+  return {ongoing, frequent: await readFrequent(journal, habits, ongoing)};
+}
+
 /** The type, places and timing of one of `readFrequent`, logged again at `now`. It never overlaps the last. */
 export function repeatOf({last: {type, regions, endedAt}, usualMinutes}, now) {
   if (usualMinutes === null) return {type, regions, startedAt: now, ...ONGOING};
@@ -98,9 +103,11 @@ export function repeatOf({last: {type, regions, endedAt}, usualMinutes}, now) {
 /** The names used most, in alphabetical order. */
 export async function readOwnTypes(journal) {
   const rows = await journal.query(
-    `SELECT data ->> 'type' AS type FROM record WHERE rowid IN (
-       SELECT max(rowid) FROM record INDEXED BY record_by_topic WHERE kind = 'symptom' AND topic >= ?
-       GROUP BY substr(topic, 1, instr(topic, char(10))) ORDER BY count(*) DESC, max(instant) DESC LIMIT ${OWN_TYPES}
+    `SELECT (SELECT data ->> 'type' FROM record WHERE kind = 'symptom' AND rowid = latest) AS type FROM (
+       SELECT max(latest) AS latest FROM (
+         SELECT topic, count(*) AS uses, max(rowid) AS latest, max(instant) AS last_use
+         FROM record INDEXED BY record_by_topic WHERE kind = 'symptom' AND topic >= ? GROUP BY topic
+       ) GROUP BY substr(topic, 1, instr(topic, char(10))) ORDER BY sum(uses) DESC, max(last_use) DESC LIMIT ${OWN_TYPES}
      )`,
     [OWN_TOPICS],
   );
