@@ -9,6 +9,9 @@
       content="default-src 'self' data: blob:; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'" />
     <title>MS Journal</title>
     <link rel="icon" href="<%= require('./icon.svg') %>" />
+    <% for (const file of compilation.namedChunkGroups.get('app')?.getFiles() ?? []) { %>
+    <link rel="preload" as="script" href="<%= file %>" />
+    <% } %>
     <style>
       @font-face {
         font-family: AtkinsonHyperlegibleNext-Regular;
@@ -33,9 +36,34 @@
         /* A doubled tap must not zoom. */
         touch-action: manipulation;
       }
+      #frame {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        grid-template-rows: 62px 1fr 60px;
+        background: light-dark(#ffffff, #0e1717);
+      }
+      #frame svg {
+        margin: 12px max(12px, 50% - 268px);
+      }
+      #frame::after {
+        content: '';
+        grid-row: 3;
+        background: #1db3b3;
+      }
+      #root:not(:empty) + #frame {
+        display: none;
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <div id="frame">
+      <svg width="38" height="38" aria-hidden="true">
+        <rect width="38" height="38" rx="8" fill="#1db3b3" />
+        <path d="M11 8h17v22H11z" fill="#fff" />
+        <path d="M19 8h6v11l-3-3-3 3z" fill="#ffa500" />
+      </svg>
+    </div>
   </body>
 </html>

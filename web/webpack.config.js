@@ -4,7 +4,6 @@ const MinimizerPlugin = require('minimizer-webpack-plugin');
 const webpack = require('webpack');
 
 const root = path.join(__dirname, '..');
-const ICONS = '@react-native-vector-icons/material-design-icons';
 const PDFJS = {
   context: path.dirname(require.resolve('pdfjs-dist/package.json')),
   to: `pdfjs-${require('pdfjs-dist/package.json').version}`,
@@ -32,10 +31,10 @@ module.exports = ({entry = './index.web.js', folder = 'dist'}, {mode}) => ({
     extensions: ['.web.js', '.js', '.json'],
     alias: {
       'react-native$': 'react-native-web',
-      [`${ICONS}$`]: `${ICONS}/static`,
       // react-native-svg looks for this only on older versions of react-native-web.
       '@react-native/assets-registry/registry': false,
-      // Paper tries these two icon packages before it settles for ours.
+      // Paper looks for an icon package, and none of its parts that we use draws an icon.
+      '@react-native-vector-icons/material-design-icons$': false,
       '@expo/vector-icons/MaterialCommunityIcons': false,
       'react-native-vector-icons/MaterialCommunityIcons': false,
     },

@@ -1,6 +1,5 @@
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, View} from 'react-native';
-import {MenuProvider} from 'react-native-popup-menu';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {KeyboardProvider} from '../../src/components/Keyboard';
 import {
@@ -16,9 +15,9 @@ import {
   useTheme,
   useWording,
 } from '../controls';
+import {deferred, useLoadedWhenQuiet} from '../controls/deferred';
 import {LockGate} from '../Lock/LockGate';
 import {LockScreen} from '../Lock/LockScreen';
-import {deferred} from '../controls/deferred';
 import {Navigator} from './Navigator';
 import {usePresence} from './usePresence';
 import {useStart} from './useStart';
@@ -29,14 +28,14 @@ const ErasingScreen = deferred(() => import('../Backup/ErasingScreen'), 'Erasing
 const MigrationScreen = deferred(() => import('../Backup/MigrationScreen'), 'MigrationScreen');
 const LockedCard = deferred(() => import('./LockedCard'), 'LockedCard');
 
-/** `banner` is a line of text above every screen, by which the demo marks itself. */
-export const App = ({services, banner}) => (
+/** `banner` is a line of text above every screen, by which the demo marks itself. `preload` follows the first screen. */
+export const App = props => (
   <PresenceProvider>
-    <Started services={services} banner={banner} />
+    <Started {...props} />
   </PresenceProvider>
 );
 
-function Started({services, banner}) {
+function Started({services, ...frame}) {
   const start = useStart(services);
   if (!start.settled) return null;
   return (
@@ -45,7 +44,7 @@ function Started({services, banner}) {
         <ThemeProvider>
           <ServicesProvider services={services}>
             <FeedbackProvider>
-              <Frame banner={banner}>
+              <Frame {...frame}>
                 {!start.error && <Presence />}
                 <LockGate lockScreen={<Locked isStarted={!start.error} />}>
                   <Overlays>
@@ -65,7 +64,8 @@ function Started({services, banner}) {
   );
 }
 
-function Frame({banner, children}) {
+function Frame({banner, preload, children}) {
+  useLoadedWhenQuiet(preload);
   const styles = useStyles();
   const {dark} = useTheme();
   return (
@@ -81,16 +81,11 @@ function Frame({banner, children}) {
   );
 }
 
-function Overlays({children}) {
-  const styles = useStyles();
-  return (
-    <MenuProvider backHandler skipInstanceCheck customStyles={{safeArea: styles.wholeWindow}}>
-      <OverlayHost>
-        <QuestionProvider>{children}</QuestionProvider>
-      </OverlayHost>
-    </MenuProvider>
-  );
-}
+const Overlays = ({children}) => (
+  <OverlayHost>
+    <QuestionProvider>{children}</QuestionProvider>
+  </OverlayHost>
+);
 
 // Outside the lock: reminders are topped up on every opening, unlocked or not.
 function Presence() {
@@ -117,5 +112,4 @@ function Journal({migrated}) {
 const useStyles = makeStyles(({colors}) => ({
   frame: {flex: 1, backgroundColor: colors.page},
   banner: {backgroundColor: colors.addFill},
-  wholeWindow: {paddingTop: 0, paddingBottom: 0},
 }));

@@ -8,7 +8,7 @@ import {LogAgainBoard} from '../Symptom/LogAgainBoard';
 import {LogSymptomButton} from '../Symptom/LogSymptomButton';
 import {OngoingBoard} from '../Symptom/OngoingBoard';
 import {FirstSteps} from './Partials/FirstSteps';
-import {QuickAddMenu} from './Partials/QuickAddMenu';
+import {QuickAddButton} from './Partials/QuickAddButton';
 import {TopOnReturn} from './Partials/TopOnReturn';
 
 export function TodayScreen({navigation}) {
@@ -19,7 +19,7 @@ export function TodayScreen({navigation}) {
       <Column grow>
         <LogSymptomButton />
       </Column>
-      <QuickAddMenu onChoose={route => navigation.navigate(route)} />
+      <QuickAddButton onChoose={route => navigation.navigate(route)} />
     </Row>
   );
   return (

@@ -1,16 +1,10 @@
-import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {Glyph} from '../../src/components/Glyph';
 import {useTheme} from './theme/theme';
 
 /** Decoration only: the words beside it, or its control's label, carry the meaning. */
 export function Icon({name, size = 24, tone = 'accent', style}) {
   const {colors} = useTheme();
   return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[tone]}
-      style={[{width: size, lineHeight: size}, style]}
-    />
+    <Glyph aria-hidden name={name} size={size} color={colors[tone]} style={[{width: size, lineHeight: size}, style]} />
   );
 }

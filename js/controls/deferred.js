@@ -1,4 +1,7 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useReducer, useState} from 'react';
+
+const QUIET_MS = 150;
 
 /**
  * A component whose module is loaded when it is first shown. React.lazy would do, but it holds its fallback for
@@ -22,7 +25,21 @@ export function deferred(load, exportName) {
   return Deferred;
 }
 
-/** Fetches a deferred sheet once what opens it is on show, so that it opens at once. */
-export function usePreloaded(Deferred) {
-  useEffect(() => void Deferred.preload().catch(() => {}), [Deferred]);
+/** Calls `load` once no screen is waiting for the journal. */
+export function useLoadedWhenQuiet(load) {
+  const client = useQueryClient();
+  useEffect(() => {
+    let wasQuiet = false;
+    const timer = setInterval(() => {
+      if (wasQuiet) {
+        clearInterval(timer);
+        load?.().catch(() => {});
+      }
+      wasQuiet = client.isFetching() === 0;
+    }, QUIET_MS);
+    return () => clearInterval(timer);
+  }, [client, load]);
 }
+
+/** Fetches a deferred sheet once what opens it is on show, so that it opens at once. */
+export const usePreloaded = Deferred => useLoadedWhenQuiet(Deferred.preload);

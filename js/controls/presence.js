@@ -1,5 +1,5 @@
-import {useAppState} from '@react-native-community/hooks';
 import {createContext, useContext} from 'react';
+import {useAppState} from '../../src/components/AppState';
 
 const PresenceContext = createContext('active');
 

@@ -21,7 +21,22 @@ const OUTDATED_IN_VIEW = {
   predicate: ({state}) => state.status === 'pending' || (state.status === 'success' && state.isInvalidated),
 };
 
+// Results that come in together are rendered together.
+notifyManager.setScheduler(queueMicrotask);
+
 const sourcesByQuery = new WeakMap();
+
+let begunTogether = null;
+
+/** Reads that begin together end together. A screen is then drawn once, and no board pushes another down. */
+async function inStep(reading) {
+  if (!begunTogether) Promise.resolve().then(() => (begunTogether = null));
+  const readings = (begunTogether ??= []);
+  readings.push(reading);
+  const result = await reading;
+  await Promise.allSettled(readings);
+  return result;
+}
 
 function readAgain(client, hasChanged) {
   function predicate(query) {
@@ -80,7 +95,7 @@ export function useJournalOptions(key, read) {
   function queryFn(context) {
     const query = context.client.getQueryCache().find({queryKey});
     if (!sourcesByQuery.has(query)) sourcesByQuery.set(query, new Set());
-    return read(createReader(journal.query, sourcesByQuery.get(query)), context);
+    return inStep(read(createReader(journal.query, sourcesByQuery.get(query)), context));
   }
   return {queryKey, queryFn, enabled: () => navigation?.isFocused() ?? true, placeholderData: keepPreviousData};
 }

@@ -14,8 +14,7 @@ async function inTransaction(connection, work) {
   }
 }
 
-async function migrate(connection, onProgress) {
-  const [{user_version: version}] = await connection.query('PRAGMA user_version');
+async function migrate(connection, version, onProgress) {
   if (version > MIGRATIONS.length) {
     throw Object.assign(new Error('A newer version wrote this journal'), {code: 'newerVersion'});
   }
@@ -31,9 +30,12 @@ async function migrate(connection, onProgress) {
 async function connect(storage, onMigrating) {
   const connection = await storage.open();
   try {
-    // Otherwise deleted rows stay readable in the file.
-    await connection.query('PRAGMA secure_delete = ON');
-    await migrate(connection, onMigrating);
+    const [[{user_version: version}]] = await Promise.all([
+      connection.query('PRAGMA user_version'),
+      // Otherwise deleted rows stay readable in the file.
+      connection.query('PRAGMA secure_delete = ON'),
+    ]);
+    await migrate(connection, version, onMigrating);
     return connection;
   } catch (error) {
     await connection.close();

@@ -1,4 +1,3 @@
-import uuid from 'react-native-uuid';
 import {createSignal} from '../utilities/signal';
 import {createDatabase} from './database';
 import {ANY_RECORD, ANYTHING, createReader} from './reading';
@@ -8,13 +7,11 @@ const hasWritten = ({kinds, localKeys}, source) =>
   source === ANYTHING || (source === ANY_RECORD && kinds.size > 0) || kinds.has(source) || localKeys.has(source);
 
 /** The repository: every record is read and written through it. */
-export function createJournal({storage, randomBytes}) {
+export function createJournal({storage, newId}) {
   const migrating = createSignal();
   const database = createDatabase(storage, migrating.emit);
   const changes = createSignal();
   const outdating = createSignal();
-  // Left alone, the library would draw on Math.random.
-  const newId = () => uuid.v4({random: Array.from(randomBytes(16))});
 
   /** `work` gets the repository's methods, and must use only those: the journal's own wait for it to end. */
   async function transaction(work) {

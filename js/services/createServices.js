@@ -26,11 +26,8 @@ export function createServices(device) {
   const journal = createJournal(device);
   const settings = createSettings(device.settingsStore);
   const language = createLanguage({device, settings});
-  const prepare = untilItSucceeds(() => {
-    language.preload();
-    // The screen that reports unreadable settings needs a language too.
-    return settings.load().finally(language.apply);
-  });
+  // The screen that reports unreadable settings needs a language too.
+  const prepare = untilItSucceeds(() => settings.load().finally(language.apply));
   const start = untilItSucceeds(async () => {
     const opening = journal.open();
     // Awaited below, unless the journal is to be deleted anyway.

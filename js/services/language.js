@@ -1,9 +1,6 @@
 import {createInstance} from 'i18next';
-import {LANGUAGES} from '../codes/languages';
 import {createFormat} from '../utilities/format';
-
-const TRANSLATIONS = {en: () => import('../../json/en'), de: () => import('../../json/de')};
-const languageOf = locale => locale.split('-')[0];
+import {languageAmong, languageOf, loadTranslations} from './translations';
 
 export function createLanguage({device, settings}) {
   const i18n = createInstance();
@@ -17,19 +14,11 @@ export function createLanguage({device, settings}) {
   });
   let wording;
 
-  const deviceLanguage = () =>
-    device
-      .locales()
-      .map(languageOf)
-      .find(code => code in LANGUAGES) ?? 'en';
-  /** Fetches the likeliest language while the settings are being read. */
-  const preload = () => void TRANSLATIONS[deviceLanguage()]().catch(() => {});
-
   /** Loads the chosen language, or else the device's. */
   async function apply() {
-    const language = settings.get().language ?? deviceLanguage();
+    const language = settings.get().language ?? languageAmong(device.locales());
     if (language === wording?.language) return;
-    const {files} = await TRANSLATIONS[language]();
+    const {files} = await loadTranslations(language);
     for (const file of files) i18n.addResourceBundle(language, 'translation', file, true);
     const locale = device.locales().find(tag => languageOf(tag) === language) ?? language;
     wording = {t: i18n.getFixedT(language), format: createFormat(locale), language};
@@ -38,5 +27,5 @@ export function createLanguage({device, settings}) {
   settings.subscribe(apply);
 
   /** `wording()` gives `{t, format, language}`, once `apply` has finished. */
-  return {i18n, preload, apply, wording: () => wording};
+  return {i18n, apply, wording: () => wording};
 }

@@ -33,7 +33,7 @@ const DEVICE_LIBRARIES = {
     'vision-camera|image-|html-to-pdf|share|file-access|cloud-storage|health-connect|permissions|add-calendar|localize))',
   message: 'Device libraries belong in src/components.',
 };
-const REACT = {regex: '^(react(?!-native-uuid)|@react-|formik|@tanstack)', message: 'This layer runs with no screen.'};
+const REACT = {regex: '^(react|@react-|formik|@tanstack)', message: 'This layer runs with no screen.'};
 const PRESENCE = {
   group: ['react-native', '@react-native-community/hooks'],
   importNames: ['AppState', 'useAppState'],

@@ -11,7 +11,7 @@ import {nativeScreens} from './NativeScreens';
 import {pdfReader} from './PdfReader';
 import {pictures} from './Pictures';
 import {printer} from './Printer';
-import {randomBytes} from './Random';
+import {newId, randomBytes} from './Random';
 import {reminderScheduler} from './ReminderScheduler';
 import {settingsStore} from './SettingsStore';
 import {sharing} from './Sharing';
@@ -31,6 +31,7 @@ export const device = {
   pdfReader,
   pictures,
   printer,
+  newId,
   randomBytes,
   reminderScheduler,
   settingsStore,

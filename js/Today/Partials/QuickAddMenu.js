@@ -1,6 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
+import {Portal} from 'react-native-paper';
+import {Menu, MenuOptions, MenuProvider, MenuTrigger} from 'react-native-popup-menu';
 import {IconButton, isRepeatedTouch, makeStyles, Button, useCoversScreen, useWording} from '../../controls';
 
 const ITEMS = [
@@ -12,7 +13,7 @@ const ITEMS = [
 ];
 
 // The library's own backdrop would take a repeated touch for a wish to close. This one lies over it.
-function AboveTheButton({layouts: {windowLayout, triggerLayout}, onClose, children}) {
+function AboveTheButton({layouts: {windowLayout, triggerLayout}, buttonStyle, onClose, children}) {
   const styles = useStyles();
   const {t} = useWording();
   const dialog = useRef(null);
@@ -42,60 +43,55 @@ function AboveTheButton({layouts: {windowLayout, triggerLayout}, onClose, childr
         look="primary"
         label={t('common.close')}
         onPress={onClose}
-        style={styles.add}
+        style={buttonStyle}
         testID="quickAdd.close"
       />
     </View>
   );
 }
 
-function CoverScreen() {
-  useCoversScreen();
-  return null;
-}
-
-export function QuickAddMenu({onChoose}) {
+/** Open for as long as it is mounted, above the button that lies at `place`. It brings its own provider, and so loads on demand. */
+export function QuickAddMenu({place, buttonStyle, onChoose, onClose}) {
   const styles = useStyles();
   const {t} = useWording();
-  const [opened, setOpened] = useState(false);
-  const close = () => setOpened(false);
+  useCoversScreen();
   function choose(route) {
-    close();
+    onClose();
     onChoose(route);
   }
+  function goBack() {
+    onClose();
+    return true;
+  }
   return (
-    <Menu opened={opened} onBackdropPress={close} renderer={AboveTheButton} rendererProps={{onClose: close}}>
-      {opened && <CoverScreen />}
-      <MenuTrigger customStyles={{TriggerTouchableComponent: Anchor}}>
-        <IconButton
-          icon="plus"
-          look="primary"
-          label={t('today.quickAdd')}
-          aria-expanded={opened}
-          onPress={() => setOpened(true)}
-          style={styles.add}
-          testID="today.quickAdd"
-        />
-      </MenuTrigger>
-      <MenuOptions customStyles={{optionsWrapper: styles.items}}>
-        {ITEMS.map(({code, route, icon}) => (
-          <Button
-            key={code}
-            look="secondary"
-            icon={icon}
-            label={t(`quickAdd.${code}`)}
-            onPress={() => choose(route)}
-            style={styles.item}
-            testID={`quickAdd.${code}`}
+    <Portal>
+      <MenuProvider backHandler={goBack} skipInstanceCheck customStyles={{safeArea: styles.wholeWindow}}>
+        <Menu style={[styles.anchor, place]} renderer={AboveTheButton} rendererProps={{buttonStyle, onClose}}>
+          <MenuTrigger
+            customStyles={{TriggerTouchableComponent: Anchor, triggerOuterWrapper: StyleSheet.absoluteFill}}
+            testID="quickAdd.anchor"
           />
-        ))}
-      </MenuOptions>
-    </Menu>
+          <MenuOptions customStyles={{optionsWrapper: styles.items}}>
+            {ITEMS.map(({code, route, icon}) => (
+              <Button
+                key={code}
+                look="secondary"
+                icon={icon}
+                label={t(`quickAdd.${code}`)}
+                onPress={() => choose(route)}
+                style={styles.item}
+                testID={`quickAdd.${code}`}
+              />
+            ))}
+          </MenuOptions>
+        </Menu>
+      </MenuProvider>
+    </Portal>
   );
 }
 
-// The trigger only says where the menu opens. The press goes through our own button, and so through the touch guard.
-const Anchor = ({children}) => children;
+// The press went through our own button, and so through the touch guard. The trigger only says where the menu opens.
+const Anchor = ({onPress: open, testID}) => <View onLayout={open} style={StyleSheet.absoluteFill} testID={testID} />;
 
 const useStyles = makeStyles(({colors, space}) => ({
   window: {
@@ -110,5 +106,6 @@ const useStyles = makeStyles(({colors, space}) => ({
   list: {flexGrow: 0, minWidth: 230, maxWidth: '100%'},
   items: {gap: space.m},
   item: {justifyContent: 'flex-start'},
-  add: {backgroundColor: colors.addFill, borderColor: colors.addFill},
+  wholeWindow: {paddingTop: 0, paddingBottom: 0},
+  anchor: {position: 'absolute'},
 }));

@@ -4,10 +4,19 @@ import {App} from '../../App/App';
 import {createServices} from '../../services/createServices';
 import {now} from '../../utilities/moments';
 import {newDevice, startServices} from './services';
+import {workEnded} from './work';
 
-/** Lets reads, writes and the renders that follow them finish. */
+const MOST_TURNS = 5000;
+
+/** Waits until the app has no read, write or render left to do. */
 export async function settle() {
-  for (let turn = 0; turn < 3; turn++) await act(() => new Promise(resolve => setTimeout(resolve, 2)));
+  for (let turn = 0; turn < MOST_TURNS; turn++) {
+    let hadWork;
+    await act(async () => void (hadWork = await workEnded()));
+    // What was done may have caused renders, and those further work.
+    if (turn > 0 && !hadWork) return;
+  }
+  throw new Error('The app never comes to rest');
 }
 
 let appStateListeners = new Set();
@@ -63,13 +72,14 @@ export async function type(testID, text) {
 
 /** Opens the orange menu on Today and chooses 'symptom', 'dose', 'note', 'appointment' or 'result'. */
 export async function quickAdd(item) {
-  // The menu opens only once its provider has been laid out.
+  await press('today.quickAdd');
+  // The menu opens only once its provider and its anchor have been laid out.
   const layout = {x: 0, y: 0, width: 390, height: 844};
-  let host = await screen.findByTestId('today.quickAdd');
-  const laidOut = [];
-  for (; host; host = host.parent) if (host.props.onLayout) laidOut.push(host);
-  await fireEvent(laidOut.at(-1), 'layout', {nativeEvent: {layout}});
-  await press('today.quickAdd', `quickAdd.${item}`);
+  const anchor = await screen.findByTestId('quickAdd.anchor');
+  let provider = anchor.parent;
+  while (!provider.props.onLayout) provider = provider.parent;
+  for (const view of [provider, anchor]) await fireEvent(view, 'layout', {nativeEvent: {layout}});
+  await press(`quickAdd.${item}`);
 }
 
 /** The text of each element with this test id, without its icons. */

@@ -1,3 +1,4 @@
+import './work';
 import 'react-native-gesture-handler/jestSetup';
 import {configure} from '@testing-library/react-native';
 import {NativeModules} from 'react-native';

@@ -9,8 +9,8 @@ import {createPictures} from '../pictures';
 import {PAIRING_KEY} from '../sync/pairing';
 import {restoreFile} from './restoring';
 
-async function withJournal({randomBytes}, open, work) {
-  const journal = createJournal({storage: {open}, randomBytes});
+async function withJournal({newId}, open, work) {
+  const journal = createJournal({storage: {open}, newId});
   await journal.open();
   return work(journal).finally(() => journal.whileClosed(() => {}));
 }

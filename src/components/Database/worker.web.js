@@ -1,6 +1,5 @@
 // SQLite on the browser's private file system, which only a worker may use.
 // op-sqlite's own worker is not used: it deletes the stored files if it fails to start, and cannot try again.
-import initSqlite from '@sqlite.org/sqlite-wasm';
 
 // After a reload, the page before this one may hold the files a moment longer.
 const PATIENCE_MS = 3000;
@@ -10,8 +9,9 @@ const POOL = {name: 'journal', preserveOnInitFailure: true, forceReinitIfPreviou
 
 // SQLite would print each statement that fails. The failure is thrown anyway.
 self.sqlite3ApiConfig = {warn: () => {}, error: () => {}};
-const loading = initSqlite();
+let loading = null;
 let isClaimed = false;
+let installing = null;
 const databases = new Map();
 
 const openElsewhere = () => Object.assign(new Error('Another tab has the journal open'), {code: 'openElsewhere'});
@@ -25,7 +25,8 @@ const claim = () =>
       .catch(() => reject(openElsewhere()));
   });
 
-async function filePool(patience = PATIENCE_MS) {
+async function installPool(patience = PATIENCE_MS) {
+  loading ??= import('@sqlite.org/sqlite-wasm').then(({default: initSqlite}) => initSqlite());
   isClaimed ||= await claim();
   try {
     return await (await loading).installOpfsSAHPoolVfs(POOL);
@@ -34,9 +35,16 @@ async function filePool(patience = PATIENCE_MS) {
     if (error.name !== 'NoModificationAllowedError') throw error;
     if (patience <= 0) throw openElsewhere();
     await new Promise(resolve => setTimeout(resolve, RETRY_MS));
-    return filePool(patience - RETRY_MS);
+    return installPool(patience - RETRY_MS);
   }
 }
+
+/** Commands share one try. After a failure, the next one tries again. */
+const filePool = () =>
+  (installing ??= installPool().catch(error => {
+    installing = null;
+    throw error;
+  }));
 
 /** The one in use comes first. The pool cannot rename, so a replacement keeps its longer name. */
 const journalsIn = pool =>
@@ -64,6 +72,8 @@ function open(pool, path) {
 }
 
 const COMMANDS = {
+  // Answered first, since the page waits for that.
+  prepare: () => void setTimeout(() => filePool().catch(() => {})),
   open: withPool(pool => open(pool, journalsIn(pool)[0] ?? '/journal.sqlite')),
   openReplacement: withPool(pool => {
     const [inUse = '/journal.sqlite', ...abandoned] = journalsIn(pool);

@@ -1,1 +1,2 @@
 export const randomBytes = count => window.crypto.getRandomValues(new Uint8Array(count));
+export const newId = () => window.crypto.randomUUID();

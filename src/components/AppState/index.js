@@ -1,0 +1,1 @@
+export {useAppState} from '@react-native-community/hooks';

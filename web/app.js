@@ -1,0 +1,4 @@
+import {device} from '../src/components/device';
+import {runInBrowser} from './runInBrowser';
+
+runInBrowser(device);
