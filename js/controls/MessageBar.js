@@ -4,17 +4,29 @@ import {Icon} from './Icon';
 import {Row} from './Row';
 import {useWording} from './services';
 import {Text} from './Text';
-import {makeStyles, useTheme} from './theme/theme';
+import {LargerText, makeStyles, useTheme} from './theme/theme';
+
+// An offer to undo stays for a minute, so it must not grow over what lies below the title.
+const LARGEST_OFFER_SCALE = 1.25;
 
 /** Lies over a title, so that nothing below it moves. `shows(message)` picks those that belong there. */
 export function MessageBar({shows}) {
+  const {scale} = useTheme();
+  const message = useMessage();
+  if (!message || !shows(message)) return null;
+  if (!message.undo || scale <= LARGEST_OFFER_SCALE) return <Message message={message} />;
+  return (
+    <LargerText by={LARGEST_OFFER_SCALE / scale}>
+      <Message message={message} />
+    </LargerText>
+  );
+}
+
+function Message({message}) {
   const styles = useStyles();
   const {scale, width} = useTheme();
   const {t} = useWording();
-  const message = useMessage();
   const feedback = useFeedback();
-  if (!message || !shows(message)) return null;
-
   const tone = message.failed ? 'error' : 'accent';
   // A word such as "Saved" leaves the title in view, if there is room for both.
   const isBrief = !message.failed && !message.undo && scale <= 1.3;
@@ -29,7 +41,7 @@ export function MessageBar({shows}) {
       <Text
         key={message.shownAt}
         role="alert"
-        numberOfLines={message.failed ? undefined : 3}
+        numberOfLines={message.failed ? undefined : scale > 1 ? 2 : 3}
         size="small"
         bold
         tone={tone}
@@ -40,7 +52,7 @@ export function MessageBar({shows}) {
       {message.undo && (
         <Button compact label={t('common.undo')} onPress={undo} style={styles.undo} testID="message.undo" />
       )}
-      {(message.failed || (message.undo && scale >= 1.5)) && (
+      {message.failed && (
         <IconButton
           look="plain"
           icon="close"
