@@ -6,6 +6,8 @@ import {newDevice, openApp, press, startServices, type} from '../support';
 
 const FOLDER = `${__dirname}/fixtures`;
 const FIXTURES = readdirSync(FOLDER).filter(name => name.endsWith('.sqlite'));
+// Medication/format1.test.js compares these by their doses.
+const RESHAPED = ['medication', 'doseEvent'];
 
 function deviceWith(name) {
   const device = newDevice();
@@ -27,6 +29,7 @@ describe.each(FIXTURES)('%s', name => {
   test('opens with every record whole and still valid, and with its draft', async () => {
     const {journal} = await startServices(deviceWith(name));
     for (const {kind, id, data} of await storedIn(name, 'SELECT * FROM record')) {
+      if (name === 'version1.sqlite' && RESHAPED.includes(kind)) continue;
       expect(KINDS[kind].schema.parse(await journal.get(kind, id))).toMatchObject(JSON.parse(data));
     }
     expect(await journal.getLocal('draft.note.new')).toMatchObject({values: {text: 'Not saved yet'}});
