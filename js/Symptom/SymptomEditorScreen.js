@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {openTab, Screen, useFeedback, useJournal, useWording} from '../controls';
+import {BelowTheFold} from '../controls/BelowTheFold';
 import {Editor} from '../controls/form';
 import {readHabits, readOwnTypes} from '../journal/symptoms/habits';
 import {readTrail} from '../journal/symptoms/readTrails';
@@ -84,12 +85,14 @@ export function SymptomEditorScreen({route, navigation}) {
       save={save}
       onSaved={leave}>
       <WhereBoard />
-      <WhatBoard ownTypes={ownTypes} />
-      <IntensityBoard />
-      <WhenBoard isStored={Boolean(id)} />
-      <DurationBoard />
-      <MoreBoard />
-      {trail && !correctsStart && <TrailLink symptom={trail.symptom} />}
+      <BelowTheFold>
+        <WhatBoard ownTypes={ownTypes} />
+        <IntensityBoard />
+        <WhenBoard isStored={Boolean(id)} />
+        <DurationBoard />
+        <MoreBoard />
+        {trail && !correctsStart && <TrailLink symptom={trail.symptom} />}
+      </BelowTheFold>
     </Editor>
   );
 }

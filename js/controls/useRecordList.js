@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {withParents} from '../journal/entries';
+import {BelowTheFold} from './BelowTheFold';
 import {Button} from './Button';
 import {RecordCard} from './Card';
 import {List} from './List';
 import {useJournal, useWording} from './services';
 
 const STEP = 20;
+const IN_VIEW = 10;
 
 /**
  * The `entries` (`{record, parent}`) that `journal.list` finds by `filter`, some at a time, and undefined until they
@@ -26,20 +28,22 @@ export function useRecordList(kind, filter) {
 /** The same as dated `cards`, with their `count`. */
 export function useRecordCards(kind, filter, onPress) {
   const {entries, moreButton} = useRecordList(kind, filter);
+  const rows = entries?.map(entry => (
+    <RecordCard
+      dated
+      key={entry.record.id}
+      kind={kind}
+      {...entry}
+      onPress={() => onPress(entry.record)}
+      testID={`${kind}.row`}
+    />
+  ));
   const cards = (
     <>
-      {entries?.length > 0 && (
+      {rows?.length > 0 && (
         <List>
-          {entries.map(entry => (
-            <RecordCard
-              dated
-              key={entry.record.id}
-              kind={kind}
-              {...entry}
-              onPress={() => onPress(entry.record)}
-              testID={`${kind}.row`}
-            />
-          ))}
+          {rows.slice(0, IN_VIEW)}
+          <BelowTheFold>{rows.slice(IN_VIEW)}</BelowTheFold>
         </List>
       )}
       {moreButton}

@@ -19,7 +19,8 @@ export function ListCell({item, onLayout, style, children}) {
     if (cell.current?.offsetHeight > 0) onLayout({nativeEvent: {layout: layoutOf(cell.current)}});
   }
   const reportMove = useEffectEvent(report);
-  useEffect(() => reportMove(), [item]);
+  // Not on mounting: the browser tells of that by itself, once it has painted.
+  useEffect(() => () => reportMove(), [item]);
   return (
     <View ref={cell} onLayout={report} style={style}>
       {children}
