@@ -1,7 +1,8 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {Menu, MenuOptions, MenuProvider, MenuTrigger} from 'react-native-popup-menu';
+import {useBackButton} from '../../../src/components/BackButton';
 import {IconButton, isRepeatedTouch, makeStyles, Button, useCoversScreen, useWording} from '../../controls';
 
 const ITEMS = [
@@ -54,22 +55,25 @@ function AboveTheButton({layouts: {windowLayout, triggerLayout}, buttonStyle, on
 export function QuickAddMenu({place, buttonStyle, onChoose, onClose}) {
   const styles = useStyles();
   const {t} = useWording();
+  const [isPlaced, setPlaced] = useState(false);
   useCoversScreen();
+  useBackButton(onClose);
   function choose(route) {
     onClose();
     onChoose(route);
   }
-  function goBack() {
-    onClose();
-    return true;
-  }
   return (
     <Portal>
-      <MenuProvider backHandler={goBack} skipInstanceCheck customStyles={{safeArea: styles.wholeWindow}}>
-        <Menu style={[styles.anchor, place]} renderer={AboveTheButton} rendererProps={{buttonStyle, onClose}}>
+      <MenuProvider skipInstanceCheck customStyles={{safeArea: styles.wholeWindow}}>
+        <Menu
+          opened={isPlaced}
+          style={[styles.anchor, place]}
+          renderer={AboveTheButton}
+          rendererProps={{buttonStyle, onClose}}>
           <MenuTrigger
             customStyles={{TriggerTouchableComponent: Anchor, triggerOuterWrapper: StyleSheet.absoluteFill}}
-            testID="quickAdd.anchor"
+            onLayout={() => setPlaced(true)}
+            style={StyleSheet.absoluteFill}
           />
           <MenuOptions customStyles={{optionsWrapper: styles.items}}>
             {ITEMS.map(({code, route, icon}) => (
@@ -91,7 +95,11 @@ export function QuickAddMenu({place, buttonStyle, onChoose, onClose}) {
 }
 
 // The press went through our own button, and so through the touch guard. The trigger only says where the menu opens.
-const Anchor = ({onPress: open, testID}) => <View onLayout={open} style={StyleSheet.absoluteFill} testID={testID} />;
+const Anchor = ({children}) => (
+  <View style={StyleSheet.absoluteFill} testID="quickAdd.anchor">
+    {children}
+  </View>
+);
 
 const useStyles = makeStyles(({colors, space}) => ({
   window: {

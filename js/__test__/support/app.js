@@ -78,7 +78,7 @@ export async function quickAdd(item) {
   const anchor = await screen.findByTestId('quickAdd.anchor');
   let provider = anchor.parent;
   while (!provider.props.onLayout) provider = provider.parent;
-  for (const view of [provider, anchor]) await fireEvent(view, 'layout', {nativeEvent: {layout}});
+  for (const view of [provider, anchor.children[0]]) await fireEvent(view, 'layout', {nativeEvent: {layout}});
   await press(`quickAdd.${item}`);
 }
 

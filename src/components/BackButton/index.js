@@ -1,10 +1,15 @@
 import {useBackHandler} from '@react-native-community/hooks';
+import {useCallback} from 'react';
 import {BackHandler} from 'react-native';
 
-function leaveApp() {
-  BackHandler.exitApp();
-  return true;
+/** While its component is mounted, Android's back button calls `onBack` and reaches no screen underneath. */
+export function useBackButton(onBack) {
+  const handle = useCallback(() => {
+    onBack();
+    return true;
+  }, [onBack]);
+  useBackHandler(handle);
 }
 
-/** While its component is mounted, Android's back button leaves the app and reaches no screen underneath. */
-export const useBackLeavesApp = () => useBackHandler(leaveApp);
+const leaveApp = () => BackHandler.exitApp();
+export const useBackLeavesApp = () => useBackButton(leaveApp);
