@@ -138,6 +138,15 @@ describe('moving a dose', () => {
 });
 
 describe('pausing and stopping', () => {
+  test('a long list of past medications starts short, and shows all on request', async () => {
+    const ended = [...'ABCDEFGH'].map(name => ({name, startDate: '2027-01-01', endDate: '2027-01-03'}));
+    await openAt('2027-01-06T09:30', '2027-01-01T07:00', ...ended);
+    await press('tab.medications');
+    expect(textsOf('medication.row')).toHaveLength(6);
+    await press('medications.showAll');
+    expect(textsOf('medication.row')).toHaveLength(8);
+  });
+
   test('a stop shows on Today and is dated in the list, and resuming at another time adds no dose', async () => {
     const phone = await openAt('2027-01-06T09:30', '2027-01-06T07:00');
     await openMedication('medication.delete', 'confirm.stop');

@@ -73,6 +73,14 @@ test('a covered screen for which nothing has changed is back at once', async () 
   await release();
 });
 
+test('the timeline comes back with what was written while it was covered', async () => {
+  const app = await openApp({seed: ({journal}) => journal.save('note', {at: now(), text: 'Slept well'})});
+  await press('tab.timeline', 'timeline.row');
+  expect(await statementsAfter(app, () => app.journal.save('symptom', numbness()))).toBe('');
+  await press('screen.back');
+  expect(textsOf('timeline.row')).toEqual([expect.stringContaining('Slept well'), expect.stringContaining('Numbness')]);
+});
+
 test('a first read that a write overtakes is made again', async () => {
   const {device, hold} = slowDevice();
   let release;
