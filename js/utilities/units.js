@@ -1,5 +1,6 @@
 const MEASURE = '(?:[kdcmnpfuµμ]|mc)?(?:g|l|m|mol|eq)|i\\.?[eu]|[eu]|mio|mmhg|min|[hs%]|lbs?|°[cf]';
-const COUNTED = 'units?|tablets?|capsules?|drops?|puffs?|sprays?|einheiten|tabletten?|tbl|kapseln?|tropfen|hub|hübe';
+const COUNTED =
+  'units?|tablets?|capsules?|drops?|puffs?|sprays?|einheiten|tabletten?|tbl|kapseln?|tropfen|hub|hübe|sprühstoß|sprühstöße';
 // Such as "G/l" or "/nl".
 const RATIO = '[a-zµμ]*/[a-zµμ]+';
 const NUMBER_BEFORE_UNIT = new RegExp(`([\\d½¼¾]) +(?=(?:${MEASURE}|${COUNTED}|${RATIO})(?![a-zäöüß]))`, 'gi');

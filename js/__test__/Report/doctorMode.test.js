@@ -22,11 +22,11 @@ test('it opens on the overview, and has what a visit needs in larger type', asyn
     'Open questions',
     'Symptoms in detail',
     'Fatigue',
-    'Courses',
+    'Therapies',
     'Results',
   ]);
   expect(shown('section.medications')[0]).toMatch(/Ocrelizumab.*Vitamin D.*Baclofen.*Gabapentin/s);
-  expect(shown('section.courses')[0]).toMatch(/^Courses \| Methylprednisolone.*7–9 Nov 2026/s);
+  expect(shown('section.courses')[0]).toMatch(/^Therapies \| Methylprednisolone.*7–9 Nov 2026/s);
   expect(screen.getByRole('img', {name: 'Fatigue by day, from 0 to 10'})).toBeOnTheScreen();
   expect(screen.getByText('Baclofen')).toHaveStyle({fontSize: 21});
   expect(shown('doctorMode.overview')[0]).not.toContain('Weakness');
