@@ -19,6 +19,8 @@ export function BodyFigure({view, fills, height = FIGURE.height}) {
   const unlit = regions.filter(({code, inner}) => !fills[code] && !inner);
   const seam = {stroke: colors.border, strokeWidth: 0.9 * point, strokeLinecap: 'round'};
 
+  const litInside = regions.filter(({code, inner}) => fills[code] && inner);
+
   const lit = isMark =>
     regions
       .filter(region => fills[region.code] && Boolean(region.isMark) === isMark)
@@ -49,6 +51,10 @@ export function BodyFigure({view, fills, height = FIGURE.height}) {
       {lit(false)}
       {isLarge && <Path d={contours} fill="none" {...seam} />}
       {isLarge && <Path d={pathOf(unlit.filter(({isMark}) => isMark))} fill={colors.tile} {...seam} />}
+      {/* A pale rim keeps the saddle area or the spine apart from lit regions around it. */}
+      {!isLarge && litInside.length > 0 && (
+        <Path d={pathOf(litInside)} stroke={colors.tile} strokeWidth={5 * point} strokeLinejoin="round" />
+      )}
       {lit(true)}
     </Svg>
   );

@@ -8,13 +8,17 @@ import {markup, named} from './markup';
 const FONT_SIZE = {lanes: 7.5, chart: 6.5};
 const LANE_TITLE_WIDTH = 176;
 
+// A pale rim keeps the saddle area or the spine apart from lit regions around it.
+const litPlace = ({path, isMark, inner}) =>
+  markup`${inner && markup`<path class="rim" d="${path}"/>`}<path class="lit ${isMark && 'spot'}" d="${path}"/>`;
+
 function figure(view, regions, t) {
   const {outline, contours, regions: shapes} = figureShapes(view);
   const lit = shapes.filter(({code}) => regions.includes(code));
   return markup`<div class="figure"><svg viewBox="${FIGURE_VIEW_BOX}">
     <path class="body ${regions.includes('wholeBody') && 'whole'}" d="${outline}"/>
     <path class="details" d="${contours}"/>
-    ${lit.map(({path, isMark}) => markup`<path class="lit ${isMark && 'spot'}" d="${path}"/>`)}
+    ${lit.map(litPlace)}
   </svg><div class="sides">${SIDES[view].map(side => markup`<b>${t(`body.initial.${side}`)}</b> `)}</div></div>`;
 }
 

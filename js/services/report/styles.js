@@ -84,6 +84,7 @@ figcaption { font-size: 7pt; line-height: 1.1; color: #3c3c3c; text-align: cente
 .whole { fill: #7fb0b0; }
 .lit { fill: #0a4747; stroke: #0a4747; stroke-width: 6; stroke-linejoin: round; }
 .lit.spot { stroke-width: 12; }
+.rim { stroke: #fff; stroke-width: 24; stroke-linejoin: round; }
 
 .page { --room: ${height - 2 * margin - 70}pt; break-before: page; break-inside: avoid; }
 .page h2 { margin-top: 0; }
