@@ -1,9 +1,11 @@
 import {Card, useWording} from '../../controls';
 import {summaryOf} from '../../journal/entries';
 import {KINDS} from '../../journal/kinds';
+import {circumstancesInWords} from '../../journal/symptoms/circumstances';
 import {typeInWords} from '../../journal/symptoms/wording';
 import {AdviceLine} from '../../Symptom/DoctorAdvice';
 import {unique} from '../../utilities/lists';
+import {joinFilled} from '../../utilities/text';
 
 const ICONS = {symptomUpdate: 'pulse', exerciseSession: 'human-handsup', appointment: 'calendar-clock'};
 
@@ -12,13 +14,17 @@ function nameOf({kind, record, parent}, wording) {
   return summaryOf(kind, {record, parent}, wording).title;
 }
 
+/** The circumstances that were noted with every rating of a round. */
+const sharedCircumstances = members =>
+  members.map(({record}) => record.circumstances ?? []).reduce((all, own) => all.filter(code => own.includes(code)));
+
 function roundInWords(kind, members, wording) {
   const {t, format} = wording;
   const inTime = [...members].sort((one, other) => one.instant - other.instant);
   const times = [inTime[0], inTime.at(-1)].map(({record}) => format.time(KINDS[kind].when(record)));
   return {
     title: t(`timeline.group.${kind}`, {count: unique(members.map(({parent}) => parent.id)).length}),
-    detail: unique(times).join(' – '),
+    detail: joinFilled([unique(times).join(' – '), circumstancesInWords(sharedCircumstances(members), wording)]),
     text: unique(members.map(member => nameOf(member, wording))).join(', '),
   };
 }

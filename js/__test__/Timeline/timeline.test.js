@@ -105,6 +105,28 @@ test('an end has a row on its day, which moves with it and goes with it', async 
   expect(await screen.findByText('No entries yet')).toBeOnTheScreen();
 });
 
+test('a round names its symptoms in the order of Today, and the circumstances that all of them share', async () => {
+  async function seedRound({journal}) {
+    for (const [id, entered, began, circumstances] of [
+      ['pain', '08:00', 2020, ['infection', 'fever']],
+      ['tremor', '09:00', 2007, ['heat', 'fever']],
+    ]) {
+      setNow(`2027-01-05T${entered}:00+01:00`);
+      await journal.save('symptom', {id, type: id, intensity: 1, startedAt: `${began}-01-01T08:00:00+01:00`});
+      setNow('2027-01-05T20:10:00+01:00');
+      await journal.save('symptomUpdate', {
+        symptomId: id,
+        at: '2027-01-05T20:10:00+01:00',
+        intensity: 6,
+        circumstances,
+      });
+    }
+  }
+  await openApp({seed: seedRound});
+  await press('tab.timeline');
+  expect(textsOf('timeline.row')[0]).toBe('2 symptoms rated | 20:10 · Fever | Pain 6, Tremor 6');
+});
+
 test('a round of ratings or exercises is one row, which opens to its entries', async () => {
   async function seedRounds({journal}) {
     const at = clock => `2027-01-05T${clock}:00+01:00`;

@@ -14,10 +14,10 @@ function runsOf(entries) {
   return runs;
 }
 
-// The oldest symptom or exercise comes first, as on Today, so that every day's round reads alike.
+// Symptoms and exercises stand in the order of their entry, as on Today, so that every day's round reads alike.
 function placeInRound({kind, parent}) {
   const {when} = KINDS[KINDS[kind].parent.kinds[0]];
-  return `${when?.(parent) ?? parent.createdAt} ${parent.name} ${parent.id}`;
+  return `${parent.createdAt} ${when?.(parent)} ${parent.name} ${parent.id}`;
 }
 
 function asRound(entries) {
