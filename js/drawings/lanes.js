@@ -24,8 +24,14 @@ function boxOver({from, to}, top, bottom, {across, hair}, {least = 1.5, gap = 0}
   return box((start + end) / 2 - half, top, (start + end) / 2 + half, bottom);
 }
 
+const runsWithFigures = (runs, range) =>
+  (runs.length > MOST_RUNS_WITH_FIGURES ? [] : runs).filter(
+    run => run.rating !== null && lettersWithin(range, run) >= String(run.rating).length * 0.95,
+  );
+
 function bandShapes({runs = [], unknown = []}, frame) {
-  const {across, top, bottom, middle, hair} = frame;
+  const {range, across, top, bottom, middle, hair} = frame;
+  const divider = ({from}) => path`M${across(from, 0)},${top}V${bottom}`;
   const dashes = ({from, to}) => path`M${across(from, 0)},${middle}H${across(to, 1)}`;
   return [
     {d: pathOfAll(runs, run => boxOver(run, top, bottom, frame)), fill: 'ground'},
@@ -34,21 +40,21 @@ function bandShapes({runs = [], unknown = []}, frame) {
       d: pathOfAll(own, run => boxOver(run, top, bottom, frame, {least: runs.length > 1 ? 0 : 2})),
       ...(rating === null ? {stroke: 'data', strokeWidth: hair} : {fill: 'data', fillOpacity: shadeOf(rating)}),
     })),
+    // Without a line between them, 8, 7 and 9 on three days would read as one number.
+    {d: pathOfAll(runsWithFigures(runs, range).slice(1), divider), stroke: 'ground', strokeWidth: hair},
     // The palest shades alone would get lost in a copier.
     {d: pathOfAll(runs, run => boxOver(run, bottom - 1.5 * hair, bottom, frame)), fill: 'data'},
   ];
 }
 
 const ratingLabels = ({runs = []}, {range, across, middle, fontSize}) =>
-  (runs.length > MOST_RUNS_WITH_FIGURES ? [] : runs)
-    .filter(run => run.rating !== null && lettersWithin(range, run) >= String(run.rating).length * 0.95)
-    .map(({from, to, rating}) => ({
-      text: String(rating),
-      x: tenths((across(from, 0) + across(to, 1)) / 2),
-      y: baselineAt(middle, fontSize * 0.9),
-      textAnchor: 'middle',
-      fill: inkOn(rating),
-    }));
+  runsWithFigures(runs, range).map(({from, to, rating}) => ({
+    text: String(rating),
+    x: tenths((across(from, 0) + across(to, 1)) / 2),
+    y: baselineAt(middle, fontSize * 0.9),
+    textAnchor: 'middle',
+    fill: inkOn(rating),
+  }));
 
 function barShapes({bars}, frame) {
   if (!bars) return [];

@@ -1,10 +1,11 @@
-import {Board, Text, useWording} from '../../controls';
+import {Board, List, ListRow, makeStyles, Text, useWording} from '../../controls';
 import {LanesChart} from '../../controls/charts/LanesChart';
 import {doseObservation, OUTCOMES, tallyInWords} from '../../journal/observations/doses';
 import {sum} from '../../utilities/numbers';
 import {Observation} from './Observation';
 
 export function AdherenceBoard({adherence: {range, medications, periods}}) {
+  const styles = useStyles();
   const wording = useWording();
   const {t, format} = wording;
   const all = key => sum(periods.map(period => period[key]));
@@ -18,10 +19,17 @@ export function AdherenceBoard({adherence: {range, medications, periods}}) {
   }));
   return (
     <Board title={t('adherence.title')} testID="history.adherence">
-      {medications.length === 0 && <Text>{t('adherence.none')}</Text>}
-      {medications.map((counts, index) => (
-        <Observation key={index}>{doseObservation(counts, wording)}</Observation>
-      ))}
+      {medications.length === 0 ? (
+        <Text>{t('adherence.none')}</Text>
+      ) : (
+        <List>
+          {medications.map((counts, index) => (
+            <ListRow key={index} style={styles.row}>
+              <Observation>{doseObservation(counts, wording)}</Observation>
+            </ListRow>
+          ))}
+        </List>
+      )}
       {periods.length > 0 && (
         <>
           <Text size="small" tone="muted">
@@ -39,3 +47,5 @@ export function AdherenceBoard({adherence: {range, medications, periods}}) {
     </Board>
   );
 }
+
+const useStyles = makeStyles(({space}) => ({row: {paddingHorizontal: space.l, paddingVertical: space.m}}));

@@ -24,6 +24,17 @@ test('a band lies over its days, and is darker where it was rated higher', () =>
   expect(high.fillOpacity).toBeGreaterThan(low.fillOpacity);
 });
 
+test('a line parts the figures of neighbouring days', () => {
+  const runs = [8, 7, 9].map((rating, index) => ({
+    from: addDays(range.from, index),
+    to: addDays(range.from, index),
+    rating,
+  }));
+  const [lane] = drawLanes({range, lanes: [{runs}]}, {width: 109, fontSize: 10}, format).lanes;
+  expect(textsOf(lane)).toEqual(['8', '7', '9']);
+  expect(lane.shapes.find(({stroke}) => stroke === 'ground').d).toMatch(/^M14\.5,[^M]*M24\.5,[^M]*$/);
+});
+
 test('a chart’s line is straight, and breaks at a day with no value', () => {
   const points = ['01', '02', '04', '05'].map(day => ({day: `2027-01-${day}`, value: 5}));
   const {shapes} = drawChart({range, min: 0, max: 10, points}, SIZE, format);
