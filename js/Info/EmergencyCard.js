@@ -1,4 +1,5 @@
-import {Board, Card, Text, useJournal, useWording} from '../controls';
+import {View} from 'react-native';
+import {Board, Card, makeStyles, Text, useJournal, useWording} from '../controls';
 import {CallButton} from '../controls/CallButton';
 import {EMERGENCY_INFO_ID} from '../journal/kinds/emergencyInfo';
 import {PROFILE_ID} from '../journal/kinds/profile';
@@ -12,6 +13,7 @@ const readCard = async journal => ({
 
 /** Read-only, and needs no navigation, so that the lock screen can show it. */
 export function EmergencyCard() {
+  const styles = useStyles();
   const {t} = useWording();
   const card = useJournal(['emergencyCard'], readCard);
   if (!card) return null;
@@ -26,8 +28,8 @@ export function EmergencyCard() {
     />
   );
   return (
-    <>
-      <Board title={card.name || undefined} testID="emergencyCard">
+    <View style={styles.boards} testID="emergencyCard">
+      <Board title={card.name || undefined}>
         <Text centered>{t('emergency.callFirst')}</Text>
         {fact('diagnosis', 'medical-bag', card.diagnosisText)}
         {fact('allergies', 'alert-outline', card.allergies)}
@@ -39,6 +41,8 @@ export function EmergencyCard() {
       <Board title={t('emergency.medications')}>
         <CurrentMedications />
       </Board>
-    </>
+    </View>
   );
 }
+
+const useStyles = makeStyles(({space}) => ({boards: {gap: space.l}}));

@@ -37,7 +37,7 @@ test.each([
   expect(medications).toMatch(/^Baclofen.*stopped/im);
   expect(medications).not.toContain('Magnesium');
   await press('tab.more', 'more.info', 'info.emergency');
-  expect(await shown('emergencyCard')).toMatch(/Kim Müller.*MS since 2019.*Penicillin.*Alex/);
+  expect(await shown('emergencyCard')).toMatch(/Kim Müller.*MS since 2019.*Penicillin.*Alex.*Kesimpta/s);
 
   const recorded = (await journal.list('doseEvent')).filter(({status}) => status !== 'missed');
   expect(
