@@ -71,7 +71,7 @@ export function DailyExercisesBoard() {
           icon={isFinished ? 'check-bold' : undefined}
           label={t('exercises.allDone')}
           onPress={() => tick(daily)}
-          style={styles.half}
+          style={styles.allDone}
           testID="exercises.allDone"
         />
       </Row>
@@ -93,7 +93,8 @@ export function DailyExercisesBoard() {
 const useStyles = makeStyles(({colors, radius, scale, size, space}) => {
   const half = {flexGrow: 1, flexShrink: 1, flexBasis: 160 * scale};
   return {
-    half,
+    // Leaves room for the tick, so that the button does not grow a line when it is pressed.
+    allDone: {...half, paddingHorizontal: space.s},
     progress: {
       ...half,
       flexDirection: 'row',

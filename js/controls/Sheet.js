@@ -15,7 +15,7 @@ import {isRepeatedTouch} from './touchGuard';
 
 const GAP_ABOVE = 64;
 
-function Panel({keyboardHeight, title, onClose, children, testID}) {
+function Panel({keyboardHeight, keepsEnd, title, onClose, children, testID}) {
   const styles = useStyles();
   const {t} = useWording();
   // Read inside the portal: a screen above the bar is told of no inset, but its sheet covers the bar.
@@ -24,6 +24,7 @@ function Panel({keyboardHeight, title, onClose, children, testID}) {
   const maxHeight = useWindowDimensions().height - insets.top - GAP_ABOVE - keyboardHeight;
   const panel = useRef(null);
   const heading = useRef(null);
+  const content = useRef(null);
   const [earlierMessage] = useState(useMessage());
   useEffect(() => {
     // The first moves a browser's focus, the second a phone's screen reader.
@@ -50,6 +51,8 @@ function Panel({keyboardHeight, title, onClose, children, testID}) {
         <IconButton look="plain" icon="close" label={t('common.close')} onPress={onClose} testID="sheet.close" />
       </Row>
       <ScrollView
+        ref={content}
+        onContentSizeChange={keepsEnd ? () => content.current?.scrollToEnd({animated: false}) : undefined}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive">
@@ -61,7 +64,8 @@ function Panel({keyboardHeight, title, onClose, children, testID}) {
 
 /**
  * A panel at the bottom, open for as long as it is mounted. Tapping outside cancels. With `tall` its top edge is
- * fixed, so content that appears lower down moves nothing above it. Its children get no navigation or form context.
+ * fixed, so content that appears lower down moves nothing above it. With `keepsEnd`, content that appears higher up moves
+ * nothing below it, even once the sheet is full. Its children get no navigation or form context.
  */
 export function Sheet({tall, ...panel}) {
   const styles = useStyles();

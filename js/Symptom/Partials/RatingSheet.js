@@ -29,7 +29,12 @@ export function RatingSheet({type, regions, lines, linesChange, choices, reveale
     </Text>
   );
   return (
-    <Sheet tall={!growsUpwards} title={typeInWords(type, wording)} onClose={onClose} testID="quick.sheet">
+    <Sheet
+      tall={!growsUpwards}
+      keepsEnd={growsUpwards}
+      title={typeInWords(type, wording)}
+      onClose={onClose}
+      testID="quick.sheet">
       <Row style={styles.subject}>
         {regions.length > 0 && growsUpwards && <BodyThumbnail regions={regions} height={72} />}
         <View style={styles.words}>

@@ -15,8 +15,8 @@ const ELSEWHERE = ['neck', 'spine', 'bladder', 'bowel', 'mouthThroat', 'saddle',
 const ON_BOTH_SIDES = ['bothHands', 'bothFeet', 'bothLegs'];
 const DOWNWARDS = ['waistDown', 'chestDown'];
 const LARGER_AREAS = [...ON_BOTH_SIDES, ...DOWNWARDS, 'leftSide', 'rightSide'];
-// On a lower screen the title shares the row of the views, so that the feet stay in sight.
-const ROOM_FOR_TITLE = 800;
+// On a lower screen the title shares the row of the views, so that the feet and the tiles under them stay in sight.
+const ROOM_FOR_TITLE = 890;
 
 // The pairs come first, so that left and right each keep their column.
 const ALL = [...Object.keys(REGION_GROUPS), ...REGIONS].map(sideAndPart);
