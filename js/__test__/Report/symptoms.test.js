@@ -31,7 +31,7 @@ test('a symptom that began in the period has its start, peak, end, mark, spread 
   expect(labelsIn('chart.lane')).toEqual(['7', '1']);
 });
 
-test('one from before the period keeps its whole course and both maps, but not its mark', async () => {
+test('one from before the period keeps its whole trail and both maps, but not its mark', async () => {
   await openApp({seed: numbLeg});
   await openPreview('report.range.4w');
   expect(shown('report.preview')[0]).toContain('10 Feb 2027 – 9 Mar 2027');
@@ -186,6 +186,19 @@ test('fever and infection are gathered from symptoms and check-ins, and History 
   await press('screen.back', 'more.history', 'history.overview.values');
   expect(lanes()).toEqual(described);
   expect(shown('history.overview')[0]).toContain(described.join('\n'));
+});
+
+test("a symptom's line tells what the check-in said of fever on the day it began and on those it was rated", async () => {
+  async function seed({journal}) {
+    const symptom = await saveSymptom(journal, '2027-03-01', {...ONGOING, ratedAt: '2027-03-03T08:00:00+01:00'});
+    await saveUpdate(journal, symptom, '2027-03-06', {intensity: 2});
+    await journal.save('checkIn', {date: '2027-02-10', fatigue: 7, circumstances: ['infection']});
+    await journal.save('checkIn', {date: '2027-03-01', fatigue: 8, circumstances: ['fever']});
+    await journal.save('checkIn', {date: '2027-03-06', fatigue: 4, circumstances: ['noInfection']});
+  }
+  await openApp({seed});
+  await openDoctorMode();
+  expect(shown('section.row')[0]).toMatch(/Fever or infection: Fever \(1 Mar\)\nNeither \(6 Mar\)$/);
 });
 
 test('of 400 symptoms left ongoing, each is listed or counted, and the marked and the followed one are listed', async () => {

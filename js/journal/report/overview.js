@@ -23,7 +23,7 @@ const IS_IN = {
  */
 export function overviewOf(summary, subjects, wording) {
   const {range} = summary;
-  const table = symptomTable(subjects, range, wording);
+  const table = symptomTable(subjects, summary.parts.symptoms?.noted ?? [], range, wording);
   const ofSymptoms = table.flatMap(({code, columns, rows}) =>
     rows.map((row, index) => ({
       title: row.title,

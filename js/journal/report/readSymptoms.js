@@ -21,15 +21,18 @@ async function withBeginning(journal, trail, range) {
   return {...trail, isWhole: true, observations: all.sort((one, other) => instantOf(one.at) - instantOf(other.at))};
 }
 
-/** The `trails` of a range, and each time that a symptom or a check-in in it tells of `fever` or infection. */
+/**
+ * The `trails` of a range, what its check-ins have `noted` as `{at, circumstances}`, and each time that either tells
+ * of `fever` or infection.
+ */
 export async function readSymptoms(journal, range) {
   const [trails, checkIns] = await Promise.all([readWholeTrails(journal, range), journal.list('checkIn', range)]);
-  const said = [
-    ...observationsIn(trails, range),
-    ...checkIns.map(({date, circumstances}) => ({at: date, circumstances})),
-  ];
+  const noted = checkIns.flatMap(({date, circumstances}) =>
+    circumstances.length > 0 ? {at: date, circumstances} : [],
+  );
   return {
     trails: await Promise.all(trails.map(trail => withBeginning(journal, trail, range))),
-    fever: said.filter(tellsOfFever),
+    noted,
+    fever: [...observationsIn(trails, range), ...noted].filter(tellsOfFever),
   };
 }

@@ -1,6 +1,7 @@
 // The lines under the overview.
+import {dayOf} from '../../utilities/moments';
 import {joinFilled} from '../../utilities/text';
-import {isLasting} from '../symptoms/trails';
+import {hasKnownDay, isLasting} from '../symptoms/trails';
 import {dayInWords, intensityInWords, regionsInWords, typeInWords} from '../symptoms/wording';
 import {countedInWords} from './counting';
 import {feverInWords} from './fever';
@@ -46,12 +47,19 @@ function widestInWords({trail, rated, latest}, wording) {
   );
 }
 
-function rowOf(subject, range, wording) {
+/** Its own observations, and what the check-in has `noted` on the days on which it began or was rated. */
+function saidOf({trails, rated}, noted) {
+  const starts = trails.map(({symptom}) => ({at: symptom.startedAt, precision: symptom.startPrecision}));
+  const days = new Set([...starts.filter(hasKnownDay), ...rated].map(({at}) => dayOf(at)));
+  return [...trails.map(({entry}) => entry), ...rated, ...noted.filter(({at}) => days.has(at))];
+}
+
+function rowOf(subject, noted, range, wording) {
   const {t} = wording;
-  const {trail, trails, rated, marks} = subject;
+  const {trail, trails, marks} = subject;
   const [{symptom, from}] = trails;
   const isNews = marks.length > 0 || (trail && from >= range.from);
-  const fever = feverInWords([...trails.map(({entry}) => entry), ...rated], MOST.spells, wording);
+  const fever = feverInWords(saidOf(subject, noted), MOST.spells, wording);
   return {
     ...nameOf(subject, wording),
     cells: [
@@ -66,7 +74,7 @@ function rowOf(subject, range, wording) {
 }
 
 /** A table with a row for each of `subjectsOf`, in the order of their lanes. */
-export function symptomTable(subjects, range, wording) {
+export function symptomTable(subjects, noted, range, wording) {
   const {t} = wording;
   const {begun, either, further, rest} = subjects;
   const noneBegan =
@@ -76,7 +84,7 @@ export function symptomTable(subjects, range, wording) {
     heading: t(`report.group.${group}`),
     columns: columnsOf(group).map(column => t(`report.column.${column}`)),
     remark: group === 'begun' && noneBegan && t('report.empty.begun'),
-    rows: subjects[group].map(subject => rowOf(subject, range, wording)),
+    rows: subjects[group].map(subject => rowOf(subject, noted, range, wording)),
   }));
 }
 
