@@ -1,4 +1,4 @@
-import {Board, Screen, Text, useJournal, useWording} from '../controls';
+import {Board, Text, useJournal, useWording, WaitingScreen} from '../controls';
 import {Editor, Fields, typedMoment} from '../controls/form';
 import {openDose} from '../journal/doses/matching';
 import {isActedOn} from '../journal/doses/status';
@@ -19,7 +19,7 @@ export function DoseEditorScreen({route}) {
     const planned = medication && openDose(medication, {slot});
     return planned && {name: medication.name, planned, stored: await journal.get('doseEvent', planned.id)};
   });
-  if (!known) return <Screen title={t('codes.kind.doseEvent')} />;
+  if (!known) return <WaitingScreen title={t('codes.kind.doseEvent')} isDeleted={known === null} />;
 
   const {name, planned, stored} = known;
   const shown = {actedAt: stored?.actedAt ?? planned.scheduledAt, doseText: stored?.doseText ?? planned.doseText};
@@ -46,6 +46,7 @@ export function DoseEditorScreen({route}) {
       toValues={() => ({...shown, actedAt: typedMoment(shown.actedAt)})}
       check={({actedAt}) => ({actedAt: futureProblem(actedAt)})}
       save={save}
+      keepsUp
       deletable={stored?.status === NOTHING}
       testID="doseEditor">
       <Board>

@@ -1,4 +1,4 @@
-import {Board, Screen, useServices, useWording} from '../controls';
+import {Board, useServices, useWording, WaitingScreen} from '../controls';
 import {Editor, Fields} from '../controls/form';
 import {firstPlanMoved, haveDosesBegun, withPlanSaved} from '../journal/doses/proposals';
 import {readRecordedBefore} from '../journal/doses/stored';
@@ -17,7 +17,7 @@ export function MedicationDetailsScreen({route, navigation}) {
   const {t} = useWording();
   const {reminders} = useServices();
   const known = useMedication(id, 'details', readBegun);
-  if (!known) return <Screen title={t('codes.kind.medication')} />;
+  if (!known) return <WaitingScreen title={t('codes.kind.medication')} isDeleted={known === null} />;
 
   const {medication, hasRecorded} = known;
   const {name, ...others} = detailFields(t);
@@ -53,6 +53,7 @@ export function MedicationDetailsScreen({route, navigation}) {
       fields={fields}
       check={values => ({startDate: startProblem(values)})}
       save={save}
+      keepsUp
       onSaved={close}
       deletable={false}
       summary={<PreviewLine propose={propose} />}>

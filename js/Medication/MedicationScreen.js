@@ -1,4 +1,16 @@
-import {Board, Button, Card, List, makeStyles, Row, Screen, Text, useMinute, useWording} from '../controls';
+import {
+  Board,
+  Button,
+  Card,
+  List,
+  makeStyles,
+  Row,
+  Screen,
+  Text,
+  useMinute,
+  useWording,
+  WaitingScreen,
+} from '../controls';
 import {readDosesAround} from '../journal/doses/history';
 import {isCurrent, isInterrupted, scheduleAt, stateAt} from '../journal/doses/plans';
 import {isAsNeeded} from '../journal/doses/scheduleTypes';
@@ -41,7 +53,7 @@ export function MedicationScreen({route, navigation}) {
   const {t, format} = wording;
   const stopOrDelete = useStopOrDelete();
   const known = useMedication(id, useMinute(), readAround);
-  if (!known) return <Screen title={t('codes.kind.medication')} />;
+  if (!known) return <WaitingScreen title={t('codes.kind.medication')} isDeleted={known === null} />;
 
   const {medication, last, next, notes} = known;
   const state = stateInWords(medication, wording);

@@ -1,4 +1,4 @@
-import {Board, Screen, Text, useWording} from '../controls';
+import {Board, Text, useWording, WaitingScreen} from '../controls';
 import {Editor, Fields} from '../controls/form';
 import {correctPlan, earlierStart} from '../journal/doses/correcting';
 import {isPlanned} from '../journal/doses/planned';
@@ -20,8 +20,11 @@ export function MoveDoseScreen({route}) {
   const {medicationId, slot} = route.params;
   const wording = useWording();
   const {t} = wording;
-  const {medication} = useMedication(medicationId) ?? {};
-  if (!medication || !planAt(medication, slot)) return <Screen title={t('plan.move.title')} />;
+  const known = useMedication(medicationId);
+  const {medication} = known ?? {};
+  if (!medication || !planAt(medication, slot)) {
+    return <WaitingScreen title={t('plan.move.title')} isDeleted={known === null} />;
+  }
 
   const {isCounted = false} = typeOf(planAt(medication, slot));
   const options = ['stay', 'follow'].map(value => ({value, label: t(`plan.move.${value}`)}));

@@ -1,8 +1,8 @@
 import {useFormikContext} from 'formik';
-import {Board, Button, ChoiceTiles, Screen, useMinute, useWording} from '../controls';
+import {Board, Button, ChoiceTiles, useMinute, useWording, WaitingScreen} from '../controls';
 import {Editor, Field, Fields} from '../controls/form';
 import {scheduleAt} from '../journal/doses/plans';
-import {withPlanSaved} from '../journal/doses/proposals';
+import {withPlanAdded} from '../journal/doses/proposals';
 import {addPlan} from '../journal/doses/saving';
 import {scheduleOf} from '../journal/doses/scheduleFields';
 import {minutesAfter} from '../journal/doses/slots';
@@ -71,7 +71,7 @@ export function PlanChangeScreen({route}) {
   const wording = useWording();
   const {t} = wording;
   const known = useMedication(medicationId, 'change', readToday);
-  if (!known) return <Screen title={t(`plan.action.${action}`)} />;
+  if (!known) return <WaitingScreen title={t(`plan.action.${action}`)} isDeleted={known === null} />;
 
   const {medication} = known;
   const schedule = scheduleAt(medication) ?? NO_SCHEDULE;
@@ -86,7 +86,7 @@ export function PlanChangeScreen({route}) {
   function propose(values) {
     const {plan, problems, starts} = read(values);
     const isWhole = !Object.values(problems).some(Boolean);
-    return {before: medication, after: isWhole ? withPlanSaved(medication, plan) : null, from: plan.from, starts};
+    return {before: medication, after: isWhole ? withPlanAdded(medication, plan) : null, from: plan.from, starts};
   }
 
   return (
@@ -99,6 +99,7 @@ export function PlanChangeScreen({route}) {
       toValues={() => unanswered}
       toRecord={toRecord}
       save={addPlan}
+      keepsUp
       addAnother={
         action === 'change' && {label: t('plan.addStep'), keep: values => ({...values, ...unanswered, starts: 'date'})}
       }

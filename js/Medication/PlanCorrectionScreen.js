@@ -3,12 +3,12 @@ import {
   Column,
   DayInput,
   Labelled,
-  Screen,
   Text,
   useAsk,
   useFeedback,
   useServices,
   useWording,
+  WaitingScreen,
 } from '../controls';
 import {Editor, Fields} from '../controls/form';
 import {readFields} from '../controls/form/fieldList';
@@ -95,7 +95,7 @@ export function PlanCorrectionScreen({route}) {
     const plan = medication.plans.find(one => one.id === id);
     return {plan, recorded: plan?.active ? await readRecordedUnder(journal, medication, plan) : []};
   });
-  if (!known?.plan) return <Screen title={t('plan.correct')} />;
+  if (!known?.plan) return <WaitingScreen title={t('plan.correct')} isDeleted={known !== undefined} />;
 
   const {medication, plan, recorded} = known;
   const [schedule, dates] = [plan.active ? scheduleFormFields(wording) : [], dateFields(plan, t)];
@@ -126,6 +126,7 @@ export function PlanCorrectionScreen({route}) {
       toValues={stored => ({ownTexts: ownTextsOf(stored)})}
       toRecord={values => ({record: planIn(values)})}
       save={correctPlan}
+      keepsUp
       deletable={medication.plans.some(other => other.id !== id && other.active)}
       onDelete={stored => deletePlan(medication, stored)}
       summary={<PreviewLine propose={propose} />}

@@ -1,4 +1,4 @@
-import {Board, Screen, useJournal, useWording} from '../controls';
+import {Board, useJournal, useWording, WaitingScreen} from '../controls';
 import {Editor, Field, readMoment} from '../controls/form';
 import {readTrail} from '../journal/symptoms/readTrails';
 import {updateTimeProblem} from '../journal/symptoms/timing';
@@ -15,7 +15,7 @@ export function SymptomUpdateEditorScreen({route}) {
   const {t, format} = useWording();
   const {id, symptomId, isEarlier, isNewOrWorse, circumstances} = route.params;
   const trail = useJournal(['trail', symptomId], journal => readTrail(journal, symptomId));
-  if (!trail) return <Screen title={t('symptom.update')} />;
+  if (!trail) return <WaitingScreen title={t('symptom.update')} isDeleted={trail === null} />;
 
   const {symptom, last} = trail;
   const timeField = {name: 'at', type: 'moment', label: t('symptom.whenRated')};

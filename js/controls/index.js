@@ -31,3 +31,4 @@ export {Touch} from './Touch';
 export {isRepeatedTouch} from './touchGuard';
 export {useRemove} from './useRemove';
 export {useMinute, useToday} from './useToday';
+export {WaitingScreen} from './WaitingScreen';

@@ -1,6 +1,6 @@
 import {indexedBy} from '../utilities/lists';
 import {instantOf, momentOf} from '../utilities/moments';
-import {draftKey} from './drafts';
+import {draftKey, readDraftKeysUnder} from './drafts';
 import {childKindsOf, KINDS} from './kinds';
 import {readMarkers, writeMarkers} from './markers';
 import {editedVersion, firstVersion, withValues} from './merging/edits';
@@ -103,6 +103,7 @@ export function createWriter(query, newId) {
     }
     change.kinds.add(kind);
     for (const childKind of childKindsOf(kind)) {
+      await removeLocal(await readDraftKeysUnder(reader, childKind, ids));
       const children = await reader.list(childKind, {parentIds: ids});
       const left = children.map(await underParents(childKind, children)).filter(Boolean);
       await (left.length > 0 ? store(childKind, left, children) : drop(childKind, children));

@@ -3,7 +3,7 @@ import {readMedication} from '../../journal/doses/stored';
 
 /**
  * `{medication}` with all its plans, and whatever `readMore(journal, medication)` gives beside it. `key` names that read.
- * Nothing until it is read, or once the medication is deleted.
+ * Undefined until it is read, and null once the medication is deleted.
  */
 export const useMedication = (id, key, readMore) =>
   useJournal(['medication', id, key], async journal => {

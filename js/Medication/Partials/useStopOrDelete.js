@@ -1,6 +1,6 @@
 import {useAsk, useFeedback, useServices, useWording} from '../../controls';
 import {isCurrent} from '../../journal/doses/plans';
-import {stopForGood} from '../../journal/doses/saving';
+import {addPlan, stopOf} from '../../journal/doses/saving';
 import {presentSlot} from '../../journal/doses/slots';
 import {joinFilled} from '../../utilities/text';
 
@@ -28,7 +28,7 @@ export function useStopOrDelete() {
       ],
     });
     if (!answer) return false;
-    if (answer === 'stop') await journal.transaction(writer => stopForGood(writer, medication, presentSlot()));
+    if (answer === 'stop') await journal.transaction(writer => addPlan(writer, stopOf(medication, presentSlot())));
     else await journal.remove('medication', id);
     feedback.say(t(answer === 'stop' ? 'plan.stopped' : 'remove.done'));
     return true;

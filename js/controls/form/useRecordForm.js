@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {KINDS} from '../../journal/kinds';
 import {problemsByField} from '../../journal/problems';
 import {today} from '../../utilities/days';
@@ -14,10 +14,15 @@ export function useRecordForm(editor) {
   const {kind, stored, savedDraft, carriedOver, defaults, fields, toValues, toRecord, check, onValid} = editor;
   const {journal} = useServices();
   const wording = useWording();
-  const [{id, base, fixed, seen, begunOn}] = useState(() => ({
+  const untouched = () => ({
+    ...typedValues(fields, stored ?? defaults, wording),
+    ...toValues?.(stored),
+    ...carriedOver,
+  });
+  const [{id, base, fixed, seen, begunOn}, setOpened] = useState(() => ({
     // Chosen before the first try, so that no retry can write a second record.
     id: stored?.id ?? savedDraft?.id ?? KINDS[kind].naturalId?.(defaults) ?? journal.newId(),
-    base: {...typedValues(fields, stored ?? defaults, wording), ...toValues?.(stored), ...carriedOver},
+    base: untouched(),
     fixed: stored ? {} : defaults,
     // The record as the user saw it. A draft's fields were seen when it was begun.
     seen: stored && {...stored, ...savedDraft?.seen},
@@ -54,6 +59,18 @@ export function useRecordForm(editor) {
 
   // A stored record's draft holds only what was changed, so it cannot undo what has happened to the record since.
   const changed = those(formik.values, (name, value) => JSON.stringify(value) !== JSON.stringify(base[name]));
-  const kept = seen ? {values: changed, seen: those(seen, name => name in changed)} : {values: formik.values};
+  const kept = seen
+    ? {values: changed, seen: those(seen, name => name in changed)}
+    : {values: editor.keepsUp ? {...carriedOver, ...changed} : formik.values};
+
+  // Where a record is saved whole, an untouched field would otherwise take back what another phone has changed.
+  const latest = editor.keepsUp && (stored || !seen) && JSON.stringify(untouched());
+  const catchUp = useEffectEvent(() => {
+    if (latest === JSON.stringify(base)) return;
+    setOpened(opened => ({...opened, base: untouched(), seen: stored}));
+    formik.setValues({...untouched(), ...changed});
+  });
+  useEffect(() => void (latest && catchUp()), [latest]);
+
   return {formik, submitValues, begunOn, draft: Object.keys(changed).length === 0 ? null : {id, begunOn, ...kept}};
 }

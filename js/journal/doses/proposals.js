@@ -4,7 +4,7 @@ import {clockOf, dayOf, now} from '../../utilities/moments';
 import {medicationPlan} from '../kinds/medicationPlan';
 import {firstPlannedSlot} from './planned';
 import {planAt, scheduleAt, withPlans} from './plans';
-import {savingMoment} from './saving';
+import {resumptionsCalledOff, savingMoment} from './saving';
 import {continued} from './scheduleFields';
 import {daysApart, haveSameDays} from './scheduleTypes';
 import {earliest, firstSlotOf, latest, presentSlot, slotAt} from './slots';
@@ -16,6 +16,10 @@ export function withPlanSaved(medication, proposed) {
   const {data: plan} = medicationPlan.schema.safeParse({id: 'new', createdAt: now(), ...proposed, updatedAt: savedAt});
   return plan ? withPlans(medication, [...medication.plans.filter(({id}) => id !== plan.id), plan]) : null;
 }
+
+/** The same for a new plan, as `addPlan` saves it. */
+export const withPlanAdded = (medication, plan) =>
+  [...resumptionsCalledOff(medication.plans, plan), plan].reduce(withPlanSaved, medication);
 
 /** The plan whose count of days a change goes on with, if there is one. */
 export function countedOnFrom(medication, schedule, from) {

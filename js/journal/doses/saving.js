@@ -8,8 +8,15 @@ export function savingMoment(plans, plan) {
   return momentOf(Math.max(Date.now(), ...rivals.map(other => savedAt(other) + 1)));
 }
 
+/** The resumptions planned for later, as a new stop leaves them: it outlasts those too. */
+export const resumptionsCalledOff = (plans, added) =>
+  plans
+    .filter(({resumes, from}) => added.isStop && resumes && from > added.from)
+    .map(plan => ({...plan, resumes: false}));
+
 export async function addPlan(writer, plan) {
   const plans = await writer.list('medicationPlan', {parentId: plan.medicationId});
+  await writer.saveAll('medicationPlan', resumptionsCalledOff(plans, plan));
   return writer.save('medicationPlan', {...plan, createdAt: savingMoment(plans, plan)});
 }
 
@@ -19,11 +26,3 @@ export function pauseOf(medication, from) {
 }
 
 export const stopOf = (medication, from) => ({...pauseOf(medication, from), isStop: true});
-
-/** A stop that also outlasts a resumption which was planned for later. */
-export async function stopForGood(writer, medication, from) {
-  for (const {id, resumes, from: start} of medication.plans) {
-    if (resumes && start > from) await writer.save('medicationPlan', {id, resumes: false});
-  }
-  await addPlan(writer, stopOf(medication, from));
-}

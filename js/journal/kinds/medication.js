@@ -3,7 +3,7 @@ import {MEDICATION_FORMS} from '../../codes/medicationForms';
 import {joinFilled} from '../../utilities/text';
 import {withImpliedPlans, withScheduleFields} from '../doses/files';
 import {plansAfter, stateAt} from '../doses/plans';
-import {stopForGood} from '../doses/saving';
+import {addPlan, stopOf} from '../doses/saving';
 import {hasItsDays, scheduleFields} from '../doses/scheduleFields';
 import {earliest, presentSlot, slotOf} from '../doses/slots';
 import {readMedication} from '../doses/stored';
@@ -37,7 +37,7 @@ async function stopAsOfDeletion(writer, returned, deletedAt) {
   const from = earliest([slotOf(deletedAt), presentSlot()]);
   const state = stateAt(withItsPlans, from);
   if (state === 'ended' || (state === 'stopped' && plansAfter(withItsPlans, from).length === 0)) return;
-  await stopForGood(writer, withItsPlans, from);
+  await addPlan(writer, stopOf(withItsPlans, from));
 }
 
 export const medication = {
