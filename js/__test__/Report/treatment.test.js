@@ -97,3 +97,14 @@ test('of many results the latest are listed and the rest is counted, and check-u
     /Unchanged \| CRP \| .*20 values, from 10 to 29.*26 Dec 2026 \| 26 .* 29 \| 31 more results/,
   );
 });
+
+test('a dose taken in the period is listed, though its medication had ended before', async () => {
+  async function seed({journal}) {
+    setNow('2027-03-09T10:00');
+    const {id} = await journal.save('medication', {name: 'Baclofen', startDate: '2025-01-01', endDate: '2025-06-30'});
+    await journal.save('doseEvent', {medicationId: id, status: 'taken', actedAt: '2027-03-01T08:00:00+01:00'});
+  }
+  await openApp({seed});
+  await openDoctorMode();
+  expect(shown('section.medications')[0]).toMatch(/Stopped or ended \| Baclofen.*extra/is);
+});

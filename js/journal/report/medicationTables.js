@@ -106,7 +106,7 @@ const courseRow = (course, wording) => ({
   remarks: [],
 });
 
-function groupsOf({current, within, changes}, counted, range, wording) {
+function groupsOf({current, all, within, changes}, counted, range, wording) {
   const counts = indexedBy(counted, ({id}) => id);
   const rowOf = one =>
     medicationRow(
@@ -124,7 +124,9 @@ function groupsOf({current, within, changes}, counted, range, wording) {
     );
   const rowOfCourse = course => courseRow(course, wording);
   const lastChangeOf = ({id}) => changes.findLastIndex(({medication}) => medication.id === id);
-  const ended = within.filter(one => !isCurrent(one)).sort((one, other) => lastChangeOf(other) - lastChangeOf(one));
+  const ended = all
+    .filter(one => !isCurrent(one) && (within.includes(one) || counts.has(one.id)))
+    .sort((one, other) => lastChangeOf(other) - lastChangeOf(one));
   const unlisted = ended
     .slice(MOST.ended)
     .map(({name}) => name)

@@ -33,7 +33,12 @@ async function readTreatment(journal, range) {
   ]);
   const wasOver = one => ['stopped', 'ended'].includes(stateAt(one, firstSlotOf(range.from)));
   const hasChanged = ({id}) => changes.some(({medication}) => medication.id === id);
-  return {current, changes, within: all.filter(one => hasChanged(one) || (one.startDate <= range.to && !wasOver(one)))};
+  return {
+    current,
+    changes,
+    all,
+    within: all.filter(one => hasChanged(one) || (one.startDate <= range.to && !wasOver(one))),
+  };
 }
 
 async function readCourses(journal, range) {
