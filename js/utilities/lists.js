@@ -15,3 +15,8 @@ export const chunked = (items, size) =>
 export const unique = items => [...new Set(items)];
 export const toggled = (items, item) => (items.includes(item) ? items.filter(one => one !== item) : [...items, item]);
 export const indexedBy = (items, keyOf) => new Map(items.map(item => [keyOf(item), item]));
+
+/** For sorting numbers, and texts whose order must not depend on the language. */
+export const compare = (one, other) => (one < other ? -1 : one > other ? 1 : 0);
+
+export const idOf = ({id}) => id;

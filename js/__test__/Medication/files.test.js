@@ -148,3 +148,12 @@ describe('a restore after deleting', () => {
     expect(texts(await phone.doses('2027-01-07'))).toEqual(['01-07T08:00 240 mg']);
   });
 });
+
+test('an undated file of version 1, restored again later, stores no missed dose that the plan yields', async () => {
+  const lists = {version: 1, medications: [MEDICATION], doseEvents: [doseOn('11', 'due')]};
+  setNow('2027-01-06T12:00');
+  const phone = await phoneFrom(lists);
+  setNow('2027-01-20T12:00');
+  await restoreLists(phone, lists);
+  expect(await phone.journal.count('doseEvent')).toBe(0);
+});

@@ -1,7 +1,7 @@
 // A file may say more about medications and doses than the journal stores.
 import {today} from '../../utilities/days';
-import {grouped, indexedBy} from '../../utilities/lists';
-import {isInFuture} from '../../utilities/moments';
+import {grouped, idOf, indexedBy} from '../../utilities/lists';
+import {instantOf, isInFuture} from '../../utilities/moments';
 import {medicationPlan} from '../kinds/medicationPlan';
 import {isPlanned} from './planned';
 import {firstPlanOf, isInterrupted, scheduleAt, withPlans} from './plans';
@@ -11,8 +11,6 @@ import {readMedications} from './stored';
 
 // Older even than a record that has no stamp, so that whatever another phone recorded wins.
 const BEFORE_ALL = '1900-01-01T00:00:00+01:00';
-
-const idOf = ({id}) => id;
 
 export async function withScheduleFields(reader, records) {
   const medications = indexedBy(await readMedications(reader, today()), idOf);
@@ -53,5 +51,8 @@ export async function withoutOpenDoses(reader, records, isRestore) {
   const {doseEvent = [], medication = [], medicationPlan: plans = []} = records;
   if (!isRestore || doseEvent.every(isActedOn)) return {};
   const own = await readMedications(reader);
-  return {doseEvent: dosesToKeep(doseEvent, [...own, ...medication], [...own.flatMap(one => one.plans), ...plans])};
+  // Of a plan's two versions the last counts, so they are put in the order in which the merge weighs them.
+  const versions = [...plans, ...own.flatMap(one => one.plans)];
+  versions.sort((one, other) => instantOf(one.updatedAt) - instantOf(other.updatedAt));
+  return {doseEvent: dosesToKeep(doseEvent, [...own, ...medication], versions)};
 }
