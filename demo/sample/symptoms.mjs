@@ -105,7 +105,7 @@ function episodes(life) {
   );
 }
 
-function course(life, {type, days, steps, isNewOrWorse = false, circumstances = []}, ago) {
+function trail(life, {type, days, steps, isNewOrWorse = false, circumstances = []}, ago) {
   const [{at: startedAt, ...first}, ...later] = steps.map(([after, intensity, regions, note = '']) => ({
     at: life.moment(ago - after, after === 0 ? '08:00' : life.timeBetween(8, 20)),
     intensity,
@@ -119,14 +119,14 @@ function course(life, {type, days, steps, isNewOrWorse = false, circumstances = 
 }
 
 export function sampleSymptoms(life) {
-  const courses = longSymptoms(life).flatMap(long =>
+  const trails = longSymptoms(life).flatMap(long =>
     life
       .yearly(long.ago)
       .filter(ago => long.days || ago === long.ago)
-      .map(ago => course(life, long, ago)),
+      .map(ago => trail(life, long, ago)),
   );
   return {
-    symptoms: [...episodes(life), ...courses.map(({symptom}) => symptom)],
-    symptomUpdates: courses.flatMap(({updates}) => updates),
+    symptoms: [...episodes(life), ...trails.map(({symptom}) => symptom)],
+    symptomUpdates: trails.flatMap(({updates}) => updates),
   };
 }

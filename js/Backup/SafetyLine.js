@@ -2,9 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSyncExternalStore} from 'react';
 import {Button, Column, Row, Text, useJournal, useServices, useSettings, useToday, useWording} from '../controls';
 import {DAYS_WITHOUT_COPY, lacksCopy} from '../journal/copies';
-import {dayOf, minutesBetween, now} from '../utilities/moments';
-
-const DAY_MINUTES = 24 * 60;
+import {DAY_MINUTES, dayOf, minutesBetween, now} from '../utilities/moments';
 
 /** The most pressing thing to say, as `{text, dismissal}`, where the dismissal is `{label, settings()}`. */
 function useNotice() {

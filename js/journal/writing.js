@@ -1,4 +1,4 @@
-import {indexedBy} from '../utilities/lists';
+import {idOf, indexedBy} from '../utilities/lists';
 import {instantOf, momentOf} from '../utilities/moments';
 import {draftKey, readDraftKeysUnder} from './drafts';
 import {childKindsOf, KINDS} from './kinds';
@@ -10,7 +10,6 @@ import {createReader} from './reading';
 import {deleteRows, replaceRows, writeRecords} from './rows';
 import {markUnsent} from './unsent';
 
-const idOf = ({id}) => id;
 const filesOf = (kind, record) => (record && KINDS[kind].files?.(record)) ?? [];
 
 /** The repository inside a transaction. What it touches is noted in its `change`. */

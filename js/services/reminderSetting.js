@@ -1,9 +1,8 @@
 // Brings the phone's notifications in line with the journal.
 import {laterMoment, putOff} from '../journal/reminders/doses';
 import {planReminders} from '../journal/reminders/planner';
-import {indexedBy, unique} from '../utilities/lists';
+import {idOf, indexedBy, unique} from '../utilities/lists';
 
-const idOf = ({id}) => id;
 const agree = (one, other, fields) => fields.every(field => one[field] === other?.[field]);
 
 const prepare = (scheduler, {t}) =>

@@ -27,7 +27,7 @@ export async function everythingIn({journal, device}) {
 }
 
 /** For each kind: the field that takes the user's text, and the other values of a record. */
-export const EXAMPLES = {
+const EXAMPLES = {
   symptom: ['note', () => ({startedAt: now(), type: 'numbness', regions: ['leftFoot'], intensity: 3})],
   symptomUpdate: ['note', () => ({at: now(), regions: ['leftFoot', 'leftLowerLeg'], intensity: 5})],
   checkIn: ['note', () => ({date: today(), fatigue: 0, mood: 3})],

@@ -1,11 +1,11 @@
 // A medication, as it is read, carries its `plans` in order, and those of them that are `holding`, each until the next.
+import {compare} from '../../utilities/lists';
 import {dayOf, instantOf} from '../../utilities/moments';
 import {scheduleOf} from './scheduleFields';
 import {firstSlotOf, latest, presentSlot, slotOf} from './slots';
 
 export const savedAt = ({createdAt, updatedAt}) => Math.max(instantOf(createdAt), instantOf(updatedAt));
 
-const compare = (one, other) => (one < other ? -1 : one > other ? 1 : 0);
 const inOrder = (one, other) =>
   compare(one.from, other.from) || savedAt(one) - savedAt(other) || compare(one.id, other.id);
 

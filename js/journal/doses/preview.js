@@ -1,6 +1,6 @@
 // What a change would do, from the medication as it is and as it would be.
 import {today} from '../../utilities/days';
-import {dayOf} from '../../utilities/moments';
+import {DAY_MINUTES, dayOf} from '../../utilities/moments';
 import {readDosesAround, readDosesOf} from './history';
 import {scheduleAt} from './plans';
 import {continued} from './scheduleFields';
@@ -8,7 +8,6 @@ import {daysApart} from './scheduleTypes';
 import {earliest, latest, minutesApart, presentSlot, slotAt} from './slots';
 
 const DOSES_AHEAD = 3;
-const DAY_MINUTES = 24 * 60;
 
 const pairsIn = items => items.slice(1).map((item, index) => [items[index], item]);
 const lackedBy = (items, others) => items.filter(item => !others.has(item));

@@ -1,5 +1,5 @@
 import {today} from '../../utilities/days';
-import {indexedBy} from '../../utilities/lists';
+import {idOf, indexedBy} from '../../utilities/lists';
 import {dayOf, instantOf, MINUTE_MS, now} from '../../utilities/moments';
 import {withUndo} from '../undo';
 import {openDose} from './matching';
@@ -7,7 +7,6 @@ import {scheduleAt} from './plans';
 import {isActedOn} from './status';
 import {readLastTaken, readMedications} from './stored';
 
-const idOf = ({id}) => id;
 const byId = records => indexedBy(records, idOf);
 
 // Whatever records doses resolves to `{undo}`.

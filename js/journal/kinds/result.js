@@ -8,7 +8,7 @@ export const RESULT_KINDS = ['checkup', 'mri', 'lab', 'vaccination'];
 
 /** What the user calls a result, if anything. */
 export const ownNameOfResult = ({title, vaccine}) => title || vaccine.trim();
-export const resultTitle = (entry, {t}) => ownNameOfResult(entry) || t(`codes.resultKind.${entry.kind}`);
+const resultTitle = (entry, {t}) => ownNameOfResult(entry) || t(`codes.resultKind.${entry.kind}`);
 export const labValueInWords = (value, unit, {format}) => joinFilled([format.number(value), unit.trim()], NO_BREAK);
 
 function summary({record: entry}, wording) {

@@ -26,7 +26,7 @@ const CENTURY_IN_MINUTES = 100 * 366 * DAY_MINUTES;
 
 /** Topics from this one on are those of the user's own type names. */
 export const OWN_TOPICS = '~';
-export const MOST_OCCURRENCES = 999;
+const MOST_OCCURRENCES = 999;
 
 /** What is noted of a symptom at one time: in its entry, and in each update. */
 export const observationFields = {

@@ -1,5 +1,5 @@
 // The one merge, for a restore, a sync and Undo. It knows no particular kind of record.
-import {chunked, grouped, indexedBy, unique} from '../../utilities/lists';
+import {chunked, grouped, idOf, indexedBy, unique} from '../../utilities/lists';
 import {instantOf} from '../../utilities/moments';
 import {createPacer} from '../../utilities/pacing';
 import {countRecords} from '../exchange/format';
@@ -11,7 +11,6 @@ import {broughtBack, readReturning} from './returning';
 import {mergeVersions} from './versions';
 
 const RECORDS_A_STEP = 250;
-const idOf = ({id}) => id;
 const isSame = (one, other) => one === other || JSON.stringify(one) === JSON.stringify(other);
 
 /** The latest deletion that was not undone counts. */

@@ -1,4 +1,5 @@
 // One record from several versions of it. All phones must agree, in whatever order the versions reach them.
+import {compare} from '../../utilities/lists';
 import {instantOf} from '../../utilities/moments';
 import {KINDS} from '../kinds';
 import {firstStampOf, isFilled, NEVER, partsOf, recordOf, textOf} from './parts';
@@ -16,7 +17,6 @@ export function validOrNull(kind, record) {
   return data ? withUnknownFields(data, record) : null;
 }
 
-const compare = (one, other) => (one < other ? -1 : one > other ? 1 : 0);
 const latestFirst = (one, other) =>
   instantOf(other.updatedAt) - instantOf(one.updatedAt) || compare(JSON.stringify(other), JSON.stringify(one));
 const firstCreated = (one, other) =>

@@ -1,5 +1,5 @@
 import {dayCount, rangeBefore} from '../../utilities/days';
-import {grouped} from '../../utilities/lists';
+import {compare, grouped} from '../../utilities/lists';
 import {sum} from '../../utilities/numbers';
 import {monthlyAverages} from './averages';
 import {statisticsOf} from './statistics';
@@ -15,7 +15,7 @@ async function readRatedDays(journal, range) {
       fatigue: own.flatMap(({fatigue}) => fatigue ?? []),
       mood: own.flatMap(({mood}) => mood ?? []),
     }))
-    .sort((one, other) => (one.date < other.date ? -1 : 1));
+    .sort((one, other) => compare(one.date, other.date));
 }
 
 /** The rated days of a range, and those of the equally long one before it. */

@@ -1,14 +1,14 @@
 import {regionOf} from '../../codes/regions';
 import {dayCount, laterDay} from '../../utilities/days';
-import {grouped} from '../../utilities/lists';
+import {compare, grouped} from '../../utilities/lists';
 import {sum} from '../../utilities/numbers';
 import {fold} from '../../utilities/text';
 import {spansOf} from './trails';
 
 /** Spans of days with their overlaps joined, in order. */
-export function joinedSpans(spans) {
+function joinedSpans(spans) {
   const joined = [];
-  for (const {from, to} of [...spans].sort((one, other) => (one.from < other.from ? -1 : 1))) {
+  for (const {from, to} of [...spans].sort((one, other) => compare(one.from, other.from))) {
     const last = joined.at(-1);
     if (last && from <= last.to) last.to = laterDay(last.to, to);
     else joined.push({from, to});

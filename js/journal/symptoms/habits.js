@@ -1,7 +1,7 @@
 // What the app learns from use: the symptoms to offer again, the types that are likely, and the user's own names.
 import {regionOf} from '../../codes/regions';
 import {typesUsualAt} from '../../codes/symptomTypes';
-import {grouped, unique} from '../../utilities/lists';
+import {compare, grouped, unique} from '../../utilities/lists';
 import {DAY_MINUTES, minutesBetween, nextMinute} from '../../utilities/moments';
 import {sum} from '../../utilities/numbers';
 import {fold} from '../../utilities/text';
@@ -84,7 +84,7 @@ async function readFrequent(journal, habits, ongoing) {
     .filter(({first, last}) => first && last)
     .sort(
       (one, other) =>
-        minutesBetween(other.first.startedAt, one.first.startedAt) || (one.first.id < other.first.id ? -1 : 1),
+        minutesBetween(other.first.startedAt, one.first.startedAt) || compare(one.first.id, other.first.id),
     );
 }
 

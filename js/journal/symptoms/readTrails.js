@@ -1,7 +1,7 @@
 // A symptom may have thousands of updates. Each read takes those of its period, and single ones through an index.
 import {extentOf} from '../../codes/regions';
 import {OPEN_END} from '../../utilities/days';
-import {grouped, indexedBy} from '../../utilities/lists';
+import {compare, grouped, indexedBy} from '../../utilities/lists';
 import {instantOf, nextMinute} from '../../utilities/moments';
 import {parseRows} from '../reading';
 import {hasHappened, trailOf} from './trails';
@@ -79,8 +79,7 @@ export async function readOngoing(journal) {
   const symptoms = await journal.list('symptom', {from: OPEN_END});
   const earlier = (one, other, field) => instantOf(one[field]) - instantOf(other[field]);
   symptoms.sort(
-    (one, other) =>
-      earlier(one, other, 'createdAt') || earlier(one, other, 'startedAt') || (one.id < other.id ? -1 : 1),
+    (one, other) => earlier(one, other, 'createdAt') || earlier(one, other, 'startedAt') || compare(one.id, other.id),
   );
   return trailsOf(journal, symptoms, [LATEST_MARK, LAST]);
 }
