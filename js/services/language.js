@@ -1,6 +1,6 @@
 import {createInstance} from 'i18next';
 import {createFormat} from '../utilities/format';
-import {languageAmong, languageOf, loadTranslations} from './translations';
+import {languageAmong, loadTranslations, localeFor} from './translations';
 
 export function createLanguage({device, settings}) {
   const i18n = createInstance();
@@ -20,7 +20,7 @@ export function createLanguage({device, settings}) {
     if (language === wording?.language) return;
     const {files} = await loadTranslations(language);
     for (const file of files) i18n.addResourceBundle(language, 'translation', file, true);
-    const locale = device.locales().find(tag => languageOf(tag) === language) ?? language;
+    const locale = localeFor(language, device.locales());
     wording = {t: i18n.getFixedT(language), format: createFormat(locale), language};
     await i18n.changeLanguage(language);
   }
