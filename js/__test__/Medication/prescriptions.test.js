@@ -59,6 +59,9 @@ test('steroids into a vein, then tablets in four steps', async () => {
   await expectEverywhere(['Into a vein', '19–23 Jan', 'Daily · 08:00 · 80 mg', 'From 2 Feb: Daily · 08:00 · 10 mg']);
   await openAgain('2027-01-30T08:05', app);
   expect(textsOf('dose.card')).toEqual(['08:00 Prednisolone | 20 mg | Taken | Skip']);
+  await openAgain('2027-02-05T08:05', app);
+  await press('tab.medications');
+  expect(textsOf('medication.row')).toEqual(['Prednisolone | 24 Jan – 4 Feb | Last plan: Daily · 08:00 · 10 mg']);
 });
 
 test('three weekly injections, then monthly ones', async () => {

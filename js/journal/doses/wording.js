@@ -86,10 +86,14 @@ export const detailInWords = (medication, wording, separator) =>
 /** `{title, detail, text}` of a medication that was read with its plans. The text has a line for each thing it says. */
 export function medicationInWords(medication, wording) {
   const {t, format} = wording;
-  const {name, lastTaken, nextPlanned} = medication;
+  const {name, startDate, endDate, lastTaken, nextPlanned} = medication;
+  const schedule = scheduleAt(medication);
+  const plan = scheduleInWords(schedule, wording);
+  // Beside the dates of a whole taper, its last step would read as the only dose.
+  const isLastOfSeveral = endDate && endDate < today() && schedule?.from && dayOf(schedule.from) > startDate;
   const lines = [
     stateInWords(medication, wording),
-    scheduleInWords(scheduleAt(medication), wording),
+    isLastOfSeveral ? t('medication.lastPlan', {plan}) : plan,
     ...comingInWords(medication, wording),
     lastTaken && t('medication.lastTaken', {day: format.day(dayOf(lastTaken))}),
     nextPlanned && t('medication.nextPlanned', {day: format.day(dayOf(nextPlanned))}),
