@@ -7,10 +7,10 @@ export function ToldButton({onPress}) {
 }
 
 /** Shown only because the user marked a symptom as new or worse: the app itself concludes nothing. */
-export function DoctorAdvice({onTold}) {
+export function DoctorAdvice({textLast, onTold}) {
   const {t} = useWording();
   return (
-    <Banner tone="advice" text={t('symptom.advice')} testID="symptom.advice">
+    <Banner tone="advice" text={t('symptom.advice')} textLast={textLast} testID="symptom.advice">
       <CallDoctorButtons />
       {onTold && <ToldButton onPress={onTold} />}
     </Banner>

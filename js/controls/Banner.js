@@ -7,20 +7,21 @@ import {useAnnouncement} from './useAnnouncement';
 
 const ICONS = {accent: 'information-outline', advice: 'alert-circle-outline', error: 'alert-outline'};
 
-/** A framed message. `tone` is 'accent', 'advice' or 'error'; `children` are its buttons. */
-export function Banner({tone = 'accent', text, children, testID}) {
+/** A framed message. `tone` is 'accent', 'advice' or 'error'; `children` are its buttons, above it with `textLast`. */
+export function Banner({tone = 'accent', text, textLast, children, testID}) {
   const styles = useStyles();
   const {colors, scale} = useTheme();
   useAnnouncement(tone !== 'accent' && text);
   return (
     <View style={[styles.banner, {borderColor: colors[tone]}]}>
+      {textLast && children}
       <Row style={styles.message}>
         {scale < 1.5 && <Icon name={ICONS[tone]} tone={tone} />}
         <Text role={tone === 'accent' ? undefined : 'alert'} tone={tone} style={styles.text} testID={testID}>
           {text}
         </Text>
       </Row>
-      {children}
+      {!textLast && children}
     </View>
   );
 }

@@ -15,6 +15,20 @@ import {isRepeatedTouch} from './touchGuard';
 
 const GAP_ABOVE = 64;
 
+/** Props that keep a scroll view as far from its end as it was, when its content changes size. */
+function useKeepingEnd() {
+  const ref = useRef(null);
+  const toEnd = useRef(0);
+  return {
+    ref,
+    scrollEventThrottle: 16,
+    onScroll({nativeEvent: {contentSize, contentOffset}}) {
+      toEnd.current = contentSize.height - contentOffset.y;
+    },
+    onContentSizeChange: (width, height) => ref.current?.scrollTo({y: height - toEnd.current, animated: false}),
+  };
+}
+
 function Panel({keyboardHeight, keepsEnd, title, onClose, children, testID}) {
   const styles = useStyles();
   const {t} = useWording();
@@ -24,7 +38,7 @@ function Panel({keyboardHeight, keepsEnd, title, onClose, children, testID}) {
   const maxHeight = useWindowDimensions().height - insets.top - GAP_ABOVE - keyboardHeight;
   const panel = useRef(null);
   const heading = useRef(null);
-  const content = useRef(null);
+  const keepingEnd = useKeepingEnd();
   const [earlierMessage] = useState(useMessage());
   useEffect(() => {
     // The first moves a browser's focus, the second a phone's screen reader.
@@ -51,8 +65,7 @@ function Panel({keyboardHeight, keepsEnd, title, onClose, children, testID}) {
         <IconButton look="plain" icon="close" label={t('common.close')} onPress={onClose} testID="sheet.close" />
       </Row>
       <ScrollView
-        ref={content}
-        onContentSizeChange={keepsEnd ? () => content.current?.scrollToEnd({animated: false}) : undefined}
+        {...(keepsEnd && keepingEnd)}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive">

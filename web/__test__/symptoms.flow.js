@@ -67,6 +67,20 @@ inEveryLook(() => {
   });
 });
 
+test('with several doctors to call, a quick sheet stays in place and its advice in sight', async ({app}) => {
+  await app.start();
+  await app.tapAll('tab.more', 'more.doctors');
+  for (const name of ['Dr Aydin', 'Dr Weber', 'Nurse Clarke']) {
+    await app.tap('doctor.add');
+    await app.fill('doctor.name', name);
+    await app.fill('doctor.phone', '030 123456');
+    await app.tap('doctor.save');
+  }
+  await app.tapAll('tab.today', 'today.logSymptom', 'symptom.region.leftFoot', 'symptom.likely.tingling');
+  await tapInPlace(app, 'quick.newOrWorse', 'quick.duration.0');
+  await expect(app.get('symptom.advice')).toBeInViewport({ratio: 1});
+});
+
 test('own words, chosen in the list of types, lead to their field', async ({app, page}) => {
   await app.start();
   await app.tapAll('today.logSymptom', 'symptom.otherTypes', 'quick.type.own');

@@ -21,7 +21,8 @@ export function RatingSheet({type, regions, lines, linesChange, choices, reveale
   // One with none keeps its top edge, and what appears goes below.
   const growsUpwards = useWindowDimensions().height / scale >= ROOMY_HEIGHT;
   const saysBelow = linesChange && !growsUpwards;
-  const advice = mark.value && <DoctorAdvice />;
+  // The advice's words stand on the side of the switch, so that many doctors' buttons cannot push them out of sight.
+  const advice = mark.value && <DoctorAdvice textLast={growsUpwards} />;
   const words = scaleInWords(type, t);
   const said = (
     <Text tone="muted" testID="quick.summary">
