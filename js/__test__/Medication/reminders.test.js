@@ -140,6 +140,11 @@ describe('wording', () => {
     expect(JSON.stringify(reminder)).not.toMatch(/\bMS\b/);
   });
 
+  test("nor does a form in the user's own words", async () => {
+    const phone = await phoneWith('2027-01-06T07:00', {form: 'MS-Spritze'});
+    expect((await first(phone)).body).toBe('T…');
+  });
+
   test('it follows the language', async () => {
     const phone = await phoneWith('2027-01-06T07:00');
     await phone.settings.set({language: 'de'});

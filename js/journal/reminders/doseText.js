@@ -25,6 +25,8 @@ function discreetName({id, name, form}, medications) {
 export function doseWording(medications, fullNames, wording) {
   const {t, format} = wording;
   const names = new Map();
+  // The form and the dose text may be the user's own words.
+  const mayShow = words => fullNames || !/\bms\b/i.test(words);
   return ({medication, slot, scheduledAt, doseText}) => {
     if (!names.has(medication)) {
       names.set(
@@ -36,7 +38,9 @@ export function doseWording(medications, fullNames, wording) {
     const day = `${format.weekday(dayOf(slot))} ${format.day(dayOf(slot))}`;
     return {
       title: t('reminder.title', {time: format.time(scheduledAt), day}),
-      body: withUnitsAttached(joinFilled([name, needsText && doseText, formInWords(medication.form, wording)])),
+      body: withUnitsAttached(
+        joinFilled([name, needsText && doseText, formInWords(medication.form, wording)].filter(mayShow)),
+      ),
     };
   };
 }
