@@ -113,7 +113,8 @@ const useStyles = makeStyles(({colors, space}) => ({
   backdrop: {backgroundColor: colors.backdrop},
   list: {flexGrow: 0, minWidth: 230, maxWidth: '100%'},
   items: {gap: space.m},
-  item: {justifyContent: 'flex-start'},
+  // In the dark, the dimmed buttons behind the menu have the colour of its own.
+  item: {justifyContent: 'flex-start', borderColor: colors.outline},
   wholeWindow: {paddingTop: 0, paddingBottom: 0},
   anchor: {position: 'absolute'},
 }));
