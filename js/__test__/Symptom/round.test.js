@@ -80,7 +80,7 @@ test('what was not rated for 30 days folds under a question, is no part of the r
   setNow(at('02-01'));
   const app = await openApp(withSymptoms(...fourOngoing()));
   expect(names()).toEqual(['Itching', 'Speech']);
-  expect(textsOf('ongoing.lapsed')).toEqual(['2 not rated for 30 days. Are they still there?']);
+  expect(textsOf('ongoing.lapsed')).toEqual(['2 symptoms not rated for 30 days. Are they still there?']);
   await press('ongoing.lapsed', 'ongoing.restSame');
   expect(await updated(app.journal, 'intensity')).toEqual({itching: 6, speech: 6});
 
