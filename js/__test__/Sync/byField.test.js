@@ -246,6 +246,15 @@ describe('a restore', () => {
     },
   );
 
+  test('takes the edit of a program that knows only `updatedAt`', async () => {
+    const [a, b] = await twoPhones();
+    const {id} = await addExample(a, 'doctor');
+    const exported = await a.journal.save('doctor', {id, phone: '112'});
+    const edits = {phone: '116 117', practice: 'Moved'};
+    await restoreLists(a, {version: 2, doctors: [{...exported, ...edits, updatedAt: '2027-01-06T11:00:00+01:00'}]});
+    await expectOnBoth([a, b], 'doctor', [edits]);
+  });
+
   test('keeps fields from a newer version through an edit and a sync', async () => {
     const [a, b] = await twoPhones();
     const unknown = {video: {room: 7}, questions: [{...question('x', 0), isUrgent: true}]};

@@ -49,6 +49,11 @@ export function partsOf(kind, record) {
   for (const [name, stamp] of Object.entries(stamps)) {
     if (name !== FIRST) parts.set(name, {values: {}, ...parts.get(name), stamp});
   }
+  // Another program has edited an export, and raised `updatedAt` alone.
+  const savedAt = instantOf(updatedAt);
+  if (savedAt > Math.max(first, ...Object.values(stamps))) {
+    for (const part of parts.values()) if (part.stamp !== NEVER) part.stamp = savedAt;
+  }
   return parts;
 }
 
