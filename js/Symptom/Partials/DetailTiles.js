@@ -81,6 +81,6 @@ const useStyles = makeStyles(({colors, radius, size}) => ({
   },
   half: {width: '50%'},
   chosen: {backgroundColor: colors.fill},
-  name: {letterSpacing: -0.3},
-  tick: {position: 'absolute', top: 1, right: 1},
+  name: {letterSpacing: -0.3, lineHeight: 16, marginTop: 4},
+  tick: {position: 'absolute', top: 0, right: 2},
 }));
