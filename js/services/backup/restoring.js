@@ -11,7 +11,11 @@ export async function checkFile(source, onProgress) {
   const {contents, pictures, unknownLists} = await openArchive(source, stretch(onProgress, 0, 0.5));
   const wanted = [...pictureNamesIn(contents)];
   const names = wanted.filter(name => pictures.has(name));
-  await inLanes(names, stretch(onProgress, 0.5, 1), name => pictures.get(name)());
+  // One at a time: this is work for the processor, and several at once would hold up the screen.
+  for (const [index, name] of names.entries()) {
+    await pictures.get(name)();
+    stretch(onProgress, 0.5, 1)((index + 1) / names.length);
+  }
   return {contents, pictures, names, unknownLists, missingPictures: wanted.length - names.length};
 }
 
