@@ -17,7 +17,9 @@ const buildDemo = () => build({entry: './demo/index.web.js', folder: 'build/demo
 
 /** Serves a folder on a free port of this machine, for as long as the process has other work. */
 async function serve(folder) {
-  const server = http.createServer(sirv(folder, {maxAge: 3600})).unref();
+  // The browser asks for this by itself when a test opens a file that is no page.
+  const onNoMatch = ({url}, response) => response.writeHead(url === '/favicon.ico' ? 204 : 404).end();
+  const server = http.createServer(sirv(folder, {maxAge: 3600, onNoMatch})).unref();
   await new Promise(resolve => server.listen(0, '127.0.0.1', resolve));
   return `http://127.0.0.1:${server.address().port}/`;
 }

@@ -9,9 +9,7 @@ const POOL = {name: 'journal', preserveOnInitFailure: true, forceReinitIfPreviou
 
 // SQLite would print each statement that fails. The failure is thrown anyway.
 self.sqlite3ApiConfig = {warn: () => {}, error: () => {}};
-let loading = null;
 let isClaimed = false;
-let installing = null;
 const databases = new Map();
 
 const openElsewhere = () => Object.assign(new Error('Another tab has the journal open'), {code: 'openElsewhere'});
@@ -25,8 +23,20 @@ const claim = () =>
       .catch(() => reject(openElsewhere()));
   });
 
+/** Commands share one try of `start`. After a failure, the next one tries again. */
+function shared(start) {
+  let started = null;
+  return () => {
+    started ??= start();
+    started.catch(() => (started = null));
+    return started;
+  };
+}
+
+const sqlite = shared(async () => (await import('@sqlite.org/sqlite-wasm')).default());
+
 async function installPool(patience = PATIENCE_MS) {
-  loading ??= import('@sqlite.org/sqlite-wasm').then(({default: initSqlite}) => initSqlite());
+  const loading = sqlite();
   isClaimed ||= await claim();
   try {
     return await (await loading).installOpfsSAHPoolVfs(POOL);
@@ -39,12 +49,7 @@ async function installPool(patience = PATIENCE_MS) {
   }
 }
 
-/** Commands share one try. After a failure, the next one tries again. */
-const filePool = () =>
-  (installing ??= installPool().catch(error => {
-    installing = null;
-    throw error;
-  }));
+const filePool = shared(installPool);
 
 /** The one in use comes first. The pool cannot rename, so a replacement keeps its longer name. */
 const journalsIn = pool =>
